@@ -1,0 +1,72 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'bench/**'];
+
+// Imports run one way. A layer may use only those after it.
+const APP_LAYERS = ['app', 'components', 'hooks', 'context', 'services'];
+
+const forbidImports = (files, group) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports run one way.' }] }] },
+});
+
+const layersAbove = (index) =>
+  APP_LAYERS.slice(0, index).flatMap((layer) => [`@/${layer}/*`, `../**/${layer}/*`]);
+const CALLS = ['@/services/entities/*', '@/services/core/apiClient', 'axios'];
+
+export default defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'mobile/expo-env.d.ts'] },
+  expo,
+  {
+    // The compiler already checks what these rules would, and much faster.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-unresolved',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { files: ['**/*.mjs', '**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { typed: typescript.plugin },
+    rules: {
+      'typed/no-explicit-any': 'error',
+      'typed/no-non-null-assertion': 'error',
+      'typed/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['mobile/{app,components}/**/*.tsx'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'JSXText[value=/[A-Za-z]{2}/]', message: 'Text belongs in locales/.' },
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Colours belong in styles/theme.ts.',
+        },
+      ],
+    },
+  },
+  forbidImports(['domain/**'], ['node:*', 'react*', 'expo*', '@/*', '@cbq/*', '**/server/*', '**/mobile/*']),
+  forbidImports(['server/**'], ['react*', 'expo*', '@/*', '@cbq/mobile/*', '**/mobile/*']),
+  ...APP_LAYERS.map((layer, index) =>
+    forbidImports(
+      [`mobile/${layer}/**`],
+      ['@cbq/server/*', ...layersAbove(index), ...(index < 2 ? CALLS : [])],
+    ),
+  ),
+  forbidImports(['mobile/{styles,utils,locales}/**'], ['@cbq/server/*', ...layersAbove(APP_LAYERS.length)]),
+]);
