@@ -1,0 +1,14 @@
+import dayjs from 'dayjs';
+
+import type { Language } from './language';
+
+/** A calendar date, `YYYY-MM-DD`, in no time zone. */
+export type Day = string;
+
+const SHOWN_AS: Record<Language, string> = { en: 'D MMM YYYY', hr: 'D. M. YYYY.' };
+
+export const dayOf = (moment: Date): Day => dayjs(moment).format('YYYY-MM-DD');
+export const today = (): Day => dayOf(new Date());
+export const startOfDay = (day: Day): Date => dayjs(day).toDate();
+export const addDays = (day: Day, count: number): Day => dayOf(dayjs(day).add(count, 'day').toDate());
+export const showDay = (day: Day, language: Language): string => dayjs(day).format(SHOWN_AS[language]);
