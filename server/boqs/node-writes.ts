@@ -1,0 +1,44 @@
+import { canSee, requireWrite } from '@cbq/domain/access';
+import { newNode, nodePatch, type Operation } from '@cbq/domain/boq/operations';
+import { type BoqNode, ENTITIES } from '@cbq/domain/models';
+import { Refusal } from '@cbq/domain/refusal';
+import type { RowWrite } from '@cbq/domain/sync';
+import { parseOrRefuse } from '@cbq/domain/validation';
+
+import type { CompanyWriter } from '../db/writer';
+import type { Saved } from '../resources/save';
+import { editBoq } from './edit';
+
+const entity = ENTITIES['boq-nodes'];
+
+function operationsFor(write: RowWrite, before: BoqNode | undefined): Operation[] {
+  const { id } = write;
+  if (write.method === 'delete') return [{ type: 'delete', ids: [id] }];
+  const values = parseOrRefuse(write.method === 'put' ? entity.input : entity.patch, write.values);
+  if (!before)
+    return [
+      { type: 'insert', parent_id: values.parent_id ?? null, nodes: [newNode.parse({ ...values, id })] },
+    ];
+
+  const field = entity.fixed?.find((name) => name in values && values[name] !== before[name]);
+  if (field) throw new Refusal('fixed_field', { field });
+  const base_rev = write.method === 'patch' ? write.base_rev : undefined;
+  const { parent_id = before.parent_id } = values;
+  const moves: Operation[] = parent_id === before.parent_id ? [] : [{ type: 'move', ids: [id], parent_id }];
+  return [{ type: 'update', id, fields: nodePatch.parse(values), base_rev }, ...moves];
+}
+
+/** A REST write to a row of a bill is done as operations, so that it meets the same rules. */
+export async function writeNode(writer: CompanyWriter, write: RowWrite): Promise<Saved> {
+  requireWrite(writer.actor, 'boq-nodes');
+  const before = await writer.find('boq-nodes', write.id);
+  if (!before && write.method !== 'put') throw new Refusal('row_missing');
+  const operations = operationsFor(write, before);
+  const boq = await writer.get(
+    'boqs',
+    before?.boq_id ?? String(write.method === 'put' && write.values.boq_id),
+  );
+  if (!canSee(writer.actor, 'boqs', boq)) throw new Refusal('not_found');
+  const { rows, conflicts } = await editBoq(writer, boq, operations);
+  return { rows: rows.filter(({ id }) => id === write.id), conflicts };
+}

@@ -1,0 +1,45 @@
+import * as field from '@cbq/domain/models/fields';
+import { z } from 'zod';
+
+import { companyParams, type Feature } from '../feature';
+import { readIn, visibleRow } from '../plugins/company-access';
+import { changesSince } from './feed';
+
+const changePage: z.ZodType = z.object({
+  changes: z.record(z.string(), z.array(z.looseObject({ id: z.string(), rev: z.int() }))),
+  deleted: z.record(z.string(), z.array(z.string())),
+  cursor: z.int().describe('The `since` of the next call'),
+  head: z.int().describe('More pages remain while `cursor` is below this'),
+  access: z.string().describe('When this changes, start again from since=0'),
+});
+
+export const changes: Feature = {
+  routes(api) {
+    api.get(
+      '/companies/:company/changes',
+      {
+        schema: {
+          tags: ['sync'],
+          summary: "What changed in the company's scope, or in one project's, by resource",
+          params: companyParams,
+          querystring: z.object({
+            since: z.coerce
+              .number()
+              .int()
+              .min(0)
+              .max(2 ** 31 - 1)
+              .default(0),
+            project_id: field.id.or(z.literal('')).optional(),
+          }),
+          response: { 200: changePage },
+        },
+      },
+      async (request) => {
+        const { since, project_id } = request.query;
+        const reader = await readIn(request, request.params.company);
+        if (project_id) await visibleRow(reader, 'projects', project_id);
+        return changesSince(reader, project_id || undefined, since);
+      },
+    );
+  },
+};

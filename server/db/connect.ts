@@ -1,0 +1,40 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+import { type Dialect, Kysely, PostgresAdapter, PostgresDialect, SqliteDialect } from 'kysely';
+import pg from 'pg';
+
+import type { Settings } from '../settings';
+import type { Database } from './tables';
+
+export const sqliteFile = (dataDir: string): string => join(dataDir, 'data.sqlite');
+
+function sqliteDialect(dataDir: string): Dialect {
+  const database = new Sqlite(sqliteFile(dataDir));
+  database.pragma('journal_mode = WAL');
+  // An acknowledged write must survive a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('cache_size = -65536');
+  return new SqliteDialect({ database });
+}
+
+function postgresDialect(connectionString: string): Dialect {
+  const pool = new pg.Pool({ connectionString });
+  // The pool replaces an idle connection that breaks; unheard, the event would end the process.
+  pool.on('error', () => undefined);
+  return new PostgresDialect({ pool });
+}
+
+export function connect({ DATA_DIR, DATABASE_URL }: Settings): Database {
+  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  return new Kysely({ dialect: DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR) });
+}
+
+/** Runs several reads against one moment. */
+export function readConsistently<T>(db: Database, read: (db: Database) => Promise<T>): Promise<T> {
+  const onPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
+  return (onPostgres ? db.transaction().setIsolationLevel('repeatable read') : db.transaction()).execute(
+    read,
+  );
+}

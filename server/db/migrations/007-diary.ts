@@ -1,0 +1,18 @@
+import type { Kysely } from 'kysely';
+
+import { createEntityTable } from './entity-table';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await createEntityTable(db, 'workers', { text: ['name', 'hourly_rate'] });
+  await createEntityTable(db, 'machines', { text: ['name', 'hourly_rate'] });
+  await createEntityTable(db, 'time_entries', {
+    scope: 'project',
+    text: ['worker_id', 'date', 'hours', 'node_id'],
+    indexed: ['worker_id', 'node_id'],
+  });
+  await createEntityTable(db, 'machine_entries', {
+    scope: 'project',
+    text: ['machine_id', 'date', 'hours', 'node_id'],
+    indexed: ['machine_id', 'node_id'],
+  });
+}

@@ -1,0 +1,51 @@
+import type { Resource, Row } from '@cbq/domain/models';
+import * as field from '@cbq/domain/models/fields';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import type { Mailer } from './auth/mailer';
+import type { Database } from './db/tables';
+import type { CompanyWriter } from './db/writer';
+import type { Settings } from './settings';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    db: Database;
+    settings: Settings;
+    mailer: Mailer;
+  }
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** A resource's rules that need the database. They run inside the write, and refuse by throwing. */
+export interface Guards<T> {
+  /** May set the row's owned fields. */
+  beforeSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
+  afterSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
+  /** Runs once after a run of saves that created rows. */
+  afterCreating?: (writer: CompanyWriter) => Promise<void>;
+  /** Not run for rows that go because their owner does. */
+  beforeDelete?: (writer: CompanyWriter, rows: T[]) => Promise<void>;
+}
+
+export interface Feature {
+  routes?: (api: Api) => void;
+  guards?: { [R in Resource]?: Guards<Row<R>> };
+}
+
+export const idParams = z.object({ id: field.id });
+export const companyParams = z.object({ company: field.id });

@@ -1,0 +1,30 @@
+import { type Language, LANGUAGES } from '@cbq/domain/language';
+import { Refusal } from '@cbq/domain/refusal';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
+
+export function languageOf(request: FastifyRequest): Language {
+  return (new Negotiator(request).language([...LANGUAGES]) ?? 'en') as Language;
+}
+
+function refusalFor(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new Refusal('too_large');
+  if (status === 429) return new Refusal('too_many_requests');
+  return status < 500 ? new Refusal('bad_request', { cause: error.message }) : new Refusal('server_error');
+}
+
+export function answerError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = refusalFor(error);
+  if (refusal.code === 'server_error') request.log.error(error);
+  const language = languageOf(request);
+  void reply
+    .status(refusal.status)
+    .type('application/json')
+    .send({ code: refusal.code, message: refusal.text(language), details: refusal.details?.(language) });
+}

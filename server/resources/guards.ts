@@ -1,0 +1,13 @@
+import type { AnyRow, Resource } from '@cbq/domain/models';
+
+import type { Feature, Guards } from '../feature';
+
+let features: readonly Feature[] = [];
+
+/** Features import this folder, so the app hands them in instead of this folder importing them. */
+export function installGuards(installed: readonly Feature[]): void {
+  features = installed;
+}
+
+export const guardsOf = (resource: Resource): Guards<AnyRow>[] =>
+  features.flatMap(({ guards }) => (guards?.[resource] as Guards<AnyRow> | undefined) ?? []);

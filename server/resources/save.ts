@@ -1,0 +1,79 @@
+import { canSee } from '@cbq/domain/access';
+import { type AnyRow, entityOf, linksFrom, type Resource, type Row } from '@cbq/domain/models';
+import { Refusal } from '@cbq/domain/refusal';
+import { savedRow } from '@cbq/domain/row-rules';
+import { type Conflict, conflictOf, type RowWrite } from '@cbq/domain/sync';
+import { parseOrRefuse } from '@cbq/domain/validation';
+
+import type { CompanyWriter } from '../db/writer';
+import { guardsOf } from './guards';
+
+export type SaveWrite = Exclude<RowWrite, { method: 'delete' }>;
+
+export interface Saved {
+  rows: AnyRow[];
+  conflicts: Conflict[];
+}
+
+/** The rows that these values point at, and the projects of those rows, by id. */
+async function linkTargets(
+  writer: CompanyWriter,
+  resource: Resource,
+  all: Partial<AnyRow>[],
+): Promise<Map<string, AnyRow>> {
+  const targets = new Map<string, AnyRow>();
+  for (const { field, to } of linksFrom(resource)) {
+    const sources = field === 'project_id' ? [...all, ...targets.values()] : all;
+    const ids = sources.map((values) => values[field]).filter((id) => typeof id === 'string');
+    for (const row of await writer.listBy(to, 'id', ids)) targets.set(`${to}/${row.id}`, row);
+  }
+  return targets;
+}
+
+/** Saves rows of one resource as the actor, under every rule. Guards that read the database see one row at a time. */
+export async function saveRows(
+  writer: CompanyWriter,
+  resource: Resource,
+  writes: SaveWrite[],
+): Promise<Saved> {
+  const entity = entityOf(resource);
+  const guards = guardsOf(resource);
+  const oneByOne = guards.some((guard) => guard.beforeSave ?? guard.afterSave);
+  const parsed = writes.map(({ method, values }) =>
+    parseOrRefuse(method === 'put' ? entity.input : entity.patch, values),
+  );
+  const targets = await linkTargets(writer, resource, parsed);
+  const stored: Map<string, AnyRow> = await writer.byId(
+    resource,
+    writes.map(({ id }) => id),
+  );
+  const saved = new Map<string, AnyRow>();
+  const conflicts: Conflict[] = [];
+
+  for (const [index, write] of writes.entries()) {
+    const { id } = write;
+    const values = parsed[index] ?? {};
+    const before = saved.get(id) ?? stored.get(id);
+    if (before && !canSee(writer.actor, resource, before)) throw new Refusal('not_found');
+    if (write.method === 'patch') {
+      if (!before) throw new Refusal((await writer.findDeleted(resource, id)) ? 'deleted' : 'not_found');
+      conflicts.push(...conflictOf(writer.actor, resource, before, values, write.base_rev));
+    }
+    const row = savedRow(
+      writer.actor,
+      { resource, id, values, before },
+      (to, targetId) =>
+        (to === resource ? saved.get(targetId) : undefined) ?? targets.get(`${to}/${targetId}`),
+    );
+    saved.set(id, row);
+    if (!oneByOne) continue;
+    for (const { beforeSave } of guards) await beforeSave?.(writer, row, before);
+    await writer.save(resource, [row as Row<Resource>]);
+    for (const { afterSave } of guards) await afterSave?.(writer, row, before);
+  }
+
+  const rows = [...saved.values()];
+  if (!oneByOne) await writer.save(resource, rows as Row<Resource>[]);
+  if (saved.size > stored.size) for (const { afterCreating } of guards) await afterCreating?.(writer);
+  return { rows, conflicts };
+}
