@@ -1,0 +1,93 @@
+import { highlighter, type Matcher } from './highlight';
+import { parseQuery, type Reach } from './query';
+import { rank, type SearchOptions } from './ranking';
+import { scoreClauses, withCodes } from './scoring';
+import { type Searchable, TextIndex } from './text-index';
+
+export type { Matcher, Searchable, SearchOptions };
+
+export interface SearchResult<T> {
+  items: T[];
+  total: number;
+  /** False when no item has every word, and `items` are the nearest. */
+  complete: boolean;
+}
+
+/** The work between two yields, in about the time that one character takes to index. */
+const SLICE = 12_000;
+const LOOKING_AT_A_ROW = 8;
+/** Empty slots are reclaimed, by indexing again, only once they outnumber the items by this many. */
+const SPARE_SLOTS = 1000;
+
+const sameTexts = (a: Searchable, b: Searchable): boolean =>
+  a.code === b.code && a.short_text === b.short_text && a.description === b.description;
+
+export class LibraryIndex<T extends Searchable> {
+  private index = new TextIndex<T>();
+  private latestSync = 0;
+  /** The last search that had to correct its words, so that its results are highlighted in the same way. */
+  private stretched?: { query: string; reach: Reach };
+
+  /**
+   * Brings the index in line with `items`, yielding its progress (0..1) after each small slice of work.
+   * The index can be searched between slices. Starting another sync ends this one.
+   */
+  *sync(items: ReadonlyMap<string, T>): Generator<number, void> {
+    const run = ++this.latestSync;
+    const rowCount = this.index.items.length + items.size;
+    let rowsDone = 0;
+    let work = 0;
+
+    for (let slot = 0; slot < this.index.items.length; slot++, rowsDone++) {
+      work += LOOKING_AT_A_ROW + this.refresh(slot, items);
+      if (work < SLICE) continue;
+      work = 0;
+      yield rowsDone / rowCount;
+      if (run !== this.latestSync) return;
+    }
+    if (this.index.items.length > 2 * this.index.slots.size + SPARE_SLOTS) this.index = new TextIndex();
+
+    for (const item of items.values()) {
+      if (this.index.slots.size === items.size) break;
+      rowsDone++;
+      work += LOOKING_AT_A_ROW + (this.index.slots.has(item.id) ? 0 : this.index.add(item));
+      if (work < SLICE) continue;
+      work = 0;
+      yield Math.min(1, rowsDone / rowCount);
+      if (run !== this.latestSync) return;
+    }
+    yield 1;
+  }
+
+  /** A query without words finds every item, the most used first. */
+  search(query: string, options: SearchOptions<T> = {}): SearchResult<T> {
+    const { index } = this;
+    const attempt = (reach: Reach): SearchResult<T> => {
+      this.stretched = { query, reach };
+      const clauses = parseQuery(query, reach, index.vocabulary);
+      const scores = scoreClauses(index, clauses, reach === 'nearest' ? 'any' : 'all');
+      if (clauses.length === 0) scores.slots = [...index.slots.values()];
+      return { ...rank(index, withCodes(index, query, scores), options), complete: reach !== 'nearest' };
+    };
+    const strict = attempt('strict');
+    if (strict.total > 0 || query.trim() === '') return strict;
+    const lenient = attempt('lenient');
+    return lenient.total > 0 ? lenient : attempt('nearest');
+  }
+
+  /** Finds in any text the ranges that the query matches, for highlighting. */
+  matcher(query: string): Matcher {
+    if (this.stretched?.query !== query) this.search(query, { limit: 0 });
+    return highlighter(parseQuery(query, this.stretched?.reach ?? 'strict', this.index.vocabulary));
+  }
+
+  /** Swaps in the slot's newer row, or empties the slot when its texts changed. Returns the work. */
+  private refresh(slot: number, items: ReadonlyMap<string, T>): number {
+    const indexed = this.index.items[slot];
+    const current = indexed && items.get(indexed.id);
+    if (!indexed || current === indexed) return 0;
+    if (!current || !sameTexts(indexed, current)) return this.index.remove(slot);
+    this.index.items[slot] = current;
+    return LOOKING_AT_A_ROW;
+  }
+}

@@ -1,0 +1,122 @@
+import { atomsOf, SMALL_WORDS } from './atoms';
+import { measureLength, measureReadings, unfinishedMeasure } from './measures';
+import { frequency, plainReadings, reading, type Reading, QUALITY, wordReadings } from './readings';
+import { guessedTradeWord, tradeNames } from './trade-words';
+import { occurrences, type Vocabulary } from './vocabulary';
+import { inflections } from './word-forms';
+
+/** A word or a term of the query. An item has it when it has any of its readings. */
+export interface Clause {
+  /** The stretch between spaces that it came from, which may be a code. */
+  typed: string;
+  readings: Reading[];
+}
+
+/** How far a query is stretched: as typed, with every word open to a slip, or for the nearest items. */
+export type Reach = 'strict' | 'lenient' | 'nearest';
+
+interface Part {
+  typed: string;
+  atoms: string[];
+  isMeasure: boolean;
+}
+
+// A pasted paragraph is searched by its opening.
+const LONGEST_QUERY = 200;
+const MOST_CLAUSES = 12;
+
+function partsOf(query: string): Part[] {
+  const atoms = atomsOf(query);
+  const parts: Part[] = [];
+  for (let at = 0; at < atoms.length;) {
+    const length = measureLength(atoms, at);
+    const own = atoms.slice(at, (at += length || 1));
+    const start = query.lastIndexOf(' ', own[0]?.start) + 1;
+    const typed = query.slice(start).split(' ', 1).join('');
+    parts.push({ typed, atoms: own.map((atom) => atom.text), isMeasure: length > 0 });
+  }
+  return parts;
+}
+
+/** "betontemelja" as two words, when nothing else explains it. */
+function unglued(word: string, vocabulary: Vocabulary): string[] | undefined {
+  let best: string[] | undefined;
+  let bestCount = 0;
+  for (let cut = 2; cut <= word.length - 3; cut++) {
+    const [head, tail] = [word.slice(0, cut), word.slice(cut)];
+    const heads = occurrences(inflections(head, vocabulary));
+    const count = heads && Math.min(heads, occurrences(inflections(tail, vocabulary)));
+    if (count > bestCount) [best, bestCount] = [[head, tail], count];
+  }
+  return best;
+}
+
+function ownReadings(word: string, isKnown: boolean, reach: Reach, vocabulary: Vocabulary): Reading[] {
+  const readings = wordReadings(word, vocabulary, { isKnown, lenient: reach !== 'strict' });
+  const isUnheardOf = !isKnown && frequency(plainReadings(word, vocabulary)) === 0;
+  return isUnheardOf ? [...readings, ...guessedTradeWord(word, vocabulary)] : readings;
+}
+
+function clausesOf(parts: Part[], reach: Reach, vocabulary: Vocabulary): Clause[] {
+  const words = parts.map(({ atoms }) => atoms.join(' '));
+  // What several words mean together counts for each of them.
+  const shared = parts.map((): Reading[] => []);
+  const share = (start: number, length: number, readings: Reading[]): void =>
+    shared.slice(start, start + length).forEach((list) => list.push(...readings));
+  words.forEach((word, at) => {
+    for (const { length, readings } of tradeNames(words.slice(at), vocabulary)) share(at, length, readings);
+    const next = words[at + 1];
+    if (!next || SMALL_WORDS.has(word) || SMALL_WORDS.has(next)) return;
+    share(at, 2, plainReadings(word + next, vocabulary));
+    for (const { readings } of tradeNames([word + next], vocabulary)) share(at, 2, readings);
+  });
+
+  const hasSubject = words.some((word) => !SMALL_WORDS.has(word));
+  return parts.flatMap(({ typed, atoms, isMeasure }, at): Clause[] => {
+    const [word = '', together = []] = [words[at], shared[at]];
+    if (isMeasure) {
+      const unfinished = reach === 'nearest' && at === parts.length - 1;
+      const guide = unfinished ? unfinishedMeasure(atoms, vocabulary) : [];
+      return [{ typed, readings: [...measureReadings(atoms, vocabulary), ...guide] }];
+    }
+    if (hasSubject && SMALL_WORDS.has(word)) return [];
+    const readings = [...ownReadings(word, together.length > 0, reach, vocabulary), ...together];
+    const isExplained = readings.some(
+      ({ steps, quality }) => steps.length === 1 && quality >= QUALITY.inside,
+    );
+    const halves =
+      isExplained || (reach === 'strict' && readings.length > 0) ? undefined : unglued(word, vocabulary);
+    if (!halves) return [{ typed, readings }];
+    return halves
+      .filter((half) => !SMALL_WORDS.has(half))
+      .map((half) => ({
+        typed,
+        readings: [
+          ...reading(QUALITY.inflected, inflections(half, vocabulary)),
+          ...tradeNames([half], vocabulary).flatMap((name) => name.readings),
+        ],
+      }));
+  });
+}
+
+/** Keeps each single term under its best reading only, so that its places are visited once. */
+function withoutRepeats(readings: Reading[]): Reading[] {
+  const seen = new Set<string>();
+  return [...readings]
+    .sort((a, b) => b.quality - a.quality)
+    .flatMap((one) => {
+      const [terms = [], ...more] = one.steps;
+      if (more.length > 0) return [one];
+      return reading(
+        one.quality,
+        terms.filter(({ text }) => !seen.has(text) && seen.add(text)),
+      );
+    });
+}
+
+export function parseQuery(query: string, reach: Reach, vocabulary: Vocabulary): Clause[] {
+  const parts = partsOf(query.slice(0, LONGEST_QUERY).replace(/\s+/g, ' '));
+  return clausesOf(parts, reach, vocabulary)
+    .slice(0, MOST_CLAUSES)
+    .map(({ typed, readings }) => ({ typed, readings: withoutRepeats(readings) }));
+}

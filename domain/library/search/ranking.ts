@@ -1,0 +1,54 @@
+import { isCodeMatch, type Scores } from './scoring';
+import type { Searchable, TextIndex } from './text-index';
+
+export interface SearchOptions<T> {
+  limit?: number;
+  filter?: (item: T) => boolean;
+  /** How often an item has been used. It decides between items that match about equally. */
+  uses?: (id: string) => number;
+}
+
+interface Ranked<T> {
+  item: T;
+  points: number;
+}
+
+const SHORT_TITLE = 10;
+const MUCH_USED = 12;
+
+const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+const inOrder = (a: Ranked<Searchable>, b: Ranked<Searchable>): number =>
+  b.points - a.points || compare(a.item.code, b.item.code) || compare(a.item.id, b.item.id);
+
+/** The best of the scored items, without sorting them all, and how many pass the filter. */
+export function rank<T extends Searchable>(
+  { items, titleLengths }: TextIndex<T>,
+  scores: Scores,
+  { limit = 50, filter, uses }: SearchOptions<T>,
+): { items: T[]; total: number } {
+  let kept: Ranked<T>[] = [];
+  let toBeat = 0;
+  let total = 0;
+  const mostForUse = uses ? MUCH_USED : 0;
+  for (let at = 0; at < scores.slots.length; at++) {
+    const slot = scores.slots[at] as number;
+    const item = items[slot];
+    if (!item || (filter && !filter(item))) continue;
+    total++;
+    let points = scores.points[slot] as number;
+    if (points + SHORT_TITLE + mostForUse < toBeat) continue;
+    // Items found by their code stay in the order of their codes.
+    if (!isCodeMatch(points)) {
+      const used = uses ? uses(item.id) : 0;
+      points += (SHORT_TITLE * 8) / (8 + (titleLengths[slot] as number)) + (MUCH_USED * used) / (used + 2);
+    }
+    if (points < toBeat) continue;
+    if (kept.push({ item, points }) > 2 * limit + 50) {
+      kept = kept.sort(inOrder).slice(0, limit);
+      toBeat = kept.at(-1)?.points ?? Infinity;
+    }
+  }
+  const best = kept.sort(inOrder).slice(0, limit);
+  return { items: best.map(({ item }) => item), total };
+}
