@@ -1,0 +1,211 @@
+import { isKnownUnit } from '../units';
+import { isFigure, roughValue } from './figures';
+import { type Cell, cellAt, type Sheet, type SheetRow, textOf } from './grid';
+import { type Heading, headingOf, isColumnNumberRow, isHeaderRow } from './headings';
+import { countersOf, fromDate } from './item-number';
+import { type Columns, type ImportTarget, type Layout, mappedColumns } from './mapping';
+
+const ROWS_SAMPLED = 1500;
+const COLUMNS_SAMPLED = 40;
+const COLUMNS = Array.from({ length: COLUMNS_SAMPLED }, (_, column) => column);
+
+const isUnit = (cell: Cell): boolean => typeof cell === 'string' && isKnownUnit(cell);
+const isItemNumber = (cell: Cell): boolean => countersOf(fromDate(textOf(cell))) !== undefined;
+const isWords = (cell: Cell): cell is string =>
+  typeof cell === 'string' &&
+  (cell.length > 30 || (/\p{L}{2}/u.test(cell) && !isItemNumber(cell) && !isUnit(cell)));
+
+function count(rows: readonly SheetRow[], column: number | undefined, test: (cell: Cell) => boolean): number {
+  let found = 0;
+  for (const row of rows) {
+    const cell = cellAt(row, column);
+    if (cell !== undefined && test(cell)) found++;
+  }
+  return found;
+}
+
+const share = (rows: readonly SheetRow[], column: number, test: (cell: Cell) => boolean): number =>
+  count(rows, column, test) / (count(rows, column, () => true) || 1);
+
+/** The first of the best, or none if nothing scores. */
+function best<T>(candidates: readonly T[], score: (candidate: T) => number): T | undefined {
+  const scores = candidates.map(score);
+  const top = Math.max(0, ...scores);
+  return top > 0 ? candidates[scores.indexOf(top)] : undefined;
+}
+
+/** Each column's heading. A header may take two rows, so a neighbour fills in what this row leaves open. */
+function headingsAt(rows: readonly SheetRow[], at: number): (Heading | undefined)[] {
+  const header = rows[at];
+  const neighbours = [rows[at + 1], rows[at - 1]].filter(
+    (row) =>
+      row &&
+      Math.abs(row.row - (header?.row ?? 0)) === 1 &&
+      !row.cells.some(isFigure) &&
+      row.cells.some((cell, column) => column > 1 && headingOf(cell)),
+  );
+  return COLUMNS.map((column) => {
+    const own = header?.cells[column];
+    const [other] = neighbours.flatMap((row) => row?.cells[column] ?? []);
+    if (own === undefined) return headingOf(other);
+    const alone = headingOf(own);
+    const needsMore = other !== undefined && (alone === undefined || alone === 'unit');
+    return (needsMore ? headingOf(`${own} ${other}`) : undefined) ?? alone;
+  });
+}
+
+function columnsByHeading(headings: (Heading | undefined)[], rows: readonly SheetRow[]): Columns {
+  const all = (...wanted: Heading[]): number[] =>
+    COLUMNS.filter((column) => wanted.some((heading) => heading === headings[column]));
+  const [price] = [...all('price'), ...all('money')];
+  const after = (column: number): boolean => column > (price ?? -1);
+  const [title] = all('short_text', 'item').filter(
+    (column) => headings[column] === 'short_text' || share(rows, column, isWords) > 0.5,
+  );
+  const [description] = all('description');
+  return {
+    number: all('number', 'item').filter((column) => column !== title),
+    code: all('code')[0],
+    category: all('category')[0],
+    short_text: description === undefined ? undefined : title,
+    description: description ?? title,
+    unit: all('unit')[0],
+    quantity: all('quantity')[0],
+    price,
+    amount: [...all('amount').filter(after), ...all('money').filter(after), ...all('amount')][0],
+  };
+}
+
+/** In how many rows the first column times the second gives the third. */
+function products(rows: readonly SheetRow[], columns: readonly number[]): number {
+  return rows.filter(({ cells }) => {
+    const [quantity = 0, price = 0, amount = 0] = columns.map((column) => roughValue(cells[column]));
+    return amount !== 0 && Math.abs(quantity * price - amount) < 0.51;
+  }).length;
+}
+
+/** Finds the quantity, price and amount that the header did not name, by their arithmetic or else their order. */
+function findFigures(
+  columns: Columns,
+  rows: readonly SheetRow[],
+  hasHeader: boolean,
+  target: ImportTarget,
+): void {
+  const { description = -1, unit = description } = columns;
+  const withUnit = rows.filter((row) => isUnit(cellAt(row, columns.unit)));
+  const items = (withUnit.length > 0 ? withUnit : rows).slice(0, 100);
+  const taken = mappedColumns(columns);
+  const free = COLUMNS.filter((column) => !taken.has(column) && share(items, column, isFigure) >= 0.5);
+  const inPlace = free.filter((column) => column > description || (unit < description && column >= unit - 1));
+
+  const options = (column: number | undefined): number[] =>
+    column !== undefined && count(items, column, isFigure) > 0 ? [column] : inPlace.slice(0, 6);
+  const triples = options(columns.quantity).flatMap((quantity) =>
+    options(columns.price).flatMap((price) =>
+      options(columns.amount).map((amount) => [quantity, price, amount]),
+    ),
+  );
+  const proven = best(triples, (triple) => (new Set(triple).size === 3 ? products(items, triple) : 0));
+  if (proven && (hasHeader || proven[0] === inPlace[0])) {
+    [columns.quantity, columns.price, columns.amount] = proven;
+  } else if (!hasHeader) {
+    if (target === 'library' && inPlace.length === 1) [columns.price] = inPlace;
+    else [columns.quantity, columns.price, columns.amount] = inPlace.length > 0 ? inPlace : free.slice(-1);
+    // An unpriced bill has formulas that give 0 two columns on, and nothing between.
+    if (columns.amount === undefined && columns.price === (columns.quantity ?? NaN) + 2) {
+      if (count(items, columns.price, (cell) => Boolean(roughValue(cell))) === 0)
+        [columns.price, columns.amount] = [columns.price - 1, columns.price];
+    }
+  } else if (columns.quantity === undefined && target === 'boq') [columns.quantity] = inPlace;
+}
+
+function findText(columns: Columns, rows: readonly SheetRow[]): void {
+  const free = (): number[] => {
+    const taken = mappedColumns(columns);
+    return COLUMNS.filter((column) => !taken.has(column));
+  };
+  if (count(rows, columns.unit, () => true) === 0) {
+    // "m" and "t" may as well be lettered parts of an item, so a unit column has little else.
+    const found = best(free(), (column) =>
+      share(rows, column, isUnit) > 0.15 ? count(rows, column, isUnit) : 0,
+    );
+    columns.unit = found ?? columns.unit;
+  }
+  if (count(rows, columns.description, () => true) === 0) {
+    const measured = rows.filter(({ cells }) => cells.some(isFigure));
+    const length = (some: readonly SheetRow[], column: number): number =>
+      some.reduce(
+        (sum, { cells: { [column]: cell } }) => sum + (isWords(cell) ? Math.min(cell.length, 80) : 0),
+        0,
+      );
+    columns.description =
+      best(free(), (column) => length(rows, column) + 10 * length(measured, column)) ?? columns.description;
+  }
+}
+
+/** Columns of numbers before the text. A heading that we do not know may head plain counts, such as a level. */
+function findNumbers(columns: Columns, rows: readonly SheetRow[], header: SheetRow | undefined): void {
+  const taken = mappedColumns(columns);
+  const unnamed = COLUMNS.slice(0, columns.short_text ?? columns.description ?? 0).filter((column) => {
+    if (taken.has(column) || count(rows, column, isItemNumber) === 0) return false;
+    const isCount = (cell: Cell): boolean => /^\d+$/.test(textOf(cell));
+    if (
+      columns.number.length > 0 &&
+      cellAt(header ?? { row: 0, cells: [] }, column) &&
+      share(rows, column, isCount) === 1
+    )
+      return false;
+    return count(rows, column, isItemNumber) >= count(rows, column, (cell) => textOf(cell).length <= 30) / 4;
+  });
+  columns.number = [...columns.number, ...unnamed].sort((a, b) => a - b);
+}
+
+const isItem = (row: SheetRow, { unit, quantity }: Columns): boolean =>
+  isUnit(cellAt(row, unit)) && isFigure(cellAt(row, quantity));
+
+/** `headerRow` is the user's choice, if they made one. */
+export function guessLayout({ rows }: Sheet, target: ImportTarget, headerRow?: number): Layout {
+  const at = rows.findIndex((row) =>
+    headerRow === undefined ? isHeaderRow(row.cells) : row.row === headerRow,
+  );
+  const header = rows[at];
+  const body = rows.slice(at + 1, at + 1 + ROWS_SAMPLED).filter(({ cells }) => !isColumnNumberRow(cells));
+  const columns = columnsByHeading(header ? headingsAt(rows, at) : [], body);
+  const namesFigures = (columns.quantity ?? columns.price) !== undefined;
+
+  findText(columns, body);
+  if (target === 'boq') {
+    if (columns.number.length === 0 && (columns.code ?? Infinity) < (columns.description ?? 0))
+      columns.number = [columns.code ?? 0];
+    columns.code = columns.category = undefined;
+  }
+  findFigures(columns, body, namesFigures, target);
+  findNumbers(columns, body, header);
+
+  // Some bills first print the header over their second section.
+  const itemsAbove = rows
+    .slice(0, Math.max(at, 0))
+    .some(
+      (row) => isItem(row, columns) && isFigure(cellAt(row, columns.amount) ?? cellAt(row, columns.price)),
+    );
+  return { headerRow: headerRow ?? (itemsAbove ? 0 : (header?.row ?? 0)), columns };
+}
+
+/** Covers, conditions and recaps have no quantities; a price list has prices in their place. */
+export function holdsItems(
+  { name, rows }: Sheet,
+  { headerRow, columns }: Layout,
+  target: ImportTarget,
+): boolean {
+  if (/^\W*(?:\w{1,4}\W+)*(?:(?:sve)?ukupna |zbirna )?re[kc]ap/i.test(name)) return false;
+  const measure = columns.quantity ?? (target === 'library' ? columns.price : undefined);
+  const body = rows.filter(({ row, cells }) => row > headerRow && !isColumnNumberRow(cells));
+  if (headerRow === 0) {
+    const figures = [columns.quantity, columns.price, columns.amount].flatMap((column) => column ?? []);
+    if (products(body, figures) > body.length / 20) return true;
+    const beside =
+      Math.abs((measure ?? NaN) - (columns.unit ?? NaN)) <= 2 && (measure ?? 0) > (columns.description ?? 0);
+    return beside && body.some((row) => isItem(row, { ...columns, quantity: measure }));
+  }
+  return body.some((row) => isUnit(cellAt(row, columns.unit)) || isFigure(cellAt(row, measure)));
+}

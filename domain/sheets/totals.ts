@@ -1,0 +1,166 @@
+import { foldText } from '../text';
+import { isFigure } from './figures';
+import { countersOf, isInside, sameNumber } from './item-number';
+import { type Line, wholeText } from './lines';
+import { firstLine, isUpperCase, looksLikeTitle, opensRecap, plainWords, withoutTotalWords } from './wording';
+
+/** For each heading that a subtotal names, that subtotal. All between the two is inside the section. */
+export type Closers = Map<Line, Line>;
+
+interface Named {
+  line: Line;
+  number: string;
+  title: string;
+}
+
+const named = (line: Line): Named => ({
+  line,
+  number: plainWords(foldText(line.number)),
+  title: plainWords(withoutTotalWords(firstLine(wholeText(line)).slice(0, 200))),
+});
+
+const isRealItem = (line: Line): boolean =>
+  line.kind === 'rejected'
+    ? line.unit !== ''
+    : line.kind === 'item' && (line.unit !== '' || line.price !== null);
+
+function skip(line: Line, reason: 'recap' | 'subtotal' | 'footer'): void {
+  Object.assign(line, { kind: reason === 'subtotal' ? 'total' : 'skipped', reason });
+}
+
+/** A recap runs from its title to its last figure before the next item, or to the end of the sheet. */
+function skipTitledRecaps(lines: readonly Line[]): void {
+  const titles = new Set<string>();
+  for (const [at, line] of lines.entries()) {
+    if (isRealItem(line) || line.kind === 'skipped') continue;
+    if (line.number && line.text.length < 100) titles.add(line.text);
+    if (!opensRecap(wholeText(line))) continue;
+
+    // A recap may list a section as one piece.
+    const resumes = (other: Line): boolean =>
+      isRealItem(other) && (other.price !== null || !titles.has(other.text));
+    let end = at + 1;
+    while (end < lines.length && !resumes(lines[end] as Line)) end++;
+    const stretch = lines.slice(at, end);
+    const lastFigure = stretch.findLastIndex((other) => other.kind === 'total' || Boolean(other.amount));
+    const lastZero = stretch.findLastIndex((other) => other.amount === 0 || other.kind === 'item');
+    const last = end === lines.length ? Infinity : lastFigure > 0 ? lastFigure : Math.max(lastZero, 0);
+    for (const other of stretch.slice(0, last + 1)) if (other.kind !== 'skipped') skip(other, 'recap');
+  }
+}
+
+/** Whether the rows below add up to this row's amount, or carry on its number: then it heads them. */
+function headsWhatFollows(lines: readonly Line[], at: number): boolean {
+  const { amount = 0, counters } = lines[at] as Line;
+  let sum = 0;
+  let nextNumber: Line['counters'];
+  for (let index = at + 1; index < lines.length && sum < amount + 1; index++) {
+    const line = lines[index] as Line;
+    if (line.kind === 'total' && sum === 0) return false;
+    nextNumber ??= line.counters;
+    if (line.kind !== 'item') continue;
+    if (counters && nextNumber && isInside(nextNumber, counters)) return true;
+    sum += Number(line.quantity) * Number(line.price);
+    if (Math.abs(sum - amount) < 0.5) return true;
+  }
+  return false;
+}
+
+/** A subtotal need not say so: it may only repeat its section's title beside an amount. */
+function findUnlabelledTotals(lines: readonly Line[]): void {
+  const seen = new Set<string>();
+  for (const [at, line] of lines.entries()) {
+    if (line.kind !== 'text' || firstLine(wholeText(line)).length > 200) continue;
+    const { number, title } = named(line);
+    const repeats = seen.has(`${number}|${title}`);
+    const namesHeading = repeats || seen.has(title) || (number !== '' && seen.has(`${number}|`));
+    if (line.amount) {
+      const amongTotals = [lines[at - 1], lines[at + 1]].some(
+        (other) => !other || other.kind === 'total' || (other.kind === 'text' && other.amount),
+      );
+      if (repeats || !headsWhatFollows(lines, at)) {
+        if (namesHeading || amongTotals || line.aboveHeader) skip(line, 'subtotal');
+        else Object.assign(line, { reason: 'amount_without_quantity', value: line.amount.toFixed(2) });
+      }
+    } else if (line.amount === 0 && repeats && number && looksLikeTitle(line.text)) {
+      const opens = lines[at + 1]?.kind === 'item' || headsWhatFollows(lines, at);
+      if (!opens) skip(line, 'subtotal');
+    }
+    if (line.kind === 'text') seen.add(`${number}|${title}`).add(title).add(`${number}|`);
+  }
+}
+
+/** 3 for number and title, 2 for the title, 1 for the number. */
+function likeness(total: Named, heading: Named): number {
+  const label = `${total.number} ${total.title}`.trim();
+  if (label && label === `${heading.number} ${heading.title}`.trim()) return 3;
+  if (
+    heading.title.length > 3 &&
+    (total.title === heading.title || total.title.endsWith(` ${heading.title}`))
+  )
+    return heading.number && countersOf(total.title.slice(0, -heading.title.length)) ? 2.5 : 2;
+  if (!heading.number || !looksLikeTitle(firstLine(wholeText(heading.line)))) return 0;
+  const byColumn =
+    total.line.number && sameNumber(countersOf(total.line.number) ?? [], heading.line.counters ?? ['']);
+  const byLabel =
+    label === heading.number ||
+    (label.startsWith(`${heading.number} `) && /^\D{3}/.test(label.slice(heading.number.length + 1)));
+  if (!byColumn && !byLabel) return 0;
+  return isUpperCase(heading.line.text) ? 1.5 : 1;
+}
+
+function closedBy(total: Line, open: readonly Named[]): number {
+  const label = named(total);
+  let [found, score] = [-1, 0];
+  for (let at = open.length - 1; at >= 0 && score < 3; at--) {
+    const own = likeness(label, open[at] as Named);
+    if (own > score) [found, score] = [at, own];
+  }
+  return found;
+}
+
+function matchClosers(lines: readonly Line[]): Closers {
+  const closers: Closers = new Map();
+  const open: Named[] = [];
+  for (const [at, line] of lines.entries()) {
+    if (line.kind === 'text' && (line.number || looksLikeTitle(line.text))) open.push(named(line));
+    if (line.kind !== 'total') continue;
+    const found = closedBy(line, open);
+    if (found < 0) continue;
+    // Subtotals close from the inside out. A list that goes on to a later heading is a recap.
+    const next = lines[at + 1];
+    const isRecap = next?.kind === 'total' && closedBy(next, open) > found;
+    const [heading] = open.splice(found, isRecap ? 1 : Infinity);
+    if (heading && !isRecap) closers.set(heading.line, line);
+  }
+  return closers;
+}
+
+/** After the last item's subtotal come recaps without a title, and signatures. An empty section there stays. */
+function skipEnding(lines: readonly Line[], closers: Closers): void {
+  const lastItem = lines.findLastIndex((line) => line.kind === 'item');
+  const firstTotal = lines.findIndex((line, at) => at > lastItem && line.kind === 'total');
+  if (lastItem < 0 || firstTotal < 0) return;
+  const earlier = new Set(
+    lines.slice(0, lastItem).map(({ number, text }) => `${countersOf(number)}|${text}`),
+  );
+  const ending = lines.slice(firstTotal);
+  const lastTotal = ending.findLastIndex((line) => line.kind === 'total');
+  let keptUntil = 0;
+  for (const [at, line] of ending.entries()) {
+    const isNew = !earlier.has(`${countersOf(line.number)}|${line.text}`);
+    if (isNew) keptUntil = Math.max(keptUntil, closers.get(line)?.row ?? 0);
+    if (line.row <= keptUntil || (line.kind !== 'text' && (line.kind !== 'rejected' || line.unit))) continue;
+    skip(line, at < lastTotal || line.source.cells.some(isFigure) ? 'recap' : 'footer');
+  }
+}
+
+/** Marks subtotals and recaps, which are no entries of their own, and tells which section each subtotal closes. */
+export function recogniseTotals(all: readonly Line[]): Closers {
+  skipTitledRecaps(all);
+  const lines = all.filter((line) => line.kind !== 'skipped');
+  findUnlabelledTotals(lines);
+  const closers = matchClosers(lines);
+  skipEnding(lines, closers);
+  return closers;
+}

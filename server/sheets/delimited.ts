@@ -1,0 +1,61 @@
+import { Refusal } from '@cbq/domain/refusal';
+import { isFigure } from '@cbq/domain/sheets/figures';
+import type { Cell, SheetRow } from '@cbq/domain/sheets/grid';
+import { headingOf } from '@cbq/domain/sheets/headings';
+import { type Encoding, ENCODINGS } from '@cbq/domain/sheets/mapping';
+import { isKnownUnit } from '@cbq/domain/units';
+import { analyse } from 'chardet';
+import { type CsvError, type Options, parse } from 'csv-parse/sync';
+
+const SEPARATORS = ['\t', ';', ',', '|'];
+const SAMPLE_LENGTH = 30_000;
+const LENIENT: Options = {
+  relax_quotes: true,
+  relax_column_count: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
+
+// Croatian č is è in windows-1252, and the detector cannot tell them apart, so that one is only ever chosen.
+const DETECTED: readonly string[] = ENCODINGS.filter((name) => name !== 'windows-1252');
+
+export function cleanText(text: string): Cell {
+  return (
+    text
+      .replace(/\r\n?/g, '\n')
+      .replace(/[\0-\x08\x0b-\x1f\u200b\ufeff]/g, '')
+      .trim()
+      .normalize() || undefined
+  );
+}
+
+function decode(bytes: Uint8Array, encoding: Encoding | undefined): string {
+  const name = encoding ?? analyse(bytes).find((match) => DETECTED.includes(match.name))?.name;
+  return new TextDecoder(name).decode(bytes);
+}
+
+/** The separator that leaves the most whole figures, units and headings. Counting commas would fall for `3,5`. */
+function separatorOf(text: string): string {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const scores = SEPARATORS.map((delimiter) => {
+    if (!sample.includes(delimiter)) return -1;
+    const records = parse(sample, { ...LENIENT, delimiter, skip_records_with_error: true });
+    const cells = records.flatMap((record) => (record.length > 1 ? record : [])).map((cell) => cell.trim());
+    return cells.filter((cell) => isFigure(cell) || isKnownUnit(cell) || headingOf(cell)).length;
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? '\t';
+}
+
+/** A CSV file, or text from the clipboard. Every cell stays text, for the figure rules to read. */
+export function readDelimited(bytes: Uint8Array, encoding?: Encoding): SheetRow[] {
+  const decoded = decode(bytes, encoding);
+  if (/^%PDF-|^\{\\rtf|[\0-\x08]/.test(decoded.slice(0, 2000))) throw new Refusal('not_a_spreadsheet');
+  const [hint = '', named] = /^"?sep=(.)"?\r?\n/.exec(decoded) ?? [];
+  const text = decoded.slice(hint.length);
+  try {
+    return parse(text, { ...LENIENT, delimiter: named ?? separatorOf(text) })
+      .map((record, index) => ({ row: index + 1, cells: record.map(cleanText) }))
+      .filter(({ cells }) => cells.some(Boolean));
+  } catch (error) {
+    throw new Refusal('quote_not_closed', { row: Number((error as CsvError).records) + 1 });
+  }
+}
