@@ -1,7 +1,7 @@
 import type { Decimal } from '../decimal';
 import { isInside, isLetter, sameNumber, stepsAfter } from './item-number';
 import { type Line, wholeText } from './lines';
-import type { Block } from './nesting';
+import { type Block, hasItems } from './nesting';
 import { borrowedTitle, paragraphs, type Titled, titled } from './titles';
 import { firstLine, isUpperCase, looksLikeTitle, namesNothing, opensConditions } from './wording';
 
@@ -53,8 +53,6 @@ export function textOfLine(line: Line, more = ''): Titled {
     ? { title: line.shortText, description: paragraphs(line.text, more) }
     : titled(paragraphs(wholeText(line), more));
 }
-
-const hasItems = (block: Block): boolean => block.role === 'item' || block.children.some(hasItems);
 
 function linesOf({ before, line, children, after }: Block): Line[] {
   return [...before, ...(line ? [line] : []), ...children.flatMap(linesOf), ...after];
@@ -164,8 +162,8 @@ function itemEntry(block: Block, leadIn: readonly Line[], neighbourTitle: string
 function isOneItem({ role, line, children, closesAt }: Block): boolean {
   const [only] = children;
   if (!line || children.length !== 1 || only?.role !== 'item' || only.line?.number || closesAt) return false;
-  if (isUnnamed(only)) return true;
   const lead = wholeText(line);
+  if (!lead || isUnnamed(only)) return true;
   const continues = only.before.length > 0 || !/^\p{Lu}\p{Ll}/u.test(only.line?.text ?? '');
   return (
     role === 'lead' &&

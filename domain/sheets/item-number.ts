@@ -15,11 +15,12 @@ export function countersOf(number: string): Counters | undefined {
   const compact = number.replace(/\s/g, '');
   if (!SHAPE.test(compact)) return undefined;
   const parts = compact.match(/\d+|\p{L}+/gu) ?? [];
-  const hasDigits = parts.some(isDigits);
-  const isCounter = (part: string): boolean =>
+  const isCounter = (part: string, at: number): boolean =>
     isDigits(part)
       ? part.length <= 6
-      : part.length === 1 || ROMAN.test(part.toUpperCase()) || (hasDigits && part.length <= 3);
+      : part.length === 1 ||
+        ROMAN.test(part.toUpperCase()) ||
+        (at === 0 && part.length <= 3 && isDigits(parts[1] ?? 'a'));
   if (!parts.every(isCounter)) return undefined;
   const counters = parts.map((part) => (isDigits(part) ? String(Number(part)) : part));
   while (counters.length > 1 && counters.at(-1) === '0') counters.pop();

@@ -123,6 +123,21 @@ function checkFigures(line: Line, { columns, marks }: SheetContext): void {
   else if (line.quantity === null && columns.quantity !== undefined) line.reason = 'no_quantity';
 }
 
+/** A row that is no item may run across the table, as in "Nosivost | 630 | kg". */
+function textAcross(source: SheetRow, { columns, mapped }: SheetContext): string[] {
+  const isDescribed = cellAt(source, columns.description) !== undefined;
+  const elsewhere = [...columns.number, columns.short_text, columns.code];
+  return source.cells.flatMap((cell, column) => {
+    if (cell === undefined || elsewhere.includes(column) || (isDescribed && !mapped.has(column))) return [];
+    const keepsFigure = [columns.description, columns.unit, columns.quantity].includes(column);
+    return keepsFigure && typeof cell === 'number'
+      ? textOf(cell)
+      : isFigure(cell) && !keepsFigure
+        ? []
+        : words(cell);
+  });
+}
+
 function readLine(source: SheetRow, context: SheetContext, aboveHeader: boolean): Line {
   const { columns, marks, recognise } = context;
   const figure = (role: 'quantity' | 'price'): Decimal | null => {
@@ -145,7 +160,7 @@ function readLine(source: SheetRow, context: SheetContext, aboveHeader: boolean)
     : measured && typeof unitCell === 'number'
       ? textOf(unitCell)
       : words(unitCell);
-  const hasNumber = columns.number.some((column) => source.cells[column] !== undefined);
+  const hasNumber = columns.number.some((column) => countersOf(fromDate(textOf(source.cells[column]))));
   const isUnit =
     unitText.length <= UNIT_LENGTH &&
     (measured ||
@@ -163,20 +178,13 @@ function readLine(source: SheetRow, context: SheetContext, aboveHeader: boolean)
   const isItem = measured || unit !== '' || isListed || (oddQuantity && claimsItem);
 
   const { number, stray } = readNumber(source, columns, isItem);
-  const beside = source.cells.filter((cell, column) => {
-    if (column === columns.unit && unitText && !unit) return true;
-    if (isItem || !words(cell) || (description && !context.mapped.has(column))) return false;
-    const isText = column === columns.description || column === columns.short_text || column === columns.code;
-    return !isText && !columns.number.includes(column) && !isFigure(cell);
-  });
-  const technical = !isItem && aboveHeader && description ? textOf(cellAt(source, columns.quantity)) : '';
-  const texts = [...stray, description, ...beside.map(textOf), isFigure(technical) ? technical : ''];
+  const texts = isItem ? [description, unit ? '' : unitText] : textAcross(source, context);
   const line: Line = {
     row: source.row,
     kind: isItem ? 'item' : 'text',
     number,
     shortText,
-    text: [...new Set(texts)].filter(Boolean).join(' '),
+    text: [...new Set([...stray, ...texts])].filter(Boolean).join(' '),
     unit,
     quantity,
     price,
@@ -233,11 +241,12 @@ export function readLines(
     const previous = lines.at(-1);
     const adjoins = previous?.row === source.row - 1;
     const underHeader = recognise && adjoins && previous.reason === 'header';
-    const line = readLine(underHeader ? withoutHeadings(source) : source, context, source.row < headerRow);
+    const visible = underHeader ? withoutHeadings(source) : source;
+    const line = readLine(visible, context, source.row < headerRow);
     line.afterBlank = !adjoins;
 
     let reason: RowReason | undefined;
-    if (source.row === headerRow || (recognise && line.quantity === null && isHeaderRow(source.cells)))
+    if (source.row === headerRow || (recognise && line.quantity === null && isHeaderRow(visible.cells)))
       reason = 'header';
     else if (!recognise) reason = line.aboveHeader ? 'above_header' : undefined;
     else if (isColumnNumberRow(source.cells)) reason = 'column_numbers';
@@ -249,7 +258,7 @@ export function readLines(
       )
         continue;
       if (line.amount && recognise) Object.assign(line, { kind: 'total', reason: 'subtotal' });
-      else reason = line.source === source ? 'no_text' : 'header';
+      else reason = visible === source ? 'no_text' : 'header';
     }
     lines.push(reason ? { ...line, kind: 'skipped', reason, source } : line);
   }

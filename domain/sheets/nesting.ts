@@ -11,6 +11,7 @@ import {
 import type { Line } from './lines';
 import type { Role } from './roles';
 import type { Closers } from './totals';
+import { isUpperCase } from './wording';
 
 /** A heading, lead or item with what stands under it. The sheet itself is the block without a line. */
 export interface Block {
@@ -34,7 +35,7 @@ const countersOf = (block: Block | undefined): Counters => block?.line?.counters
 const isHeading = (block: Block): boolean => block.role === 'heading';
 const isUnnumberedHeading = (block: Block | undefined): boolean =>
   block?.role === 'heading' && block.line !== undefined && !block.line.counters;
-const hasItems = (block: Block): boolean => block.role === 'item' || block.children.some(hasItems);
+export const hasItems = (block: Block): boolean => block.role === 'item' || block.children.some(hasItems);
 
 /** The blocks from the sheet down to the latest row. Each method answers with the depth of a new block's parent. */
 class Path {
@@ -67,28 +68,28 @@ class Path {
     );
   }
 
-  /** An empty heading takes what follows, unless it is one of a run of conditions. */
-  private adopts(counters: Counters, heading: boolean): boolean {
+  /** An empty heading takes what follows: "2. ZEMLJANI RADOVI" over item 3 is no run of two. */
+  private adopts({ line, role }: Block): boolean {
     const { top } = this;
     if (!isHeading(top) || top.closed || top.children.length > 0 || !top.line) return false;
     if (!top.line.counters) return true;
-    return !heading && stepsAfter(counters, countersOf(top)) !== 1;
+    const counters = line?.counters ?? [];
+    const isNextOfItsRun = stepsAfter(counters, top.line.counters) === 1;
+    return (
+      role !== 'heading' && (!isNextOfItsRun || (counters.length === 1 && !isUpperCase(line?.text ?? '')))
+    );
   }
 
-  private siblingOf(counters: Counters, heading: boolean): number {
-    const steps = (block: Block): number => stepsAfter(counters, countersOf(block));
-    const alike = (block: Block): boolean => isHeading(block) === heading;
+  /** The depth of the block that this number follows on. A heading follows a heading where it can. */
+  private predecessorOf(counters: Counters, heading: boolean): number {
+    const steps = (block: Block | undefined): number => stepsAfter(counters, countersOf(block));
+    const alike = (block: Block): boolean =>
+      isHeading(block) === heading && sameStyle(counters, countersOf(block));
     const exact = this.deepest((block) => steps(block) === 1 && alike(block));
     if (exact >= 0) return exact;
     const unlike = this.deepest((block) => steps(block) === 1);
-    const nearer = this.deepest((block) => alike(block) && sameStyle(counters, countersOf(block)));
-    const isEmpty =
-      unlike >= 0 && !heading && this.blocks[unlike] === this.top && isHeading(this.top) && !this.top.closed;
-    return unlike >= 0 && nearer > unlike && (!heading || steps(this.blocks[nearer] as Block) > 0)
-      ? nearer
-      : isEmpty && counters.length === 1
-        ? -1
-        : unlike;
+    const nearer = this.deepest(alike);
+    return unlike >= 0 && nearer > unlike && (!heading || steps(this.blocks[nearer]) > 0) ? nearer : unlike;
   }
 
   /** Under the section whose number this one carries on, or under an unnumbered heading there. */
@@ -99,44 +100,51 @@ class Path {
     return depth;
   }
 
-  parentOfNumbered(counters: Counters, heading: boolean): number {
-    const last = this.blocks.length - 1;
-    if (this.adopts(counters, heading)) return last;
-    const sibling = this.siblingOf(counters, heading);
-    if (sibling >= 0) return sibling - 1;
-    const outer = this.outerOf(counters);
-    if (outer >= 0) return outer;
-    if (isLetter(counters)) return this.deepestOpen();
-
+  /** For a number that neither follows on another nor extends one: a new run, or a slip of the author's. */
+  private parentOfStranger(line: Line, counters: Counters, heading: boolean): number {
     const { top } = this;
+    const last = this.blocks.length - 1;
     const isEmptyHeading = last > 0 && isHeading(top) && !top.closed && !hasItems(top);
-    const repeats = sameNumber(counters, countersOf(top)) && top.line?.text === this.incoming;
-    const endsEmptyRun = this.blocks[last - 1]?.children
-      .slice(-2, -1)
-      .some((block) => !hasItems(block) && stepsAfter(countersOf(top), countersOf(block)) > 0);
+    const repeatsTop = sameNumber(counters, countersOf(top)) && top.line?.text === line.text;
+    const beforeTop = this.blocks[last - 1]?.children.at(-2);
+    const endsConditions =
+      beforeTop && !hasItems(beforeTop) && stepsAfter(countersOf(top), countersOf(beforeTop)) > 0;
+    if (isEmptyHeading && !repeatsTop && (!heading || (startsRun(counters) && !endsConditions))) return last;
+
     const alike = (block: Block): boolean =>
       isHeading(block) === heading && sameStyle(counters, countersOf(block));
-    if (isEmptyHeading && !repeats && (!heading || (startsRun(counters) && !endsEmptyRun))) return last;
     const earlier = this.deepest((block) => alike(block) && stepsAfter(counters, countersOf(block)) > 0);
     const peer = earlier >= 0 ? earlier : this.deepest(alike);
     if (peer >= 0) return peer - 1;
     if (!heading) return this.deepestOpen(isHeading);
-    if (isEmptyHeading) return endsEmptyRun ? last - 1 : last;
-    // A new kind of heading after items: beside the heading that held them.
+    if (isEmptyHeading) return endsConditions ? last - 1 : last;
     const holder = this.deepest((block) => isHeading(block) && block.line?.counters !== undefined);
     return holder >= 0 ? holder - 1 : this.floor;
   }
 
-  /** The text of the line that is being placed. */
-  incoming = '';
+  parentOfNumbered(block: Block): number {
+    const { line } = block;
+    const counters = countersOf(block);
+    const outer = this.outerOf(counters);
+    // 2.3. after an empty 2.1. skips a number, and is not inside it.
+    const isBesideTop = counters.length > 1 && stepsAfter(counters, countersOf(this.top)) > 0;
+    if (!line || (this.adopts(block) && !isBesideTop)) return this.blocks.length - 1;
+    const predecessor = this.predecessorOf(counters, isHeading(block));
+    if (predecessor >= 0) return predecessor - 1;
+    if (outer >= 0) return outer;
+    return isLetter(counters) ? this.deepestOpen() : this.parentOfStranger(line, counters, isHeading(block));
+  }
 
-  /** Where the rows that it heads would go, but beside the `replaces` unnumbered headings before it. */
-  parentOfUnnumbered(first: Line | undefined, firstIsHeading: boolean, replaces: number): number {
-    const numbered = first?.counters && !isLetter(first.counters);
-    let depth = numbered ? this.parentOfNumbered(first.counters ?? [], firstIsHeading) : this.deepestOpen();
-    for (let left = replaces; left > 0 && depth > this.floor; left--) {
-      const block = this.blocks[depth] as Block;
-      if (block.line?.counters || block.children.length === 0) break;
+  /** Where the rows under it would go, but beside the unnumbered blocks that it takes over from. */
+  parentOfUnnumbered(block: Block, following: readonly Block[]): number {
+    const run = following.findIndex((next) => !isUnnumberedHeading(next));
+    const first = following[run];
+    const isNumbered = first?.line?.counters && !isLetter(first.line.counters);
+    let depth = isNumbered ? this.parentOfNumbered(first) : this.deepestOpen();
+    const replaced = isHeading(block) ? Math.max(run, 0) + 1 : Number(this.blocks[depth]?.role === 'lead');
+    for (let left = replaced; left > 0 && depth > this.floor; left--) {
+      const holder = this.blocks[depth] as Block;
+      if (holder.line?.counters || holder.children.length === 0) break;
       depth--;
     }
     return depth;
@@ -173,39 +181,35 @@ export function nest(lines: readonly Line[], roles: Map<Line, Role>, closers: Cl
     prose = [];
   };
 
-  for (const [at, line] of lines.entries()) {
+  const blocks = lines.flatMap((line): Block[] => {
     const role = line.kind === 'item' ? 'item' : roles.get(line);
-    if (role === 'prose') prose.push(line);
-    else if (!role) {
+    if (!role || role === 'prose') return [];
+    return [
+      {
+        line,
+        role,
+        before: [],
+        after: [],
+        children: [],
+        closesAt: closers.get(line)?.row,
+        closed: role === 'item',
+      },
+    ];
+  });
+
+  let next = 0;
+  for (const line of lines) {
+    const block = blocks[next];
+    if (line.kind === 'total') {
       endProse();
       path.close(line);
-    } else {
-      path.incoming = line.text;
-      let depth: number;
-      if (line.counters) depth = path.parentOfNumbered(line.counters, role === 'heading');
-      else if (role === 'item') depth = path.parentOfItem();
-      else {
-        let [next, run] = [at + 1, 1];
-        for (
-          ;
-          lines[next]?.kind === 'text' &&
-          (!lines[next]?.counters || roles.get(lines[next] as Line) === 'prose');
-          next++
-        )
-          if (roles.get(lines[next] as Line) === 'heading') run++;
-        const first = lines[next];
-        depth = path.parentOfUnnumbered(
-          first,
-          first !== undefined && roles.get(first) === 'heading',
-          role === 'heading' ? run : Number(path.blocks[path.parentOfItem()]?.role === 'lead'),
-        );
-      }
-      const closesAt = closers.get(line)?.row;
-      path.add(
-        { line, role, before: prose, after: [], children: [], closesAt, closed: role === 'item' },
-        depth,
-      );
-      prose = [];
+    } else if (block?.line !== line) prose.push(line);
+    else {
+      next++;
+      [block.before, prose] = [prose, []];
+      if (line.counters) path.add(block, path.parentOfNumbered(block));
+      else if (block.role === 'item') path.add(block, path.parentOfItem());
+      else path.add(block, path.parentOfUnnumbered(block, blocks.slice(next, next + DEEPEST)));
     }
   }
   endProse();

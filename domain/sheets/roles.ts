@@ -74,7 +74,12 @@ function isUnnumberedHeading(line: Line, around: Surroundings): boolean {
   if (landmark.counters && !isLetter(landmark.counters)) {
     if (!setApart || trailsItem || (around.awaitsQuantity && !upper)) return false;
     if (around.landmarkRole === 'heading')
-      return upper && between.length === 0 && !around.awaitsQuantity && around.previousRole !== 'prose';
+      return (
+        upper &&
+        between.length === 0 &&
+        !around.awaitsQuantity &&
+        (afterSection || around.previousRole !== 'prose')
+      );
     const limit = afterSection
       ? Infinity
       : upper || !insideItem
@@ -129,7 +134,7 @@ export function assignRoles(
     return false;
   };
 
-  let [insideItem, awaitsQuantity] = [false, false];
+  let [insideItem, awaitsQuantity, sectionTitle] = [false, false, ''];
   for (const [at, line] of lines.entries()) {
     if (line.kind === 'text' && !roles.has(line)) {
       const next = landmarks[at] ?? lines.length;
@@ -148,13 +153,20 @@ export function assignRoles(
       const mayHead =
         !line.aboveHeader ||
         (headerRepeats && !lines[at + 1]?.aboveHeader && around.landmarkRole !== 'heading');
-      if (mayHead && looksLikeTitle(wholeText(line)) && isUnnumberedHeading(line, around))
+      // After its conditions, a section's title is often printed again.
+      if (
+        mayHead &&
+        line.text !== sectionTitle &&
+        looksLikeTitle(wholeText(line)) &&
+        isUnnumberedHeading(line, around)
+      )
         roles.set(line, 'heading');
       else if (!line.aboveHeader && !namesNothing(line.text) && isSharedText(around, lettersRestart(next)))
         roles.set(line, 'lead');
       else roles.set(line, 'prose');
     }
     const role = roles.get(line);
+    if (role === 'heading' && line.counters) sectionTitle = line.text;
     if (line.kind === 'total' || (role === 'heading' && line.counters)) insideItem = awaitsQuantity = false;
     else if (line.number && role !== 'prose' && !line.aboveHeader)
       [insideItem, awaitsQuantity] = [true, role === 'lead'];

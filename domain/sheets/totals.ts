@@ -1,6 +1,6 @@
 import { foldText } from '../text';
 import { isFigure } from './figures';
-import { countersOf, isInside, sameNumber } from './item-number';
+import { countersOf, isInside, startsRun, stepsAfter } from './item-number';
 import { type Line, wholeText } from './lines';
 import { firstLine, isUpperCase, looksLikeTitle, opensRecap, plainWords, withoutTotalWords } from './wording';
 
@@ -11,6 +11,8 @@ interface Named {
   line: Line;
   number: string;
   title: string;
+  /** It is next in number after a heading that no subtotal has closed. */
+  followsOpen?: boolean;
 }
 
 const named = (line: Line): Named => ({
@@ -61,58 +63,67 @@ function headsWhatFollows(lines: readonly Line[], at: number): boolean {
     if (line.kind !== 'item') continue;
     if (counters && nextNumber && isInside(nextNumber, counters)) return true;
     sum += Number(line.quantity) * Number(line.price);
-    if (Math.abs(sum - amount) < 0.5) return true;
+    if (sum > 0 && Math.abs(sum - amount) < 0.5) return true;
   }
   return false;
 }
 
-/** A subtotal need not say so: it may only repeat its section's title beside an amount. */
+/** Whether the rows below start this heading's content, which they do not after a subtotal. */
+function opensRows(lines: readonly Line[], at: number): boolean {
+  const next = lines.slice(at + 1, at + 500).find((line) => line.kind !== 'text' || line.counters);
+  if (!next || next.kind === 'total') return false;
+  if (next.kind !== 'text' || !next.counters) return true;
+  return startsRun(next.counters) || isInside(next.counters, lines[at]?.counters ?? []);
+}
+
+/** A subtotal need not say so: it may only repeat its section's title, with an amount or without. */
 function findUnlabelledTotals(lines: readonly Line[]): void {
-  const seen = new Set<string>();
+  const seenAt = new Map<string, number>();
+  let lastItem = -1;
   for (const [at, line] of lines.entries()) {
+    if (line.kind === 'item') lastItem = at;
     if (line.kind !== 'text' || firstLine(wholeText(line)).length > 200) continue;
     const { number, title } = named(line);
-    const repeats = seen.has(`${number}|${title}`);
-    const namesHeading = repeats || seen.has(title) || (number !== '' && seen.has(`${number}|`));
-    if (line.amount) {
+    const keys = [`${number}|${title}`, title, ...(number ? [`${number}|`] : [])];
+    const repeats = (seenAt.get(`${number}|${title}`) ?? Infinity) < lastItem;
+    if (!line.amount) {
+      if (repeats && number && isUpperCase(line.text) && !opensRows(lines, at)) skip(line, 'subtotal');
+    } else if ((repeats && !opensRows(lines, at)) || !headsWhatFollows(lines, at)) {
       const amongTotals = [lines[at - 1], lines[at + 1]].some(
         (other) => !other || other.kind === 'total' || (other.kind === 'text' && other.amount),
       );
-      if (repeats || !headsWhatFollows(lines, at)) {
-        if (namesHeading || amongTotals || line.aboveHeader) skip(line, 'subtotal');
-        else Object.assign(line, { reason: 'amount_without_quantity', value: line.amount.toFixed(2) });
-      }
-    } else if (line.amount === 0 && repeats && number && looksLikeTitle(line.text)) {
-      const opens = lines[at + 1]?.kind === 'item' || headsWhatFollows(lines, at);
-      if (!opens) skip(line, 'subtotal');
+      if (amongTotals || line.aboveHeader || keys.some((key) => seenAt.has(key))) skip(line, 'subtotal');
+      else Object.assign(line, { reason: 'amount_without_quantity', value: line.amount.toFixed(2) });
     }
-    if (line.kind === 'text') seen.add(`${number}|${title}`).add(title).add(`${number}|`);
+    if (line.kind === 'text') for (const key of keys) seenAt.set(key, at);
   }
 }
 
-/** 3 for number and title, 2 for the title, 1 for the number. */
+/** How surely a subtotal names a heading. Authors copy subtotals and forget the number, so the title counts more. */
+const LIKENESS = { whole: 6, title: 5, upperCaseNumber: 4, unnumberedTitle: 3, number: 2, none: 0 };
+
 function likeness(total: Named, heading: Named): number {
   const label = `${total.number} ${total.title}`.trim();
-  if (label && label === `${heading.number} ${heading.title}`.trim()) return 3;
-  if (
-    heading.title.length > 3 &&
-    (total.title === heading.title || total.title.endsWith(` ${heading.title}`))
-  )
-    return heading.number && countersOf(total.title.slice(0, -heading.title.length)) ? 2.5 : 2;
-  if (!heading.number || !looksLikeTitle(firstLine(wholeText(heading.line)))) return 0;
-  const byColumn =
-    total.line.number && sameNumber(countersOf(total.line.number) ?? [], heading.line.counters ?? ['']);
-  const byLabel =
-    label === heading.number ||
-    (label.startsWith(`${heading.number} `) && /^\D{3}/.test(label.slice(heading.number.length + 1)));
-  if (!byColumn && !byLabel) return 0;
-  return isUpperCase(heading.line.text) ? 1.5 : 1;
+  if (label && label === `${heading.number} ${heading.title}`.trim()) return LIKENESS.whole;
+  if (heading.title.length > 3 && ` ${total.title}`.endsWith(` ${heading.title}`))
+    return heading.number ? LIKENESS.title : LIKENESS.unnumberedTitle;
+
+  const inColumn = total.number !== '' && total.number === heading.number;
+  const inLabel =
+    `${label} `.startsWith(`${heading.number} `) && !/^ \d/.test(label.slice(heading.number.length));
+  if (!heading.number || !(inColumn || inLabel) || !looksLikeTitle(firstLine(wholeText(heading.line))))
+    return LIKENESS.none;
+  // Had it been a section, a subtotal would have closed the one before it.
+  return (
+    (isUpperCase(heading.line.text) ? LIKENESS.upperCaseNumber : LIKENESS.number) -
+    (heading.followsOpen ? 0.5 : 0)
+  );
 }
 
 function closedBy(total: Line, open: readonly Named[]): number {
   const label = named(total);
   let [found, score] = [-1, 0];
-  for (let at = open.length - 1; at >= 0 && score < 3; at--) {
+  for (let at = open.length - 1; at >= 0 && score < LIKENESS.whole; at--) {
     const own = likeness(label, open[at] as Named);
     if (own > score) [found, score] = [at, own];
   }
@@ -123,7 +134,14 @@ function matchClosers(lines: readonly Line[]): Closers {
   const closers: Closers = new Map();
   const open: Named[] = [];
   for (const [at, line] of lines.entries()) {
-    if (line.kind === 'text' && (line.number || looksLikeTitle(line.text))) open.push(named(line));
+    const isConditionsTitle = line.aboveHeader && lines[at + 1]?.aboveHeader;
+    if (
+      line.kind === 'text' &&
+      (line.number || (!isConditionsTitle && looksLikeTitle(firstLine(line.text))))
+    ) {
+      const before = open.findLast((other) => other.line.counters)?.line.counters;
+      open.push({ ...named(line), followsOpen: stepsAfter(line.counters ?? [], before ?? ['']) === 1 });
+    }
     if (line.kind !== 'total') continue;
     const found = closedBy(line, open);
     if (found < 0) continue;

@@ -33,16 +33,20 @@ const MEASURE =
 export const namesNothing = (text: string): boolean =>
   !/[\p{L}\d]/u.test(text) || MEASURE.test(opening(text));
 
+const SENTENCE =
+  /\b(?:je|su|se|ce|treba\w*|mora\w*|podrazum\w+|obuhva\w+|ukljuc\w+|jednakovrijed\w+|ponudeno|shall|must|is|are)\b|!|__/;
+
 /** Short, and not a sentence, a list entry or a line of technical data. */
 export function looksLikeTitle(text: string): boolean {
   if (text.length > UPPER_CASE_TITLE_LENGTH || isBullet(text) || !/\p{L}{2}/u.test(text)) return false;
   if (/=|:\s*\S/.test(text) || opensConditions(text) || namesNothing(text)) return false;
+  if (SENTENCE.test(opening(text))) return false;
   return isUpperCase(text) || (text.length <= TITLE_LENGTH && !/[.,;]$|\n/.test(text));
 }
 
 /** A title that names a kind of works, and so heads a section however it is written. */
 export const namesTrade = (text: string): boolean =>
-  text.length <= 60 && /\b(?:radovi|instalacije|works)\b/.test(foldText(text));
+  text.length <= 60 && /\b(?:radovi|works)\b|^(?:\w+e |elektro)?instalacije$/.test(foldText(text));
 
 const TOTAL_WORDS =
   /\b(?:(?:sve)?ukupno|sveukup\w+|ukupn\w+ (?:cijena|iznos|vrijednost)|svega|skupaj|zbroj|meduzbroj|(?:sub|grand|sous)?[- ]?total|carried forward)\b/g;
