@@ -56,6 +56,3 @@ export function atomsOf(text: string): Atom[] {
 export const wordsOf = (text: string): string[] => atomsOf(text).map((atom) => atom.text);
 
 export const wordSet = (text: string): Set<string> => new Set(wordsOf(text));
-
-/** Words that a query may hold and an item may lack. */
-export const SMALL_WORDS = wordSet('i ili te u na za od do s sa iz o po uz kod kroz prema / x');

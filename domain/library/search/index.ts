@@ -25,8 +25,8 @@ const sameTexts = (a: Searchable, b: Searchable): boolean =>
 export class LibraryIndex<T extends Searchable> {
   private index = new TextIndex<T>();
   private latestSync = 0;
-  /** The last search that had to correct its words, so that its results are highlighted in the same way. */
-  private stretched?: { query: string; reach: Reach };
+  /** How far the last search reached, so that its results are highlighted in the same way. */
+  private lastSearch?: { query: string; reach: Reach };
 
   /**
    * Brings the index in line with `items`, yielding its progress (0..1) after each small slice of work.
@@ -63,22 +63,20 @@ export class LibraryIndex<T extends Searchable> {
   search(query: string, options: SearchOptions<T> = {}): SearchResult<T> {
     const { index } = this;
     const attempt = (reach: Reach): SearchResult<T> => {
-      this.stretched = { query, reach };
+      this.lastSearch = { query, reach };
       const clauses = parseQuery(query, reach, index.vocabulary);
       const scores = scoreClauses(index, clauses, reach === 'nearest' ? 'any' : 'all');
       if (clauses.length === 0) scores.slots = [...index.slots.values()];
       return { ...rank(index, withCodes(index, query, scores), options), complete: reach !== 'nearest' };
     };
     const strict = attempt('strict');
-    if (strict.total > 0 || query.trim() === '') return strict;
-    const lenient = attempt('lenient');
-    return lenient.total > 0 ? lenient : attempt('nearest');
+    return strict.total > 0 || query.trim() === '' ? strict : attempt('nearest');
   }
 
   /** Finds in any text the ranges that the query matches, for highlighting. */
   matcher(query: string): Matcher {
-    if (this.stretched?.query !== query) this.search(query, { limit: 0 });
-    return highlighter(parseQuery(query, this.stretched?.reach ?? 'strict', this.index.vocabulary));
+    if (this.lastSearch?.query !== query) this.search(query, { limit: 0 });
+    return highlighter(parseQuery(query, this.lastSearch?.reach ?? 'strict', this.index.vocabulary));
   }
 
   /** Swaps in the slot's newer row, or empties the slot when its texts changed. Returns the work. */

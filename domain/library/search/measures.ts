@@ -19,6 +19,14 @@ const SAME_MARKS = new Map([
   ['cat', ['kat', 'kategorije']],
 ]);
 
+const SAME_UNITS = new Map([
+  ['l', ['lit', 'litara', 'litre', 'litra']],
+  ['m', ['metara', 'metra']],
+  ['bar', ['bara']],
+  ['t', ['tona', 'tone']],
+  ['p', ['polni', 'polna']],
+]);
+
 /** How many atoms from `start` make one term with a number in it, or 0. */
 export function measureLength(atoms: Atom[], start: number): number {
   const text = (at: number): string => atoms[at]?.text ?? '';
@@ -41,9 +49,12 @@ function equivalents(atoms: string[]): string[][] {
   const last = atoms.at(-1) ?? '';
   const found = (SAME_MARKS.get(first) ?? []).map((mark) => [mark, ...afterFirst]);
 
-  // "Ø20" and "3x1,5" seldom spell out their unit, and "DN 25/32" is no product.
+  for (const unit of SAME_UNITS.get(last) ?? []) found.push([...atoms.slice(0, -1), unit]);
+
+  // "Ø20" and "3x1,5" seldom spell out their unit.
   const isProduct = atoms.includes('x');
   if (UNITS.has(last) && (isProduct || (MARKS.has(first) && last === 'mm'))) found.push(atoms.slice(0, -1));
+  // An opening is 90/210 or 90x210, but 5/16 is an inch size and 5x16 a cable.
   const numbers = atoms.filter(isNumber);
   if (isNumber(first) && numbers.length > 1 && numbers.every((number) => Number(number) >= 40))
     found.push(atoms.map((atom) => (atom === 'x' ? '/' : atom === '/' ? 'x' : atom)));

@@ -1,22 +1,158 @@
-import type { Matcher, Searchable } from '.';
+import { foldText } from '../../text';
+import { OPENING_WORDS } from './common-words';
+import { excerpt, type Span, type Word } from './excerpt';
+import type { Matcher, Range } from './highlight';
+import { comparisonKeys, lookAlikes, type Wording } from './look-alikes';
+import type { Searchable } from './text-index';
 
-export interface Span {
-  text: string;
-  mark?: 'match' | 'differs';
+export type { Span };
+
+export interface Preview {
+  title: Span[];
+  detail: Span[];
 }
 
-export function previewResults(items: Searchable[], match: Matcher): { title: Span[]; detail: Span[] }[] {
-  return items.map((item) => {
-    const title: Span[] = [];
-    let at = 0;
-    for (const [start, end] of match(item.short_text)) {
-      title.push(
-        { text: item.short_text.slice(at, start) },
-        { text: item.short_text.slice(start, end), mark: 'match' },
-      );
-      at = end;
+const TITLE_ROOM = 80;
+const DETAIL_ROOM = 90;
+const LONGEST_WORD = 40;
+/** Of a longer description only this much is read from each end. */
+const READ_FROM_EACH_END = 3000;
+const COMPARED_WITH = 4;
+
+const WORTH = { differingFigure: 21, match: 20, differs: 19, subject: 18, size: 17, end: 14 };
+
+interface Text {
+  line: string;
+  words: string[];
+  keys: string[];
+}
+
+const UNBROKEN = new RegExp(`\\S{1,${LONGEST_WORD}}`, 'g');
+
+function textOf(written: string): Text {
+  const read =
+    written.length > 2 * READ_FROM_EACH_END
+      ? `${written.slice(0, READ_FROM_EACH_END)} … ${written.slice(-READ_FROM_EACH_END)}`
+      : written;
+  const words = read.match(UNBROKEN) ?? [];
+  return { line: words.join(' '), words, keys: comparisonKeys(words) };
+}
+
+function matchedWords(words: string[], ranges: Range[]): Word[] {
+  let end = -1;
+  let next = 0;
+  return words.map((text) => {
+    const start = end + 1;
+    end = start + text.length;
+    while ((ranges[next]?.[1] ?? Infinity) <= start) next++;
+    const matches: Word['matches'] = [];
+    for (let at = next, range = ranges[at]; range && range[0] < end; range = ranges[++at])
+      matches.push([Math.max(range[0], start) - start, Math.min(range[1], end) - start]);
+    return { text, matches, differs: false, worth: -Infinity };
+  });
+}
+
+const hasFigures = (text: string): boolean => /\d/.test(text);
+const isTelling = (key: string): boolean => /[a-z\dÀ-ɏ]/.test(key) && !OPENING_WORDS.has(foldText(key));
+
+/** Enough of a matched word to know it again in another case. */
+const gist = ({ text, matches }: Word): string => foldText(text.slice(matches[0]?.[0])).slice(0, 3);
+
+function raise(word: Word | undefined, worth: number): void {
+  if (word) word.worth = Math.max(word.worth, worth);
+}
+
+/** Raises the first of each matched word. */
+function raiseMatches(words: Word[]): void {
+  const raised = new Set<string>();
+  for (const word of words)
+    if (word.matches.length > 0 && !raised.has(gist(word))) {
+      raised.add(gist(word));
+      raise(word, WORTH.match);
     }
-    title.push({ text: item.short_text.slice(at) });
-    return { title, detail: [] };
+}
+
+/**
+ * Marks the words that the nearest look-alike lacks, and raises the first of them and the last figure.
+ * A further look-alike adds its own only if it has all that is raised so far. `isShown` words are passed over.
+ */
+function raiseDifferences(
+  words: Word[],
+  keys: string[],
+  others: Set<string>[],
+  isShown?: (at: number) => boolean,
+): void {
+  const raised: string[] = [];
+  for (const other of others) {
+    if (raised.some((key) => !other.has(key))) continue;
+    const own = keys.flatMap((key, at) => (!other.has(key) && isTelling(key) && !isShown?.(at) ? [at] : []));
+    // Where nearly everything differs, marking it says nothing.
+    if (own.length * 2 <= words.length) for (const at of own) (words[at] as Word).differs = true;
+    const figure = own.findLast((at) => hasFigures(keys[at] ?? ''));
+    for (const at of [own[0], figure]) {
+      if (at === undefined) continue;
+      raise(words[at], at === figure ? WORTH.differingFigure : WORTH.differs);
+      raised.push(keys[at] ?? '');
+    }
+  }
+}
+
+function titleSpans({ line, words: texts, keys }: Text, others: Wording[], match: Matcher): Span[] {
+  const words = matchedWords(texts, match(line));
+  const subjectFrom = (start: number): Word | undefined =>
+    words[keys.findIndex((key, at) => at >= start && isTelling(key))];
+  raiseMatches(words);
+  raiseDifferences(
+    words,
+    keys,
+    others.map((other) => other.title),
+  );
+  raise(subjectFrom(0), WORTH.subject);
+  // A sub-item's own words follow its parent's, after a slash.
+  raise(subjectFrom(texts.lastIndexOf('/') + 1), WORTH.subject);
+  raise(
+    words.findLast((word) => hasFigures(word.text)),
+    WORTH.size,
+  );
+  raise(words.at(-1), WORTH.end);
+  return excerpt(words, TITLE_ROOM);
+}
+
+function detailSpans(description: Text, title: Text, others: Wording[], match: Matcher): Span[] {
+  const ranges = match(description.line, title.line);
+  if (ranges.length === 0 && others.length === 0) return [];
+  const words = matchedWords(description.words, ranges);
+  const inTitle = new Set(title.words);
+  raiseMatches(words);
+  raiseDifferences(
+    words,
+    description.keys,
+    others.map((other) => other.all),
+    (at) => inTitle.has(description.words[at] ?? ''),
+  );
+  return words.some((word) => word.worth > 0) ? excerpt(words, DETAIL_ROOM) : [];
+}
+
+/**
+ * Two lines of title and one of detail for each result, chosen so that the results can be told apart.
+ * The detail is what sets the description apart from look-alikes in the list, and any match that the title lacks.
+ */
+export function previewResults(items: Searchable[], match: Matcher): Preview[] {
+  const texts = items.map((item) => ({
+    title: textOf(item.short_text),
+    description: textOf(item.description),
+  }));
+  const alike = lookAlikes(
+    texts.map(({ title, description }) => ({
+      title: new Set(title.keys),
+      all: new Set(title.keys.concat(description.keys)),
+    })),
+  );
+  return texts.map(({ title, description }, at) => {
+    const others = alike[at]?.slice(0, COMPARED_WITH) ?? [];
+    return {
+      title: titleSpans(title, others, match),
+      detail: detailSpans(description, title, others, match),
+    };
   });
 }

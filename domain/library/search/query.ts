@@ -1,6 +1,8 @@
-import { atomsOf, SMALL_WORDS } from './atoms';
+import { foldText } from '../../text';
+import { atomsOf } from './atoms';
+import { SMALL_WORDS } from './common-words';
 import { measureLength, measureReadings, unfinishedMeasure } from './measures';
-import { frequency, plainReadings, reading, type Reading, QUALITY, wordReadings } from './readings';
+import { frequency, plainReadings, reading, type Reading, QUALITY, scaled, wordReadings } from './readings';
 import { guessedTradeWord, tradeNames } from './trade-words';
 import { occurrences, type Vocabulary } from './vocabulary';
 import { inflections } from './word-forms';
@@ -12,11 +14,13 @@ export interface Clause {
   readings: Reading[];
 }
 
-/** How far a query is stretched: as typed, with every word open to a slip, or for the nearest items. */
-export type Reach = 'strict' | 'lenient' | 'nearest';
+/** For the nearest items a query is stretched: any word may be a slip, and a last number unfinished. */
+export type Reach = 'strict' | 'nearest';
 
 interface Part {
   typed: string;
+  /** Its letters as typed, where "dj" may be a slip and not a đ. */
+  letters: string;
   atoms: string[];
   isMeasure: boolean;
 }
@@ -33,7 +37,8 @@ function partsOf(query: string): Part[] {
     const own = atoms.slice(at, (at += length || 1));
     const start = query.lastIndexOf(' ', own[0]?.start) + 1;
     const typed = query.slice(start).split(' ', 1).join('');
-    parts.push({ typed, atoms: own.map((atom) => atom.text), isMeasure: length > 0 });
+    const letters = foldText(query.slice(own[0]?.start, own[0]?.end));
+    parts.push({ typed, letters, atoms: own.map((atom) => atom.text), isMeasure: length > 0 });
   }
   return parts;
 }
@@ -51,11 +56,21 @@ function unglued(word: string, vocabulary: Vocabulary): string[] | undefined {
   return best;
 }
 
-function ownReadings(word: string, isKnown: boolean, reach: Reach, vocabulary: Vocabulary): Reading[] {
-  const readings = wordReadings(word, vocabulary, { isKnown, lenient: reach !== 'strict' });
+function ownReadings(
+  { atoms: [word = ''], letters }: Part,
+  isKnown: boolean,
+  reach: Reach,
+  vocabulary: Vocabulary,
+): Reading[] {
+  const readings = wordReadings(word, vocabulary, { letters, isKnown, isLoose: reach === 'nearest' });
   const isUnheardOf = !isKnown && frequency(plainReadings(word, vocabulary)) === 0;
   return isUnheardOf ? [...readings, ...guessedTradeWord(word, vocabulary)] : readings;
 }
+
+/** Where the library itself uses a word, that word leads its synonyms by more. */
+const OWN_WORD_FIRST = 0.85;
+const isInUse = (word: string, vocabulary: Vocabulary): boolean =>
+  occurrences(inflections(word, vocabulary)) > 20;
 
 function clausesOf(parts: Part[], reach: Reach, vocabulary: Vocabulary): Clause[] {
   const words = parts.map(({ atoms }) => atoms.join(' '));
@@ -64,7 +79,8 @@ function clausesOf(parts: Part[], reach: Reach, vocabulary: Vocabulary): Clause[
   const share = (start: number, length: number, readings: Reading[]): void =>
     shared.slice(start, start + length).forEach((list) => list.push(...readings));
   words.forEach((word, at) => {
-    for (const { length, readings } of tradeNames(words.slice(at), vocabulary)) share(at, length, readings);
+    for (const { length, readings } of tradeNames(words.slice(at), vocabulary))
+      share(at, length, scaled(readings, isInUse(word, vocabulary) ? OWN_WORD_FIRST : 1));
     const next = words[at + 1];
     if (!next || SMALL_WORDS.has(word) || SMALL_WORDS.has(next)) return;
     share(at, 2, plainReadings(word + next, vocabulary));
@@ -72,7 +88,8 @@ function clausesOf(parts: Part[], reach: Reach, vocabulary: Vocabulary): Clause[
   });
 
   const hasSubject = words.some((word) => !SMALL_WORDS.has(word));
-  return parts.flatMap(({ typed, atoms, isMeasure }, at): Clause[] => {
+  return parts.flatMap((part, at): Clause[] => {
+    const { typed, atoms, isMeasure } = part;
     const [word = '', together = []] = [words[at], shared[at]];
     if (isMeasure) {
       const unfinished = reach === 'nearest' && at === parts.length - 1;
@@ -80,7 +97,7 @@ function clausesOf(parts: Part[], reach: Reach, vocabulary: Vocabulary): Clause[
       return [{ typed, readings: [...measureReadings(atoms, vocabulary), ...guide] }];
     }
     if (hasSubject && SMALL_WORDS.has(word)) return [];
-    const readings = [...ownReadings(word, together.length > 0, reach, vocabulary), ...together];
+    const readings = [...ownReadings(part, together.length > 0, reach, vocabulary), ...together];
     const isExplained = readings.some(
       ({ steps, quality }) => steps.length === 1 && quality >= QUALITY.inside,
     );

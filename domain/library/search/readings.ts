@@ -1,3 +1,4 @@
+import { OPENING_WORDS } from './common-words';
 import { corrections, farCorrections, wordsWithLetters } from './typos';
 import { occurrences, type Term, type Vocabulary } from './vocabulary';
 import { inflections, relatives, respellings, stemsOf } from './word-forms';
@@ -54,14 +55,20 @@ function compounds(word: string, vocabulary: Vocabulary): Term[] {
 /** The word as it was typed, in any case, or as the beginning of a longer one. */
 export function plainReadings(word: string, vocabulary: Vocabulary): Reading[] {
   const begun = vocabulary.startingWith(word);
-  // One or two letters are seldom a whole word, and "bet" is not a form of "beta".
   const forms = inflections(word, vocabulary);
-  const unfinished = occurrences(begun) > 20 * occurrences(forms);
-  const whole = unfinished && word.length <= 4 ? QUALITY.begun : 1;
+  // "bet" is far more often the start of beton than a form of "beta".
+  const isUnfinished = word.length <= 4 && occurrences(begun) > 20 * occurrences(forms);
+  const whole = isUnfinished ? QUALITY.begun : 1;
+  // "pol" more likely starts the thing wanted, polica, than the polaganje that any title may open with.
+  const telling = begun.filter((term) => !OPENING_WORDS.has(term.text));
   return [
     ...reading(QUALITY.exact * whole, vocabulary.exactly(word)),
     ...reading(QUALITY.inflected * whole, forms),
-    ...reading(QUALITY.begun, begun),
+    ...reading(QUALITY.begun, telling),
+    ...reading(
+      QUALITY.corrected,
+      begun.filter((term) => OPENING_WORDS.has(term.text)),
+    ),
   ];
 }
 
@@ -88,11 +95,19 @@ function correctedReadings(words: Term[], vocabulary: Vocabulary): Reading[] {
 /** A word that occurs this seldom may be a slip that the library's author made too. */
 const SELDOM = 3;
 
-/** `isKnown` says that the word has a meaning beyond the library; `lenient` corrects even a known word. */
+interface WordContext {
+  /** The word before "dj" was read as đ. */
+  letters: string;
+  /** It means something beyond the library, as a trade word does. */
+  isKnown: boolean;
+  /** Even a word that the library holds may be a slip. */
+  isLoose: boolean;
+}
+
 export function wordReadings(
   word: string,
   vocabulary: Vocabulary,
-  { isKnown, lenient }: { isKnown: boolean; lenient: boolean },
+  { letters, isKnown, isLoose }: WordContext,
 ): Reading[] {
   const spelled = spelledReadings(word, vocabulary);
   const readings = [
@@ -102,19 +117,19 @@ export function wordReadings(
     ...reading(QUALITY.inside, compounds(word, vocabulary)),
   ];
   const found = occurrences([...new Set(spelled.flatMap(({ steps }) => steps.flat()))]);
-  if (!lenient && (isKnown || found > SELDOM)) return readings;
+  if (!isLoose && (isKnown || found > SELDOM)) return readings;
 
-  const corrected = corrections(word, vocabulary);
+  const corrected = [...new Set([word, letters])].flatMap((typed) => corrections(typed, vocabulary, isLoose));
   if (found === 0 && !isKnown) {
-    const far = lenient || corrected.length === 0 ? farCorrections(word, vocabulary) : [];
+    const far = isLoose || corrected.length === 0 ? farCorrections(word, vocabulary, isLoose) : [];
     return [
       ...readings,
       ...scaled(correctedReadings(corrected, vocabulary), QUALITY.corrected),
       ...reading(QUALITY.guessed, far),
     ];
   }
-  const others = corrected.filter((term) => lenient || term.count > 5 * found);
-  const isSlip = !isKnown && word.length >= 7 && occurrences(others) > 20 * found;
+  const others = corrected.filter((term) => isLoose || term.count > 5 * Math.max(found, SELDOM));
+  const isSlip = !isKnown && found <= SELDOM && word.length >= 7 && occurrences(others) > 20 * found;
   return [
     ...scaled(readings, isSlip ? QUALITY.corrected : 1),
     ...scaled(correctedReadings(others, vocabulary), isSlip ? QUALITY.begun : QUALITY.doubtful),

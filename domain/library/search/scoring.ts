@@ -20,6 +20,7 @@ export interface Scores {
 const IN_TITLE = 100;
 const IN_DESCRIPTION = 35;
 const AS_SUBJECT = 16;
+const AS_THING_REMOVED = -8;
 const SIDE_BY_SIDE = 20;
 const HAVING_A_WORD = 100;
 
@@ -50,7 +51,7 @@ const looksLikeCode = (typed: string): boolean => /^0\d\d|^\d{4}|[a-z\d][._-]\d/
 
 /** Scores the items that have every clause or, with `needs` at 'any', at least one. */
 export function scoreClauses(index: Index, clauses: Clause[], needs: 'all' | 'any'): Scores {
-  const { subjects, items } = index;
+  const { subjects, removals, items } = index;
   const points = new Float64Array(items.length);
   const best = new Float64Array(items.length);
   const passed = new Uint8Array(items.length);
@@ -74,7 +75,9 @@ export function scoreClauses(index: Index, clauses: Clause[], needs: 'all' | 'an
           let score = inDescription;
           if (position < TITLE_POSITIONS) {
             const late = position - (subjects[slot] as number);
-            score = quality * (IN_TITLE + (late > 0 ? (AS_SUBJECT * 2) / (2 + late) : AS_SUBJECT));
+            const bonus =
+              late <= 0 ? AS_SUBJECT : removals[slot] ? AS_THING_REMOVED : (AS_SUBJECT * 2) / (2 + late);
+            score = quality * (IN_TITLE + bonus);
           }
           if (!isFirst) {
             const gap = position + 1 - (previous[slot] as number);

@@ -1,5 +1,6 @@
 import { foldText } from '../../text';
-import { SMALL_WORDS, wordSet, wordsOf } from './atoms';
+import { wordsOf } from './atoms';
+import { OPENING_WORDS, REMOVAL_WORDS } from './common-words';
 import { occurrences, type Term, Vocabulary } from './vocabulary';
 
 export type Searchable = { id: string; code: string; short_text: string; description: string };
@@ -8,15 +9,6 @@ export type Searchable = { id: string; code: string; short_text: string; descrip
 export const POSITION_BITS = 13;
 export const LAST_POSITION = (1 << POSITION_BITS) - 1;
 export const TITLE_POSITIONS = 512;
-
-/** How most titles begin, before they say what the item is. */
-export const OPENING_WORDS = new Set([
-  ...SMALL_WORDS,
-  ...wordSet(
-    'dobava nabava doprema dostava isporuka prijenos transport ugradnja ugradba montaža postava postavljanje ' +
-      'polaganje spajanje izrada izvedba materijala gradilište svog sveg potrebnog',
-  ),
-]);
 
 /** HR-001, hr 001 and hr001 are one code; 1.11 and 11.1 are two. */
 export const codeKey = (code: string): string =>
@@ -30,6 +22,7 @@ export class TextIndex<T extends Searchable> {
   readonly titleLengths: number[] = [];
   /** The position in each title of the first word that says what the item is. */
   readonly subjects: number[] = [];
+  readonly removals: boolean[] = [];
   readonly slots = new Map<string, number>();
   /** Texts repeat their words, so each stretch between spaces is cut and folded only once. */
   private readonly stretches = new Map<string, Term[]>();
@@ -43,7 +36,9 @@ export class TextIndex<T extends Searchable> {
     this.slots.set(item.id, slot);
     this.codes.push(codeKey(item.code));
     this.titleLengths.push(this.record(item.short_text, base, base + TITLE_POSITIONS - 2) - base);
-    this.subjects.push(this.openingLength(item.short_text));
+    const subject = this.subjectOf(item.short_text);
+    this.subjects.push(subject.position);
+    this.removals.push(REMOVAL_WORDS.has(subject.word));
     this.record(item.description, base + TITLE_POSITIONS, base + LAST_POSITION);
     return 100 + item.short_text.length + item.description.length + 100 * (this.stretches.size - known);
   }
@@ -83,14 +78,14 @@ export class TextIndex<T extends Searchable> {
     return place;
   }
 
-  private openingLength(title: string): number {
-    let length = 0;
+  private subjectOf(title: string): { word: string; position: number } {
+    let position = 0;
     for (const stretch of title.split(' ', 10))
-      for (const term of this.termsOf(stretch)) {
-        if (!OPENING_WORDS.has(term.text)) return length;
-        length++;
+      for (const { text } of this.termsOf(stretch)) {
+        if (!OPENING_WORDS.has(text)) return { word: text, position };
+        position++;
       }
-    return length;
+    return { word: '', position };
   }
 }
 

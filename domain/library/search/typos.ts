@@ -41,22 +41,28 @@ export function wordsWithLetters(text: string, lacking: number, vocabulary: Voca
   return found;
 }
 
-export const SHORTEST_TYPO = 4;
+const SHORTEST_TYPO = 4;
 const SHORTEST_TYPO_IN_PART = 5;
-const SHORTEST_DOUBLE_TYPO = 8;
+const SHORTEST_FIRST_LETTER_TYPO = 6;
+const SHORTEST_DOUBLE_TYPO = { strict: 9, loose: 6 };
 
 const noTail = (tail: string): boolean => tail === '';
 
 /** The words one slip away: a letter added, dropped, wrong, or swapped with the next. */
-export const corrections = (word: string, vocabulary: Vocabulary): Term[] =>
-  word.length < SHORTEST_TYPO
-    ? []
-    : wordsWithLetters(word, 1, vocabulary).filter(
-        ({ text }) => Math.abs(text.length - word.length) <= 1 && reaches(word, text, 1, noTail),
-      );
+export function corrections(word: string, vocabulary: Vocabulary, isLoose = false): Term[] {
+  if (word.length < SHORTEST_TYPO) return [];
+  // A short word with another first letter is another word: kada, rada.
+  const anyStart = isLoose || word.length >= SHORTEST_FIRST_LETTER_TYPO;
+  return wordsWithLetters(word, 1, vocabulary).filter(
+    ({ text }) =>
+      text.length <= word.length + 1 &&
+      (anyStart || text[0] === word[0] || text[1] === word[0]) &&
+      reaches(word, text, 1, noTail),
+  );
+}
 
 /** For a word with no plain correction: a slip with another ending, a slip while still typing, or two slips. */
-export function farCorrections(word: string, vocabulary: Vocabulary): Term[] {
+export function farCorrections(word: string, vocabulary: Vocabulary, isLoose: boolean): Term[] {
   if (word.length < SHORTEST_TYPO_IN_PART) return [];
   const stems = stemsOf(word).filter((stem) => stem.length >= SHORTEST_TYPO);
   const near = wordsWithLetters(word, 2, vocabulary).filter(
@@ -64,7 +70,8 @@ export function farCorrections(word: string, vocabulary: Vocabulary): Term[] {
   );
   const attempts: ((text: string) => boolean)[] = [
     (text) => stems.some((stem) => reaches(stem, text, 1, isEnding)) || reaches(word, text, 1, () => true),
-    (text) => word.length >= SHORTEST_DOUBLE_TYPO && reaches(word, text, 2, isEnding),
+    (text) =>
+      word.length >= SHORTEST_DOUBLE_TYPO[isLoose ? 'loose' : 'strict'] && reaches(word, text, 2, isEnding),
   ];
   for (const attempt of attempts) {
     const found = near.filter(({ text }) => attempt(text));
