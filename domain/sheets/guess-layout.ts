@@ -70,53 +70,83 @@ function columnsByHeading(headings: (Heading | undefined)[], rows: readonly Shee
     short_text: description === undefined ? undefined : title,
     description: description ?? title,
     unit: all('unit')[0],
-    quantity: all('quantity')[0],
+    quantity: all('quantity').find((column) => count(rows, column, isFigure) > 0) ?? all('quantity')[0],
     price,
     amount: [...all('amount').filter(after), ...all('money').filter(after), ...all('amount')][0],
   };
 }
 
 /** In how many rows the first column times the second gives the third. */
-function products(rows: readonly SheetRow[], columns: readonly number[]): number {
-  return rows.filter(({ cells }) => {
-    const [quantity = 0, price = 0, amount = 0] = columns.map((column) => roughValue(cells[column]));
+function products(rows: readonly SheetRow[], columns: readonly (number | undefined)[]): number {
+  return rows.filter((row) => {
+    const [quantity = 0, price = 0, amount = 0] = columns.map((column) => roughValue(cellAt(row, column)));
     return amount !== 0 && Math.abs(quantity * price - amount) < 0.51;
   }).length;
 }
 
-/** Finds the quantity, price and amount that the header did not name, by their arithmetic or else their order. */
+/** The quantity, price and amount whose arithmetic holds, keeping to the header's where that does. */
+function provenFigures(
+  columns: Columns,
+  items: readonly SheetRow[],
+  free: readonly number[],
+): number[] | undefined {
+  const named = [columns.quantity, columns.price, columns.amount];
+  if (products(items, named) > 0) return named as number[];
+  const [quantities = [], prices = [], amounts = []] = named.map((column) =>
+    [column ?? [], ...free.slice(0, 6)].flat(),
+  );
+  const triples = quantities.flatMap((quantity) =>
+    prices.flatMap((price) => amounts.map((amount) => [quantity, price, amount])),
+  );
+  // A column of ones beside two equal columns proves nothing, so the header's quantity or amount must take part.
+  const keepsToHeader = ([quantity, , amount]: number[]): boolean =>
+    columns.quantity === undefined || quantity === columns.quantity || amount === columns.amount;
+  return best(triples, (triple) => {
+    const proofs = new Set(triple).size === 3 && keepsToHeader(triple) ? products(items, triple) : 0;
+    return proofs * 2 >= count(items, triple[2], (cell) => Boolean(roughValue(cell))) ? proofs : 0;
+  });
+}
+
+/** Finds the figures that the header did not name, by their arithmetic or else their order. */
 function findFigures(
   columns: Columns,
   rows: readonly SheetRow[],
-  hasHeader: boolean,
+  open: readonly number[],
   target: ImportTarget,
 ): void {
   const { description = -1, unit = description } = columns;
+  const hasHeader = (columns.quantity ?? columns.price) !== undefined;
+  if (hasHeader && target === 'library' && columns.quantity === undefined) return;
   const withUnit = rows.filter((row) => isUnit(cellAt(row, columns.unit)));
   const items = (withUnit.length > 0 ? withUnit : rows).slice(0, 100);
   const taken = mappedColumns(columns);
-  const free = COLUMNS.filter((column) => !taken.has(column) && share(items, column, isFigure) >= 0.5);
+  const free = open.filter((column) => !taken.has(column) && share(items, column, isFigure) >= 0.5);
   const inPlace = free.filter((column) => column > description || (unit < description && column >= unit - 1));
 
-  const options = (column: number | undefined): number[] =>
-    column !== undefined && count(items, column, isFigure) > 0 ? [column] : inPlace.slice(0, 6);
-  const triples = options(columns.quantity).flatMap((quantity) =>
-    options(columns.price).flatMap((price) =>
-      options(columns.amount).map((amount) => [quantity, price, amount]),
-    ),
-  );
-  const proven = best(triples, (triple) => (new Set(triple).size === 3 ? products(items, triple) : 0));
-  if (proven && (hasHeader || proven[0] === inPlace[0])) {
+  const proven = provenFigures(columns, items, inPlace);
+  if (proven && (hasHeader || proven[0] === inPlace[0]))
     [columns.quantity, columns.price, columns.amount] = proven;
-  } else if (!hasHeader) {
-    if (target === 'library' && inPlace.length === 1) [columns.price] = inPlace;
-    else [columns.quantity, columns.price, columns.amount] = inPlace.length > 0 ? inPlace : free.slice(-1);
+  else if (hasHeader) columns.quantity ??= inPlace[0];
+  else if (target === 'library' && inPlace.length === 1) [columns.price] = inPlace;
+  else {
+    const [quantity, next, last] = inPlace.length > 0 ? inPlace : free.slice(-1);
     // An unpriced bill has formulas that give 0 two columns on, and nothing between.
-    if (columns.amount === undefined && columns.price === (columns.quantity ?? NaN) + 2) {
-      if (count(items, columns.price, (cell) => Boolean(roughValue(cell))) === 0)
-        [columns.price, columns.amount] = [columns.price - 1, columns.price];
-    }
-  } else if (columns.quantity === undefined && target === 'boq') [columns.quantity] = inPlace;
+    const isUnpriced =
+      next === (quantity ?? NaN) + 2 && count(items, next, (cell) => Boolean(roughValue(cell))) === 0;
+    [columns.quantity, columns.price, columns.amount] = isUnpriced
+      ? [quantity, next - 1, next]
+      : [quantity, next, last];
+  }
+}
+
+/** Units that we do not know still stand as short words between the text and the figures. */
+function unknownUnits(rows: readonly SheetRow[], free: readonly number[]): number | undefined {
+  const isShort = (cell: Cell): boolean => isWords(cell) && cell.length <= 10;
+  const [text = Infinity] = free.filter((column) => share(rows, column, isWords) > 0.5);
+  return free.find(
+    (column) =>
+      column > text && share(rows, column, isShort) > 0.8 && share(rows, column + 1, isFigure) > 0.5,
+  );
 }
 
 function findText(columns: Columns, rows: readonly SheetRow[]): void {
@@ -129,7 +159,7 @@ function findText(columns: Columns, rows: readonly SheetRow[]): void {
     const found = best(free(), (column) =>
       share(rows, column, isUnit) > 0.15 ? count(rows, column, isUnit) : 0,
     );
-    columns.unit = found ?? columns.unit;
+    columns.unit = found ?? columns.unit ?? unknownUnits(rows, free());
   }
   if (count(rows, columns.description, () => true) === 0) {
     const measured = rows.filter(({ cells }) => cells.some(isFigure));
@@ -170,8 +200,8 @@ export function guessLayout({ rows }: Sheet, target: ImportTarget, headerRow?: n
   );
   const header = rows[at];
   const body = rows.slice(at + 1, at + 1 + ROWS_SAMPLED).filter(({ cells }) => !isColumnNumberRow(cells));
-  const columns = columnsByHeading(header ? headingsAt(rows, at) : [], body);
-  const namesFigures = (columns.quantity ?? columns.price) !== undefined;
+  const headings = header ? headingsAt(rows, at) : [];
+  const columns = columnsByHeading(headings, body);
 
   findText(columns, body);
   if (target === 'boq') {
@@ -179,7 +209,12 @@ export function guessLayout({ rows }: Sheet, target: ImportTarget, headerRow?: n
       columns.number = [columns.code ?? 0];
     columns.code = columns.category = undefined;
   }
-  findFigures(columns, body, namesFigures, target);
+  findFigures(
+    columns,
+    body,
+    COLUMNS.filter((column) => headings[column] !== 'withVat'),
+    target,
+  );
   findNumbers(columns, body, header);
 
   // Some bills first print the header over their second section.
@@ -201,8 +236,7 @@ export function holdsItems(
   const measure = columns.quantity ?? (target === 'library' ? columns.price : undefined);
   const body = rows.filter(({ row, cells }) => row > headerRow && !isColumnNumberRow(cells));
   if (headerRow === 0) {
-    const figures = [columns.quantity, columns.price, columns.amount].flatMap((column) => column ?? []);
-    if (products(body, figures) > body.length / 20) return true;
+    if (products(body, [columns.quantity, columns.price, columns.amount]) > body.length / 20) return true;
     const beside =
       Math.abs((measure ?? NaN) - (columns.unit ?? NaN)) <= 2 && (measure ?? 0) > (columns.description ?? 0);
     return beside && body.some((row) => isItem(row, { ...columns, quantity: measure }));

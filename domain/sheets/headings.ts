@@ -1,9 +1,10 @@
 import { foldText } from '../text';
 import type { Cell } from './grid';
-import type { ColumnRole } from './mapping';
+import { type ColumnRole, type Columns, mappedColumns, ROLES } from './mapping';
+import { includesVat } from './wording';
 
 /** `money` is a bare "cijena", and `item` a bare "stavka": their place or content decides what they are. */
-export type Heading = ColumnRole | 'number' | 'money' | 'item';
+export type Heading = ColumnRole | 'number' | 'money' | 'item' | 'withVat';
 
 /** In order, since "jedinična cijena" must be seen before "jedinica", and "ukupna količina" before "ukupno". */
 const HEADINGS: [Heading, RegExp][] = [
@@ -46,7 +47,9 @@ export function headingOf(cell: Cell): Heading | undefined {
     .replace(/\(.*?\)|\[.*?\]/g, ' ')
     .replace(/[^a-z\d]+/g, ' ')
     .trim();
-  return HEADINGS.find(([, pattern]) => pattern.test(words))?.[0];
+  const heading = HEADINGS.find(([, pattern]) => pattern.test(words))?.[0];
+  // A bill's prices are net.
+  return heading && includesVat(cell) ? 'withVat' : heading;
 }
 
 const FIGURE_HEADINGS: (Heading | undefined)[] = ['quantity', 'price', 'money', 'unit'];
@@ -69,4 +72,21 @@ export function isColumnNumberRow(cells: readonly Cell[]): boolean {
       ? cell === from + at
       : cell.length < 5 && cell.replace(/[().]/g, '') === `${from + at}`;
   return filled.length >= 4 && [0, 1, 2].some((from) => filled.every((cell, at) => counts(cell, at, from)));
+}
+
+/** The columns under a later header, which may put the same headings elsewhere. */
+export function movedColumns(
+  columns: Columns,
+  first: readonly Cell[],
+  later: readonly Cell[],
+): Columns | undefined {
+  if (!isHeaderRow(later)) return undefined;
+  const moved = { ...columns };
+  for (const role of ROLES) {
+    const column = columns[role] ?? -1;
+    const heading = headingOf(first[column]);
+    const found = later.findIndex((cell) => heading && headingOf(cell) === heading);
+    if (found >= 0 && headingOf(later[column]) !== heading) moved[role] = found;
+  }
+  return mappedColumns(moved).size === mappedColumns(columns).size ? moved : undefined;
 }

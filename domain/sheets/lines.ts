@@ -1,10 +1,11 @@
+import { sameValue } from '../collections';
 import { type Decimal, fitsColumn } from '../decimal';
 import type { RowReason } from '../locales/sheets';
 import { MONEY_PLACES, QUANTITY_PLACES } from '../money';
 import { isKnownUnit, unifyUnit } from '../units';
 import { isFigure, markEvidence, markFor, readFigure, roughValue } from './figures';
 import { type Cell, cellAt, type Sheet, type SheetRow, textOf } from './grid';
-import { headingOf, isColumnNumberRow, isHeaderRow } from './headings';
+import { headingOf, isColumnNumberRow, isHeaderRow, movedColumns } from './headings';
 import { type Counters, countersOf, fromDate, joinNumber, splitLeadingNumber } from './item-number';
 import { type Columns, type DecimalMark, type Layout, mappedColumns } from './mapping';
 import { isBullet, isUpperCase, isVatLine, saysTotal } from './wording';
@@ -47,6 +48,7 @@ interface SheetContext {
   /** Units that the sheet uses beside a quantity, known to us or not. */
   units: Set<Cell>;
   recognise: boolean;
+  doubt?: Doubt;
 }
 
 const NUMBER_LENGTH = 60;
@@ -93,6 +95,8 @@ function isTotal(line: Line, { columns }: SheetContext): boolean {
   const unit = cellAt(line.source, columns.unit);
   const labels = cells.filter((cell): cell is string => typeof cell === 'string');
   if (!line.number && isVatLine(wholeText(line) || (labels[0] ?? ''))) return !line.unit || line.unit === '%';
+  // A total may add up every column, the quantities too.
+  if (!line.unit && /^(?:(?:sve)?ukupno|(?:sub|grand )?total)\W*$/i.test(labels[0] ?? '')) return true;
   if (line.quantity !== null && (line.price !== null || (line.unit && !saysTotal(words(unit))))) return false;
   if (line.unit && line.price !== null) return false;
   const label = labels.find((text) => text.length <= LABEL_LENGTH && saysTotal(text));
@@ -213,28 +217,34 @@ function withoutHeadings(source: SheetRow): SheetRow {
   return { ...source, cells: source.cells.map((cell) => (headingOf(cell) ? undefined : cell)) };
 }
 
+function contextFor(body: readonly SheetRow[], layout: Layout, recognise: boolean): SheetContext {
+  const { columns } = layout;
+  const evidence = [columns.quantity, columns.price, columns.amount].map((column) =>
+    markEvidence(body, column),
+  );
+  const [quantity, price, amount] = evidence.map((own) => layout.decimalMark ?? markFor(own, evidence));
+  const measured = body.filter((row) => isFigure(cellAt(row, columns.quantity)));
+  return {
+    columns,
+    mapped: mappedColumns(columns),
+    // While in doubt, the preview shows the Croatian reading.
+    marks: { quantity: quantity ?? ',', price: price ?? ',', amount },
+    doubt: (quantity ? undefined : evidence[0]?.doubt) ?? (price ? undefined : evidence[1]?.doubt),
+    units: new Set(measured.map((row) => cellAt(row, columns.unit))),
+    recognise,
+  };
+}
+
 export function readLines(
   sheet: Sheet,
   layout: Layout,
   recognise: boolean,
 ): { lines: Line[]; doubt?: Doubt } {
-  const { columns, headerRow } = layout;
-  const body = sheet.rows.filter(({ row }) => row > headerRow);
-  const evidence = [columns.quantity, columns.price, columns.amount].map((column) =>
-    markEvidence(body, column),
-  );
-  const [quantity, price, amount] = evidence.map((own) => layout.decimalMark ?? markFor(own, evidence));
-  const doubt = (quantity ? undefined : evidence[0]?.doubt) ?? (price ? undefined : evidence[1]?.doubt);
-  const context: SheetContext = {
-    columns,
-    mapped: mappedColumns(columns),
-    // While in doubt, the preview shows the Croatian reading.
-    marks: { quantity: quantity ?? ',', price: price ?? ',', amount },
-    units: new Set(
-      body.filter((row) => isFigure(cellAt(row, columns.quantity))).map((row) => cellAt(row, columns.unit)),
-    ),
-    recognise,
-  };
+  const { headerRow } = layout;
+  const header = sheet.rows.find(({ row }) => row === headerRow);
+  const below = (row: number): SheetRow[] => sheet.rows.filter((source) => source.row > row);
+  let context = contextFor(below(headerRow), layout, recognise);
+  let { doubt } = context;
 
   const lines: Line[] = [];
   for (const source of sheet.rows) {
@@ -259,6 +269,11 @@ export function readLines(
         continue;
       if (line.amount && recognise) Object.assign(line, { kind: 'total', reason: 'subtotal' });
       else reason = visible === source ? 'no_text' : 'header';
+    }
+    const moved = reason === 'header' && header && movedColumns(layout.columns, header.cells, source.cells);
+    if (moved && !sameValue(moved, context.columns)) {
+      context = contextFor(below(source.row), { ...layout, columns: moved }, recognise);
+      doubt ??= context.doubt;
     }
     lines.push(reason ? { ...line, kind: 'skipped', reason, source } : line);
   }

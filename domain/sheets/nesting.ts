@@ -89,6 +89,15 @@ class Path {
     if (exact >= 0) return exact;
     const unlike = this.deepest((block) => steps(block) === 1);
     const nearer = this.deepest(alike);
+    // Where rows are simply counted, a heading's first item has the number after its own.
+    const peer = this.blocks[nearer];
+    if (
+      heading &&
+      peer &&
+      steps(peer) > 0 &&
+      stepsAfter(countersOf(peer.children[0]), countersOf(peer)) === 1
+    )
+      return nearer;
     return unlike >= 0 && nearer > unlike && (!heading || steps(this.blocks[nearer]) > 0) ? nearer : unlike;
   }
 

@@ -1,4 +1,4 @@
-import { isLetter, sameStyle, startsRun, stepsAfter } from './item-number';
+import { isInside, isLetter, startsRun, stepsAfter } from './item-number';
 import { type Line, wholeText } from './lines';
 import type { Closers } from './totals';
 import { firstLine, isUpperCase, looksLikeTitle, namesNothing, namesTrade, opensConditions } from './wording';
@@ -25,24 +25,27 @@ function nextLandmarks(lines: readonly Line[]): number[] {
   return next;
 }
 
+/** Whether the numbering alone shows that a title heads the next row, and is not its neighbour or its start. */
+function headsByNumber(line: Line, next: Line | undefined): boolean {
+  const [own = [], following] = [line.counters, next?.kind === 'total' ? undefined : next?.counters];
+  if (!next || !following || line.aboveHeader || isInside(following, own)) return false;
+  if (
+    following.length > own.length ||
+    (next.kind === 'item' && next.row === line.row + 1 && own.length === 1)
+  )
+    return true;
+  const isListOfTitles = next.kind === 'text' && looksLikeTitle(next.text) && stepsAfter(own, following) > 0;
+  return startsRun(following) && !isListOfTitles;
+}
+
 function numberedRole(line: Line, next: Line | undefined, lastLetter: Role | undefined): Role {
-  const counters = line.counters ?? [];
   const title = firstLine(wholeText(line));
-  if (isLetter(counters))
-    return isPlainItem(next) && (startsRun(counters) || lastLetter !== 'prose') ? 'lead' : 'prose';
-  const nextCounters = next?.kind === 'total' ? undefined : next?.counters;
+  if (isLetter(line.counters))
+    return isPlainItem(next) && (startsRun(line.counters ?? []) || lastLetter !== 'prose') ? 'lead' : 'prose';
   if (opensConditions(title) && next?.kind !== 'item') return 'prose';
-  if (!looksLikeTitle(title) || isLetter(nextCounters)) return 'lead';
-  if (isPlainItem(next))
-    return namesTrade(title) && isNamedItem(next) && next?.row === line.row + 1 ? 'heading' : 'lead';
-  const restarts = nextCounters && startsRun(nextCounters) && nextCounters.length <= counters.length;
-  const isRunOfItsOwn =
-    restarts &&
-    (next?.kind === 'item' ||
-      !sameStyle(counters, nextCounters) ||
-      !looksLikeTitle(next?.text ?? '') ||
-      stepsAfter(counters, nextCounters) === 0);
-  return isUpperCase(title) || namesTrade(title) || (isRunOfItsOwn && !line.aboveHeader) ? 'heading' : 'lead';
+  if (!looksLikeTitle(title) || isLetter(next?.counters)) return 'lead';
+  if (isPlainItem(next)) return namesTrade(title) && isNamedItem(next) ? 'heading' : 'lead';
+  return isUpperCase(title) || namesTrade(title) || headsByNumber(line, next) ? 'heading' : 'lead';
 }
 
 interface Surroundings {

@@ -46,7 +46,8 @@ export function looksLikeTitle(text: string): boolean {
 
 /** A title that names a kind of works, and so heads a section however it is written. */
 export const namesTrade = (text: string): boolean =>
-  text.length <= 60 && /\b(?:radovi|works)\b|^(?:\w+e |elektro)?instalacije$/.test(foldText(text));
+  text.length <= 60 &&
+  /\b(?:radovi|works)(?: \S+){0,2}$|^(?:\w+e |elektro)?instalacije$/.test(foldText(text));
 
 const TOTAL_WORDS =
   /\b(?:(?:sve)?ukupno|sveukup\w+|ukupn\w+ (?:cijena|iznos|vrijednost)|svega|skupaj|zbroj|meduzbroj|(?:sub|grand|sous)?[- ]?total|carried forward)\b/g;

@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { planBoqImport } from '@cbq/domain/sheets/boq-import';
+import { readSheets } from '@cbq/domain/sheets/choose-sheets';
 import { describe, expect, it } from 'vitest';
 
 import { readLibraryCsv, SHARED } from '../../bench/support/samples';
 import { startTestServer } from '../test/test-server';
 import { formOf } from './test/files';
+import { parseWorkbook } from './workbook';
 
 const server = await startTestServer();
 const folder = `${SHARED}samples/boq/`;
@@ -34,6 +38,28 @@ describe.each(Object.entries<any>(files))('%s', (name, expected) => {
         .filter((node) => /^\W*(obračun (se |je |po )|$)/i.test(node.short_text))
         .map((node) => node.description),
     ).toEqual([]);
+  });
+
+  it('drops no text unlisted', () => {
+    const sheets = parseWorkbook(readFileSync(folder + name));
+    const chosen = readSheets(sheets, { mappings: CHOICES[name] && [CHOICES[name]] });
+    const { nodes, result } = planBoqImport(sheets, chosen, {
+      language: 'en',
+      withPrices: true,
+      newId: randomUUID,
+    });
+    const letters = (text: string) => text.replace(/[^\p{L}\d]/gu, '');
+    const stored = letters(nodes.map((node) => node.number + node.short_text + node.description).join(''));
+    const listed = new Set(
+      [...result.skipped, ...result.rejected].map(({ sheet, row }) => `${sheet}!${row}`),
+    );
+    const lost = chosen.flatMap(({ sheet, layout }) =>
+      sheet.rows
+        .filter(({ row }) => !listed.has(`${sheet.name}!${row}`))
+        .map(({ cells }) => cells[layout.columns.description])
+        .filter((text) => typeof text === 'string' && !stored.includes(letters(text).slice(-60))),
+    );
+    expect(lost).toEqual([]);
   });
 
   it('fills the library once, however often it is imported', async () => {

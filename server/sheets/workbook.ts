@@ -24,8 +24,9 @@ function dateText(serial: number, format: string, date1904: boolean): string {
 function cellReader(date1904: boolean): (cell: XLSX.CellObject) => Cell {
   const isDate = new Map<string, boolean>();
   return ({ t: type, v: value, z: format, f: formula }) => {
+    if (formula && (value === undefined || type === 'z')) return `=${formula}`;
     if (type === 'e') return XLSX.utils.format_cell({ t: 'e', v: value }) || '#VALUE!';
-    if (value === undefined || type === 'z') return formula ? `=${formula}` : undefined;
+    if (value === undefined || type === 'z') return undefined;
     if (typeof value !== 'number') return cleanText(String(value));
     if (!Number.isFinite(value)) return '#NUM!';
     if (typeof format !== 'string') return value;
