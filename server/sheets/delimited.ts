@@ -2,10 +2,11 @@ import { Refusal } from '@cbq/domain/refusal';
 import { isFigure } from '@cbq/domain/sheets/figures';
 import type { Cell, SheetRow } from '@cbq/domain/sheets/grid';
 import { headingOf } from '@cbq/domain/sheets/headings';
-import { type Encoding, ENCODINGS } from '@cbq/domain/sheets/mapping';
+import type { Encoding } from '@cbq/domain/sheets/mapping';
 import { isKnownUnit } from '@cbq/domain/units';
-import { analyse } from 'chardet';
+
 import { type CsvError, type Options, parse } from 'csv-parse/sync';
+import { detect } from 'jschardet';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 30_000;
@@ -15,8 +16,8 @@ const LENIENT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
 };
 
-// Croatian č is è in windows-1252, and the detector cannot tell them apart, so that one is only ever chosen.
-const DETECTED: readonly string[] = ENCODINGS.filter((name) => name !== 'windows-1252');
+// Croatian č is è in windows-1252, and a short file cannot tell them apart, so that one is only ever chosen.
+const DETECTED = { detectEncodings: ['UTF-8', 'windows-1250', 'UTF-16LE', 'UTF-16BE'] };
 
 export function cleanText(text: string): Cell {
   return (
@@ -29,7 +30,7 @@ export function cleanText(text: string): Cell {
 }
 
 function decode(bytes: Uint8Array, encoding: Encoding | undefined): string {
-  const name = encoding ?? analyse(bytes).find((match) => DETECTED.includes(match.name))?.name;
+  const name = encoding ?? detect(bytes, DETECTED).encoding?.replace(/-sig$|-(?=[lb]e$)/i, '');
   return new TextDecoder(name).decode(bytes);
 }
 

@@ -57,6 +57,7 @@ describe('a bill', () => {
     ['.xls', workbookOf({ List1: BILL }, 'xls')],
     ['HTML named .xls', workbookOf({ List1: BILL }, 'html')],
     ['CSV', CSV],
+    ['CSV with a byte order mark', `\ufeff${CSV}`],
     ['CSV from Croatian Windows', windows1250(CSV)],
     ['UTF-16 text', Buffer.from(`\ufeff${CSV.replaceAll(';', '\t')}`, 'utf16le')],
     ['CSV that names its separator', `sep=|\n${CSV.replaceAll(';', '|')}`],
@@ -73,6 +74,12 @@ describe('a bill', () => {
       { short_text: 'Cijev 1/2"' },
     ]);
     expect(total).toBe('11.00');
+  });
+
+  it('decodes a short text with a single Croatian letter', async () => {
+    const line = '1;Vidljiva leđa;m;1;2';
+    for (const file of [line, windows1250(line)])
+      expect((await imported(file)).rows).toEqual(['1|Vidljiva leđa|m|1.000']);
   });
 
   it('decodes text as told', async () => {

@@ -4,7 +4,7 @@ import { type Unzipped, unzipSync, zipSync } from 'fflate';
 
 const UNUSED =
   /(?:^|\/)(?:media|drawings|externalLinks|printerSettings|embeddings|pivotCache|Pictures)\/|calcChain/;
-const UNCALCULATED = ['</f></c>', '</f><v></v>', '</f><v/>', '</f><v />'];
+const UNCALCULATED = /<\/f>(?:<\/c>|<v><\/v>|<v ?\/>)/;
 
 function unzip(bytes: Uint8Array): Unzipped {
   const max = LIMITS.unpackedSpreadsheetBytes;
@@ -26,5 +26,5 @@ export function withSheetsOnly(bytes: Uint8Array): { zip: Buffer; hasUncalculate
   const { buffer, byteOffset, length } = zipSync(unzip(bytes), { level: 0 });
   const zip = Buffer.from(buffer, byteOffset, length);
   // Reading formulas is slow, and needed only to name those that were saved without a result.
-  return { zip, hasUncalculated: UNCALCULATED.some((pattern) => zip.includes(pattern)) };
+  return { zip, hasUncalculated: UNCALCULATED.test(zip.toString('latin1')) };
 }
