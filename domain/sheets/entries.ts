@@ -1,6 +1,6 @@
 import type { Decimal } from '../decimal';
 import { isInside, isLetter, sameNumber, stepsAfter } from './item-number';
-import { type Line, wholeText } from './lines';
+import { type Line, wholeText } from './line';
 import { type Block, hasItems } from './nesting';
 import { borrowedTitle, paragraphs, type Titled, titled } from './titles';
 import { firstLine, isUpperCase, looksLikeTitle, namesNothing, opensConditions } from './wording';

@@ -1,10 +1,10 @@
 import type { Decimal } from '../decimal';
 import { type NumberReading, readTypedNumber } from '../typed-number';
-import { type Cell, cellAt, type SheetRow, withoutNoise } from './grid';
+import { type Cell, cellAt, type SheetRow, withoutNoise, wordsOf } from './grid';
 import type { DecimalMark } from './mapping';
 
 const CURRENCY = /^(?:€|eur|kn|hrk|[$£])\s*|\s*(?:€|eura?|kn|hrk|[$£])\.?$/gi;
-const PLACEHOLDER = /^[-–—_/.\s]*$/;
+
 const MAY_BE_FIGURE = /^\D{0,6}\d[\d\s.,'’]*(?:e[+-]?\d+)?\D{0,8}$/i;
 const EXPONENT = /^-?\d(?:[.,]\d+)?e[+-]?\d\d?$/i;
 
@@ -31,7 +31,7 @@ export function readFigure(cell: Cell, mark?: DecimalMark): NumberReading {
   if (typeof cell === 'number') return { kind: 'number', value: decimalOf(cell) };
   if (cell.length > 40) return { kind: 'invalid' };
   if (!MAY_BE_FIGURE.test(cell)) {
-    return { kind: PLACEHOLDER.test(cell.replace(CURRENCY, '')) ? 'empty' : 'invalid' };
+    return { kind: wordsOf(cell.replace(CURRENCY, '')) ? 'invalid' : 'empty' };
   }
   const text = bareFigure(cell);
   if (EXPONENT.test(text)) return readFigure(Number(text.replace(',', '.')));
@@ -58,10 +58,16 @@ function markShownBy(text: string): DecimalMark | undefined {
   return last === ',' ? '.' : ',';
 }
 
+/** A figure that could be wrong a thousandfold, in a column that does not show its decimal mark. */
+export interface Doubt {
+  row: number;
+  text: string;
+}
+
 export interface MarkEvidence {
   marks: Set<DecimalMark>;
   /** The first figure that needs the mark. */
-  doubt?: { row: number; text: string };
+  doubt?: Doubt;
 }
 
 export function markEvidence(rows: readonly SheetRow[], column: number | undefined): MarkEvidence {

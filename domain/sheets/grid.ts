@@ -40,3 +40,7 @@ export function excerpt(text: string, length = 120): string {
   const start = text.slice(0, length * 2).replace(/\s+/g, ' ');
   return start.length > length ? `${[...start].slice(0, length).join('')}…` : start;
 }
+
+/** A cell's text, unless it is a figure or only a dash that stands for nothing. */
+export const wordsOf = (cell: Cell): string =>
+  typeof cell === 'string' && !/^[-–—_/.\s]*$/.test(cell) ? cell : '';

@@ -218,11 +218,12 @@ export function guessLayout({ rows }: Sheet, target: ImportTarget, headerRow?: n
   findNumbers(columns, body, header);
 
   // Some bills first print the header over their second section.
-  const itemsAbove = rows
-    .slice(0, Math.max(at, 0))
-    .some(
-      (row) => isItem(row, columns) && isFigure(cellAt(row, columns.amount) ?? cellAt(row, columns.price)),
-    );
+  const above = rows.slice(0, Math.max(at, 0)).filter((row) => isItem(row, columns));
+  const itemsAbove = above.some((row) =>
+    [...columns.number, columns.price, columns.amount].some(
+      (column) => isItemNumber(cellAt(row, column)) || isFigure(cellAt(row, column)),
+    ),
+  );
   return { headerRow: headerRow ?? (itemsAbove ? 0 : (header?.row ?? 0)), columns };
 }
 

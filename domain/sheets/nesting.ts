@@ -8,7 +8,7 @@ import {
   startsRun,
   stepsAfter,
 } from './item-number';
-import type { Line } from './lines';
+import type { Line } from './line';
 import type { Role } from './roles';
 import type { Closers } from './totals';
 import { isUpperCase } from './wording';

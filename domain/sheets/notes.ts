@@ -8,7 +8,7 @@ import { Refusal } from '../refusal';
 import type { ChosenSheet } from './choose-sheets';
 import type { Entry } from './entries';
 import { columnLetter, excerpt, type Sheet, type SheetRow, textOf } from './grid';
-import type { Line } from './lines';
+import type { Line } from './line';
 import { mappedColumns } from './mapping';
 import type { ImportedRow, ImportReport, RowNote } from './report';
 

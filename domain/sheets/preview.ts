@@ -4,7 +4,7 @@ import { totalOf } from './boq-import';
 import type { ChosenSheet } from './choose-sheets';
 import { type Entry, entryFrom, flatten } from './entries';
 import { type Cell, cellAt, columnLetter, excerpt, type Sheet, textOf } from './grid';
-import { type Line, wholeText } from './lines';
+import { type Line, wholeText } from './line';
 import { mappedColumns, mappingOf } from './mapping';
 import { importedRow, reasonText, remarksOn } from './notes';
 import type { ImportPreview, PreviewRow, SheetPreview } from './report';

@@ -1,6 +1,8 @@
 import { entriesOf, type Entry, entryFrom, proseOf, textOfLine } from './entries';
+import type { Doubt } from './figures';
 import type { Sheet } from './grid';
-import { type Doubt, type Line, readLines, wholeText } from './lines';
+import { type Line, wholeText } from './line';
+import { readLines } from './lines';
 import type { Layout } from './mapping';
 import { nest } from './nesting';
 import { assignRoles } from './roles';
@@ -41,17 +43,16 @@ function withTitlesApart(lines: readonly Line[]): Line[] {
   });
 }
 
+const skipAsTitle = (line: Line): Line => Object.assign(line, { kind: 'skipped', reason: 'above_header' });
+
 /** Above the header, short lines up to the conditions are a letterhead, wherever they fall among the headings. */
 function skipLetterhead(lines: readonly Line[]): void {
   const above = lines.filter((line) => line.aboveHeader && line.kind === 'text');
   const firstParagraph = above.findIndex((line) => wholeText(line).length >= PARAGRAPH);
   const opening = above.findIndex((line) => opensConditions(wholeText(line)));
   const end = Math.min(...[firstParagraph, opening, above.length].filter((at) => at >= 0));
-  for (const [at, line] of above.slice(0, end).entries()) {
-    const isLast = at === above.length - 1 || (above[at + 1]?.number === '' && at + 1 === end);
-    if (!line.counters && !(isLast && end === above.length))
-      Object.assign(line, { kind: 'skipped', reason: 'above_header' });
-  }
+  // The line right above the header may title the first section, as may any numbered one.
+  for (const line of above.slice(0, Math.min(end, above.length - 1))) if (!line.counters) skipAsTitle(line);
 }
 
 export function readSheet(sheet: Sheet, layout: Layout, recognise = true): SheetReading {
@@ -65,7 +66,6 @@ export function readSheet(sheet: Sheet, layout: Layout, recognise = true): Sheet
   const { children, prose } = entriesOf(nest(kept, assignRoles(kept, closers, headerRepeats), closers));
 
   const isLetterhead = prose.every((line) => line.aboveHeader) && proseOf(prose).length < PARAGRAPH;
-  if (isLetterhead)
-    for (const line of prose) Object.assign(line, { kind: 'skipped', reason: 'above_header' });
+  if (isLetterhead) prose.forEach(skipAsTitle);
   return { lines, entries: children, prose: isLetterhead ? [] : prose, doubt };
 }

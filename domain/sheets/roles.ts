@@ -1,5 +1,5 @@
 import { isInside, isLetter, startsRun, stepsAfter } from './item-number';
-import { type Line, wholeText } from './lines';
+import { type Line, wholeText } from './line';
 import type { Closers } from './totals';
 import { firstLine, isUpperCase, looksLikeTitle, namesNothing, namesTrade, opensConditions } from './wording';
 

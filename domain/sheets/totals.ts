@@ -1,7 +1,7 @@
 import { foldText } from '../text';
 import { isFigure } from './figures';
 import { countersOf, isInside, startsRun, stepsAfter } from './item-number';
-import { type Line, wholeText } from './lines';
+import { type Line, wholeText } from './line';
 import { firstLine, isUpperCase, looksLikeTitle, opensRecap, plainWords, withoutTotalWords } from './wording';
 
 /** For each heading that a subtotal names, that subtotal. All between the two is inside the section. */
@@ -87,6 +87,7 @@ function findUnlabelledTotals(lines: readonly Line[]): void {
     const keys = [`${number}|${title}`, title, ...(number ? [`${number}|`] : [])];
     const repeats = (seenAt.get(`${number}|${title}`) ?? Infinity) < lastItem;
     if (!line.amount) {
+      if (Number(line.price)) Object.assign(line, { reason: 'amount_without_quantity', value: line.price });
       if (repeats && number && isUpperCase(line.text) && !opensRows(lines, at)) skip(line, 'subtotal');
     } else if ((repeats && !opensRows(lines, at)) || !headsWhatFollows(lines, at)) {
       const amongTotals = [lines[at - 1], lines[at + 1]].some(

@@ -101,6 +101,12 @@ describe('items', () => {
     ).toHaveLength(3);
   });
 
+  it('sees through the zeros that formulas leave beside text', () => {
+    expect(tree('1.|KROV||0||0', '1.1.|Crijep||0||0', '|Na letvama.||0||0', '|||0||0', '||m2|3|2|6')).toEqual(
+      ['# 1. KROV', '  - 1.1. Crijep'],
+    );
+  });
+
   it('points out an amount that has no quantity', () => {
     const { result } = plan([
       sheetOf([HEADER, '1|Iskop|m3|1|2|2', '2|Nepredviđeno||||500', '3|Nasip|m3|1|2|2']),
