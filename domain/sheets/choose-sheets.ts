@@ -1,6 +1,6 @@
 import { Refusal } from '../refusal';
 import { foldText } from '../text';
-import type { Sheet } from './grid';
+import { cellAt, type Sheet } from './grid';
 import { guessLayout, holdsItems } from './guess-layout';
 import { correctedLayout, type ImportTarget, type Layout, type SheetMapping } from './mapping';
 import { readSheet, type SheetReading } from './read-sheet';
@@ -10,6 +10,8 @@ export interface ReadOptions {
   /** Those that name a sheet choose it. One that names none corrects every item sheet. */
   mappings?: readonly SheetMapping[];
   recognise?: boolean;
+  /** A sheet with more items than this is refused before any time goes into its tree. */
+  mostItems?: number;
 }
 
 export interface ChosenSheet extends SheetReading {
@@ -31,9 +33,18 @@ function sheetNamed(sheets: readonly Sheet[], name: string | number): Sheet {
   return found;
 }
 
+function checkSize({ rows }: Sheet, { columns, headerRow }: Layout, max: number): void {
+  if (rows.length <= 2 * max) return;
+  const count = rows.filter(
+    (row) => row.row > headerRow && cellAt(row, columns.unit ?? columns.quantity ?? columns.price),
+  ).length;
+  // The margin is for headers and totals, which this rough count takes for items.
+  if (count > 2 * max) throw new Refusal('too_many_imported_rows', { count, max });
+}
+
 /** Reads the chosen sheets, or else every item sheet, in the workbook's order. */
 export function readSheets(sheets: readonly Sheet[], options: ReadOptions = {}): ChosenSheet[] {
-  const { target = 'boq', mappings = [], recognise = true } = options;
+  const { target = 'boq', mappings = [], recognise = true, mostItems = Infinity } = options;
   const common = mappings.find(({ sheet }) => sheet === undefined);
   const named = new Map(
     mappings.flatMap((mapping) =>
@@ -47,7 +58,9 @@ export function readSheets(sheets: readonly Sheet[], options: ReadOptions = {}):
     const headerRow = mapping.header_row === null ? 0 : mapping.header_row;
     const layout = correctedLayout(guessLayout(sheet, target, headerRow), mapping);
     const isChosen = named.has(sheet) || filled.length === 1 || holdsItems(sheet, layout, target);
-    return isChosen ? [{ sheet, layout, ...readSheet(sheet, layout, recognise) }] : [];
+    if (!isChosen) return [];
+    checkSize(sheet, layout, mostItems);
+    return [{ sheet, layout, ...readSheet(sheet, layout, recognise) }];
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Decimal } from '../decimal';
+import { LIMITS } from '../limits';
 import { isInside, isLetter, sameNumber, stepsAfter } from './item-number';
 import { type Line, wholeText } from './line';
 import { type Block, hasItems } from './nesting';
@@ -25,7 +26,8 @@ export interface Entry extends Titled {
 }
 
 const SHORT_TITLE = 60;
-const TITLE_LENGTH = 1000;
+/** How many blocks away an empty one looks for the items of its run. */
+const NEARBY = 40;
 
 const numbered = (line: Line): string => `${line.number} ${wholeText(line)}`.trim();
 export const proseOf = (lines: readonly Line[]): string => paragraphs(...lines.map(numbered));
@@ -49,7 +51,7 @@ export function entryFrom(line: Line, text: Titled, kind: Entry['kind']): Entry 
 
 /** The line's own text, followed by more. */
 export function textOfLine(line: Line, more = ''): Titled {
-  return line.shortText && line.shortText.length <= TITLE_LENGTH
+  return line.shortText && line.shortText.length <= LIMITS.titleLength
     ? { title: line.shortText, description: paragraphs(line.text, more) }
     : titled(paragraphs(wholeText(line), more));
 }
@@ -76,7 +78,7 @@ function standsEmpty(parent: Block, at: number): boolean {
   if (!counters) return bare && block.role === 'heading';
   if (
     children
-      .slice(at + 1, at + 40)
+      .slice(at + 1, at + NEARBY)
       .some((later) => sameNumber(counters, later.line?.counters ?? []) && hasItems(later))
   )
     return false;
@@ -87,10 +89,15 @@ function standsEmpty(parent: Block, at: number): boolean {
   )
     return true;
 
-  let [first, last] = [at, at];
-  while (areNeighbours(children[first - 1], children[first]) && !hasItems(children[first] as Block)) first--;
-  while (areNeighbours(children[last], children[last + 1]) && !hasItems(children[last] as Block)) last++;
-  return [children[first], children[last]].some((end) => end && hasItems(end));
+  const runReachesItems = (step: number): boolean => {
+    for (let from = at; Math.abs(from - at) < NEARBY; from += step) {
+      const [here, next] = [children[from], children[from + step]];
+      if (!next || !(step > 0 ? areNeighbours(here, next) : areNeighbours(next, here))) return false;
+      if (hasItems(next)) return true;
+    }
+    return false;
+  };
+  return runReachesItems(-1) || runReachesItems(1);
 }
 
 /** Turns conditions back into prose, which then stands before the next block. */
@@ -99,7 +106,7 @@ function foldConditions(parent: Block): void {
   let folded: Line[] = [];
   const keeps = parent.children.map((child, at) => hasItems(child) || standsEmpty(parent, at));
   for (const [at, child] of parent.children.entries()) {
-    if (!keeps[at]) folded = folded.concat(linesOf(child));
+    if (!keeps[at]) for (const line of linesOf(child)) folded.push(line);
     else {
       child.before = folded.concat(child.before);
       folded = [];

@@ -69,7 +69,8 @@ export function readLines(
   const { headerRow } = layout;
   const header = sheet.rows.find(({ row }) => row === headerRow);
   const below = (row: number): SheetRow[] => sheet.rows.filter((source) => source.row > row);
-  let context = contextFor(below(headerRow), layout, recognise);
+  const usual = contextFor(below(headerRow), layout, recognise);
+  let context = usual;
   let { doubt } = context;
 
   const lines: Line[] = [];
@@ -87,8 +88,15 @@ export function readLines(
     );
 
     const moved = reason === 'header' && header && movedColumns(layout.columns, header.cells, source.cells);
-    if (moved && !sameValue(moved, context.columns)) {
-      context = contextFor(below(source.row), { ...layout, columns: moved }, recognise);
+    if (moved && sameValue(moved, layout.columns)) context = usual;
+    else if (moved) {
+      const rest = below(source.row);
+      const nextHeader = rest.findIndex(({ cells }) => isHeaderRow(cells));
+      context = contextFor(
+        nextHeader < 0 ? rest : rest.slice(0, nextHeader),
+        { ...layout, columns: moved },
+        recognise,
+      );
       doubt ??= context.doubt;
     }
   }

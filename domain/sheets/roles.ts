@@ -104,14 +104,14 @@ function isUnnumberedHeading(line: Line, around: Surroundings): boolean {
 }
 
 /** Text right above an a) is shared by the parts, unless an item's number already leads them. */
-function isSharedText(around: Surroundings, lettersRestart: boolean): boolean {
+function isSharedText(around: Surroundings, lettersRestart: () => boolean): boolean {
   const { between, landmark } = around;
   const startsParts =
     between.length === 0 &&
     landmark?.kind === 'item' &&
     isLetter(landmark.counters) &&
     startsRun(landmark.counters ?? []);
-  return startsParts && (lettersRestart || !around.awaitsQuantity);
+  return startsParts && (!around.awaitsQuantity || lettersRestart());
 }
 
 export function assignRoles(
@@ -164,7 +164,11 @@ export function assignRoles(
         isUnnumberedHeading(line, around)
       )
         roles.set(line, 'heading');
-      else if (!line.aboveHeader && !namesNothing(line.text) && isSharedText(around, lettersRestart(next)))
+      else if (
+        !line.aboveHeader &&
+        !namesNothing(line.text) &&
+        isSharedText(around, () => lettersRestart(next))
+      )
         roles.set(line, 'lead');
       else roles.set(line, 'prose');
     }

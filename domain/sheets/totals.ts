@@ -140,7 +140,7 @@ function matchClosers(lines: readonly Line[]): Closers {
       line.kind === 'text' &&
       (line.number || (!isConditionsTitle && looksLikeTitle(firstLine(line.text))))
     ) {
-      const before = open.findLast((other) => other.line.counters)?.line.counters;
+      const before = line.counters && open.findLast((other) => other.line.counters)?.line.counters;
       open.push({ ...named(line), followsOpen: stepsAfter(line.counters ?? [], before ?? ['']) === 1 });
     }
     if (line.kind !== 'total') continue;

@@ -1,3 +1,4 @@
+import { LIMITS } from '@cbq/domain/limits';
 import * as field from '@cbq/domain/models/fields';
 import { Refusal } from '@cbq/domain/refusal';
 import { ENCODINGS, type ImportTarget, sheetMapping } from '@cbq/domain/sheets/mapping';
@@ -44,5 +45,15 @@ export async function readImportForm(
     mapping: (fields.mapping ?? []).flatMap(parseJson),
   });
   const mappings = [...sheet.map((name) => ({ sheet: name })), ...mapping];
-  return { file, target, mappings, recognise, encoding, language: languageOf(request), parentId: parent_id };
+  const mostItems = target === 'boq' ? LIMITS.importedBoqRows : LIMITS.importedLibraryRows;
+  return {
+    file,
+    target,
+    mostItems,
+    mappings,
+    recognise,
+    encoding,
+    language: languageOf(request),
+    parentId: parent_id,
+  };
 }

@@ -21,7 +21,13 @@ export interface JobInput extends ReadOptions {
 
 const JOBS = {
   cells: (sheets: Sheet[]) => sheets,
-  preview: (sheets: Sheet[], input: JobInput) => previewOf(sheets, readSheets(sheets, input), input.language),
+  preview: (sheets: Sheet[], input: JobInput) =>
+    // Among several sheets, the preview is where an overlong one gets unticked.
+    previewOf(
+      sheets,
+      readSheets(sheets, sheets.length > 1 ? { ...input, mostItems: undefined } : input),
+      input.language,
+    ),
   boq: (sheets: Sheet[], { language, withPrices = true, ...input }: JobInput) =>
     planBoqImport(sheets, readSheets(sheets, input), { language, withPrices, newId: randomUUID }),
   library: (sheets: Sheet[], input: JobInput) =>
