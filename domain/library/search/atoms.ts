@@ -38,8 +38,12 @@ function plainNumber(written: string): string {
   return /[.,]/.test(written) ? written.replace(',', '.').replace(/\.?0*$/, '') : written;
 }
 
-const plainWord = (written: string): string =>
-  foldText(written).replaceAll('dj', 'd').replace('²', '2').replace('³', '3');
+function plainWord(written: string): string {
+  const folded = /[^ -~]/.test(written)
+    ? foldText(written).replace('²', '2').replace('³', '3')
+    : written.toLowerCase();
+  return folded.includes('dj') ? folded.replaceAll('dj', 'd') : folded;
+}
 
 /** Cuts text so that "C25/30" and "c 25 / 30" give the same atoms. */
 export function atomsOf(text: string): Atom[] {

@@ -14,8 +14,8 @@ export interface SearchResult<T> {
 }
 
 /** The work between two yields, in about the time that one character takes to index. */
-const SLICE = 12_000;
-const LOOKING_AT_A_ROW = 8;
+const SLICE = 6000;
+const LOOKING_AT_A_ROW = 4;
 /** Empty slots are reclaimed, by indexing again, only once they outnumber the items by this many. */
 const SPARE_SLOTS = 1000;
 

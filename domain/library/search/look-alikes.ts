@@ -1,15 +1,16 @@
-/** An item's words, as keys to compare by. */
-export interface Wording {
-  title: Set<string>;
-  all: Set<string>;
-}
+import { isNumber } from './atoms';
 
 const LOOKS_ALIKE = 0.6;
 
-/** A number is compared along with the word before it, since texts hold the same numbers in many roles. */
-export function comparisonKeys(words: string[]): string[] {
-  const plain = words.map((word) => word.toLowerCase().replace(/^[("„]+|[)"“.,:;]+$/g, ''));
-  return plain.map((word, at) => (/^\d+$/.test(word) ? `${plain[at - 1] ?? ''} ${word}` : word));
+/** A key for each word of a line. A bare number takes the word before it along, as numbers recur in many roles. */
+export function comparisonKeys(line: string): string[] {
+  const plain = line
+    .toLowerCase()
+    .replace(/[()"„“]|[.,:;]+(?= |$)/g, '')
+    .split(' ');
+  return plain.map((word, at) =>
+    isNumber(word) && Number(word) >= 0 ? `${plain[at - 1] ?? ''} ${word}` : word,
+  );
 }
 
 function overlap(a: Set<string>, b: Set<string>): number {
@@ -18,17 +19,28 @@ function overlap(a: Set<string>, b: Set<string>): number {
   return (2 * shared) / (a.size + b.size || 1);
 }
 
-/** For each wording, the others that could be taken for it, the most alike first. */
-export function lookAlikes(wordings: Wording[]): Wording[][] {
-  const found = wordings.map((): { other: Wording; likeness: number }[] => []);
-  wordings.forEach((one, at) => {
-    wordings.slice(0, at).forEach((other, otherAt) => {
-      const byTitle = overlap(one.title, other.title);
-      if (byTitle < LOOKS_ALIKE) return;
-      const likeness = byTitle + overlap(one.all, other.all);
-      found[at]?.push({ other, likeness });
-      found[otherAt]?.push({ other: one, likeness });
+/** For each title, given as its keys, the indexes of those that could be taken for it, the most alike first. */
+export function lookAlikes(
+  titles: Set<string>[],
+  description: (at: number) => Set<string>,
+  most: number,
+): number[][] {
+  const found = titles.map((): { at: number; likeness: number }[] => []);
+  titles.forEach((one, at) => {
+    titles.slice(0, at).forEach((other, otherAt) => {
+      const likeness = overlap(one, other);
+      if (likeness < LOOKS_ALIKE) return;
+      found[at]?.push({ at: otherAt, likeness });
+      found[otherAt]?.push({ at, likeness });
     });
   });
-  return found.map((list) => list.sort((a, b) => b.likeness - a.likeness).map(({ other }) => other));
+  return found.map((list, own) => {
+    // Between equal titles, the descriptions decide.
+    for (const other of list)
+      if (other.likeness === 1) other.likeness += overlap(description(own), description(other.at));
+    return list
+      .sort((a, b) => b.likeness - a.likeness)
+      .slice(0, most)
+      .map(({ at }) => at);
+  });
 }

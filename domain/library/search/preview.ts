@@ -2,7 +2,7 @@ import { foldText } from '../../text';
 import { OPENING_WORDS } from './common-words';
 import { excerpt, type Span, type Word } from './excerpt';
 import type { Matcher, Range } from './highlight';
-import { comparisonKeys, lookAlikes, type Wording } from './look-alikes';
+import { comparisonKeys, lookAlikes } from './look-alikes';
 import type { Searchable } from './text-index';
 
 export type { Span };
@@ -18,24 +18,33 @@ const LONGEST_WORD = 40;
 /** Of a longer description only this much is read from each end. */
 const READ_FROM_EACH_END = 3000;
 const COMPARED_WITH = 4;
+/** More would cut a line into crumbs. */
+const MOST_DIFFERENCES = 3;
 
 const WORTH = { differingFigure: 21, match: 20, differs: 19, subject: 18, size: 17, end: 14 };
 
-interface Text {
-  line: string;
-  words: string[];
-  keys: string[];
-}
-
 const UNBROKEN = new RegExp(`\\S{1,${LONGEST_WORD}}`, 'g');
 
-function textOf(written: string): Text {
-  const read =
-    written.length > 2 * READ_FROM_EACH_END
-      ? `${written.slice(0, READ_FROM_EACH_END)} … ${written.slice(-READ_FROM_EACH_END)}`
-      : written;
-  const words = read.match(UNBROKEN) ?? [];
-  return { line: words.join(' '), words, keys: comparisonKeys(words) };
+/** A text on one line. Most descriptions are never compared, so keys are made on demand. */
+class Text {
+  readonly words: string[];
+  readonly line: string;
+  private compared?: { keys: string[]; set: Set<string> };
+
+  constructor(written: string) {
+    const read =
+      written.length > 2 * READ_FROM_EACH_END
+        ? `${written.slice(0, READ_FROM_EACH_END)} … ${written.slice(-READ_FROM_EACH_END)}`
+        : written;
+    this.words = read.match(UNBROKEN) ?? [];
+    this.line = this.words.join(' ');
+  }
+
+  get comparison(): { keys: string[]; set: Set<string> } {
+    if (this.compared) return this.compared;
+    const keys = comparisonKeys(this.line);
+    return (this.compared = { keys, set: new Set(keys) });
+  }
 }
 
 function matchedWords(words: string[], ranges: Range[]): Word[] {
@@ -84,8 +93,9 @@ function raiseDifferences(
 ): void {
   const raised: string[] = [];
   for (const other of others) {
-    if (raised.some((key) => !other.has(key))) continue;
-    const own = keys.flatMap((key, at) => (!other.has(key) && isTelling(key) && !isShown?.(at) ? [at] : []));
+    if (raised.length >= MOST_DIFFERENCES || raised.some((key) => !other.has(key))) continue;
+    const own: number[] = [];
+    keys.forEach((key, at) => !other.has(key) && !isShown?.(at) && isTelling(key) && own.push(at));
     // Where nearly everything differs, marking it says nothing.
     if (own.length * 2 <= words.length) for (const at of own) (words[at] as Word).differs = true;
     const figure = own.findLast((at) => hasFigures(keys[at] ?? ''));
@@ -97,16 +107,16 @@ function raiseDifferences(
   }
 }
 
-function titleSpans({ line, words: texts, keys }: Text, others: Wording[], match: Matcher): Span[] {
+function titleSpans(
+  { line, words: texts, comparison: { keys } }: Text,
+  others: Set<string>[],
+  match: Matcher,
+): Span[] {
   const words = matchedWords(texts, match(line));
   const subjectFrom = (start: number): Word | undefined =>
     words[keys.findIndex((key, at) => at >= start && isTelling(key))];
   raiseMatches(words);
-  raiseDifferences(
-    words,
-    keys,
-    others.map((other) => other.title),
-  );
+  raiseDifferences(words, keys, others);
   raise(subjectFrom(0), WORTH.subject);
   // A sub-item's own words follow its parent's, after a slash.
   raise(subjectFrom(texts.lastIndexOf('/') + 1), WORTH.subject);
@@ -118,17 +128,14 @@ function titleSpans({ line, words: texts, keys }: Text, others: Wording[], match
   return excerpt(words, TITLE_ROOM);
 }
 
-function detailSpans(description: Text, title: Text, others: Wording[], match: Matcher): Span[] {
+function detailSpans(description: Text, title: Text, others: Set<string>[], match: Matcher): Span[] {
   const ranges = match(description.line, title.line);
   if (ranges.length === 0 && others.length === 0) return [];
   const words = matchedWords(description.words, ranges);
   const inTitle = new Set(title.words);
   raiseMatches(words);
-  raiseDifferences(
-    words,
-    description.keys,
-    others.map((other) => other.all),
-    (at) => inTitle.has(description.words[at] ?? ''),
+  raiseDifferences(words, description.comparison.keys, others, (at) =>
+    inTitle.has(description.words[at] ?? ''),
   );
   return words.some((word) => word.worth > 0) ? excerpt(words, DETAIL_ROOM) : [];
 }
@@ -138,21 +145,20 @@ function detailSpans(description: Text, title: Text, others: Wording[], match: M
  * The detail is what sets the description apart from look-alikes in the list, and any match that the title lacks.
  */
 export function previewResults(items: Searchable[], match: Matcher): Preview[] {
-  const texts = items.map((item) => ({
-    title: textOf(item.short_text),
-    description: textOf(item.description),
-  }));
+  const titles = items.map((item) => new Text(item.short_text));
+  const descriptions = items.map((item) => new Text(item.description));
+  const titleKeys = (at: number): Set<string> => (titles[at] as Text).comparison.set;
+  const descriptionKeys = (at: number): Set<string> => (descriptions[at] as Text).comparison.set;
   const alike = lookAlikes(
-    texts.map(({ title, description }) => ({
-      title: new Set(title.keys),
-      all: new Set(title.keys.concat(description.keys)),
-    })),
+    titles.map((_, at) => titleKeys(at)),
+    descriptionKeys,
+    COMPARED_WITH,
   );
-  return texts.map(({ title, description }, at) => {
-    const others = alike[at]?.slice(0, COMPARED_WITH) ?? [];
+  return titles.map((title, at) => {
+    const others = alike[at] ?? [];
     return {
-      title: titleSpans(title, others, match),
-      detail: detailSpans(description, title, others, match),
+      title: titleSpans(title, others.map(titleKeys), match),
+      detail: detailSpans(descriptions[at] as Text, title, others.map(descriptionKeys), match),
     };
   });
 }

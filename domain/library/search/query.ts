@@ -98,11 +98,10 @@ function clausesOf(parts: Part[], reach: Reach, vocabulary: Vocabulary): Clause[
     }
     if (hasSubject && SMALL_WORDS.has(word)) return [];
     const readings = [...ownReadings(part, together.length > 0, reach, vocabulary), ...together];
-    const isExplained = readings.some(
-      ({ steps, quality }) => steps.length === 1 && quality >= QUALITY.inside,
-    );
-    const halves =
-      isExplained || (reach === 'strict' && readings.length > 0) ? undefined : unglued(word, vocabulary);
+    const isExplained =
+      together.length > 0 ||
+      readings.some(({ steps, quality }) => steps.length === 1 && quality >= QUALITY.inside);
+    const halves = isExplained ? undefined : unglued(word, vocabulary);
     if (!halves) return [{ typed, readings }];
     return halves
       .filter((half) => !SMALL_WORDS.has(half))
@@ -124,10 +123,8 @@ function withoutRepeats(readings: Reading[]): Reading[] {
     .flatMap((one) => {
       const [terms = [], ...more] = one.steps;
       if (more.length > 0) return [one];
-      return reading(
-        one.quality,
-        terms.filter(({ text }) => !seen.has(text) && seen.add(text)),
-      );
+      const unseen = terms.filter(({ text }) => !seen.has(text) && seen.add(text));
+      return unseen.length > 0 ? [{ ...one, steps: [unseen] }] : [];
     });
 }
 

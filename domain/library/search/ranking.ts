@@ -1,4 +1,4 @@
-import { isCodeMatch, type Scores } from './scoring';
+import { type Scores, START_OF_CODE } from './scoring';
 import type { Searchable, TextIndex } from './text-index';
 
 export interface SearchOptions<T> {
@@ -13,8 +13,8 @@ interface Ranked<T> {
   points: number;
 }
 
-const SHORT_TITLE = 10;
-const MUCH_USED = 12;
+const SHORT_TITLE = 1000;
+const MUCH_USED = 1200;
 
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
@@ -24,29 +24,34 @@ const inOrder = (a: Ranked<Searchable>, b: Ranked<Searchable>): number =>
 /** The best of the scored items, without sorting them all, and how many pass the filter. */
 export function rank<T extends Searchable>(
   { items, titleLengths }: TextIndex<T>,
-  scores: Scores,
+  { slots, points: scored }: Scores,
   { limit = 50, filter, uses }: SearchOptions<T>,
 ): { items: T[]; total: number } {
   let kept: Ranked<T>[] = [];
+  let last: Ranked<T> | undefined;
   let toBeat = 0;
   let total = 0;
   const mostForUse = uses ? MUCH_USED : 0;
-  for (let at = 0; at < scores.slots.length; at++) {
-    const slot = scores.slots[at] as number;
+  const mostAdded = SHORT_TITLE + mostForUse;
+  for (let at = 0, count = slots.length; at < count; at++) {
+    const slot = slots[at] as number;
     const item = items[slot];
     if (!item || (filter && !filter(item))) continue;
     total++;
-    let points = scores.points[slot] as number;
-    if (points + SHORT_TITLE + mostForUse < toBeat) continue;
+    let points = scored[slot] as number;
+    if (points + mostAdded < toBeat) continue;
     // Items found by their code stay in the order of their codes.
-    if (!isCodeMatch(points)) {
+    if (points < START_OF_CODE) {
+      points += ((SHORT_TITLE * 8) / (8 + (titleLengths[slot] as number))) | 0;
+      if (points + mostForUse < toBeat) continue;
       const used = uses ? uses(item.id) : 0;
-      points += (SHORT_TITLE * 8) / (8 + (titleLengths[slot] as number)) + (MUCH_USED * used) / (used + 2);
+      if (used > 0) points += Math.round((MUCH_USED * used) / (used + 2));
     }
-    if (points < toBeat) continue;
+    if (points < toBeat || (points === toBeat && last && item.code > last.item.code)) continue;
     if (kept.push({ item, points }) > 2 * limit + 50) {
       kept = kept.sort(inOrder).slice(0, limit);
-      toBeat = kept.at(-1)?.points ?? Infinity;
+      last = kept.at(-1);
+      toBeat = last?.points ?? Infinity;
     }
   }
   const best = kept.sort(inOrder).slice(0, limit);

@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections';
 import { OPENING_WORDS } from './common-words';
 import { corrections, farCorrections, wordsWithLetters } from './typos';
 import { occurrences, type Term, type Vocabulary } from './vocabulary';
@@ -8,6 +9,7 @@ export interface Reading {
   steps: Term[][];
   /** 1 for the very thing that was typed. */
   quality: number;
+  titlesOnly?: boolean;
 }
 
 export const QUALITY = {
@@ -16,8 +18,8 @@ export const QUALITY = {
   begun: 0.85,
   tradeWord: 0.85,
   corrected: 0.75,
-  related: 0.6,
-  guessed: 0.55,
+  related: 0.55,
+  guessed: 0.6,
   inside: 0.45,
   // Low enough that the word itself in a description beats this in a title.
   doubtful: 0.25,
@@ -27,7 +29,7 @@ export const reading = (quality: number, ...steps: Term[][]): Reading[] =>
   steps.every((terms) => terms.length > 0) ? [{ steps, quality }] : [];
 
 export const scaled = (readings: Reading[], factor: number): Reading[] =>
-  readings.map(({ steps, quality }) => ({ steps, quality: quality * factor }));
+  readings.map((one) => ({ ...one, quality: one.quality * factor }));
 
 /** At most how often the readings occur. */
 export const frequency = (readings: Reading[]): number =>
@@ -52,23 +54,42 @@ function compounds(word: string, vocabulary: Vocabulary): Term[] {
   return stem ? wordsWithLetters(stem, 0, vocabulary).filter(({ text }) => text.includes(stem, 4)) : [];
 }
 
+/** The longer words that begin so, the likelier ones first: "sig" is sigurnosna before signalna. */
+function begunReadings(word: string, begun: Term[]): Reading[] {
+  // Every description has some word with any one letter at its start.
+  if (word.length === 1) return reading(QUALITY.begun, begun).map((one) => ({ ...one, titlesOnly: true }));
+  if (word.length === 2) return reading(QUALITY.begun, begun);
+  // "pol" more likely starts the thing wanted, polica, than the polaganje that any title may open with.
+  const [telling, opening] = [false, true].map((opens) =>
+    begun.filter(({ text }) => OPENING_WORDS.has(text) === opens),
+  );
+  const families = [...groupBy(telling ?? [], ({ text }) => text.slice(0, word.length + 2)).values()];
+  const commonest = Math.max(...families.map(occurrences));
+  return [
+    ...families.flatMap((terms) =>
+      reading(QUALITY.begun * (0.93 + 0.07 * Math.sqrt(occurrences(terms) / commonest)), terms),
+    ),
+    ...reading(QUALITY.corrected, opening ?? []),
+  ];
+}
+
 /** The word as it was typed, in any case, or as the beginning of a longer one. */
 export function plainReadings(word: string, vocabulary: Vocabulary): Reading[] {
-  const begun = vocabulary.startingWith(word);
+  const itself = vocabulary.exactly(word);
   const forms = inflections(word, vocabulary);
-  // "bet" is far more often the start of beton than a form of "beta".
-  const isUnfinished = word.length <= 4 && occurrences(begun) > 20 * occurrences(forms);
-  const whole = isUnfinished ? QUALITY.begun : 1;
-  // "pol" more likely starts the thing wanted, polica, than the polaganje that any title may open with.
-  const telling = begun.filter((term) => !OPENING_WORDS.has(term.text));
+  const begun = vocabulary.startingWith(word).filter((term) => term.text !== word);
+  // "bet" and "cem" occur as abbreviations, which have no cases, but are typed for beton and cement.
+  const isAbbreviation = word.length > 2 && occurrences(forms) < 1.1 * occurrences(itself);
+  const isUnfinished =
+    word.length <= 5 && occurrences(begun) > (isAbbreviation ? 2 : 20) * occurrences(forms);
+  // "vodovo" is no word of the library, and likelier the start of vodovod than a case of vod.
+  const isMereStart =
+    itself.length === 0 && occurrences(begun.filter((term) => !forms.includes(term))) > occurrences(forms);
+  const whole = isUnfinished || isMereStart ? QUALITY.corrected : 1;
   return [
-    ...reading(QUALITY.exact * whole, vocabulary.exactly(word)),
+    ...reading(QUALITY.exact * whole, itself),
     ...reading(QUALITY.inflected * whole, forms),
-    ...reading(QUALITY.begun, telling),
-    ...reading(
-      QUALITY.corrected,
-      begun.filter((term) => OPENING_WORDS.has(term.text)),
-    ),
+    ...begunReadings(word, begun),
   ];
 }
 
@@ -94,6 +115,8 @@ function correctedReadings(words: Term[], vocabulary: Vocabulary): Reading[] {
 
 /** A word that occurs this seldom may be a slip that the library's author made too. */
 const SELDOM = 3;
+/** So may a long word that occurs this often, since descriptions are copied with their slips. */
+const COPIED = 25;
 
 interface WordContext {
   /** The word before "dj" was read as đ. */
@@ -110,14 +133,18 @@ export function wordReadings(
   { letters, isKnown, isLoose }: WordContext,
 ): Reading[] {
   const spelled = spelledReadings(word, vocabulary);
+  // "radij" is on its way to radijator, and no relative of rad.
+  const isUnfinished =
+    word.length <= 5 &&
+    occurrences(vocabulary.startingWith(word)) > 5 * occurrences(inflections(word, vocabulary));
   const readings = [
     ...spelled,
     ...splitReadings(word, vocabulary),
-    ...reading(QUALITY.related, relatives(word, vocabulary)),
+    ...reading(QUALITY.related, isUnfinished ? [] : relatives(word, vocabulary)),
     ...reading(QUALITY.inside, compounds(word, vocabulary)),
   ];
   const found = occurrences([...new Set(spelled.flatMap(({ steps }) => steps.flat()))]);
-  if (!isLoose && (isKnown || found > SELDOM)) return readings;
+  if (!isLoose && (isKnown || found > (word.length >= 6 ? COPIED : SELDOM))) return readings;
 
   const corrected = [...new Set([word, letters])].flatMap((typed) => corrections(typed, vocabulary, isLoose));
   if (found === 0 && !isKnown) {
@@ -128,10 +155,14 @@ export function wordReadings(
       ...reading(QUALITY.guessed, far),
     ];
   }
-  const others = corrected.filter((term) => isLoose || term.count > 5 * Math.max(found, SELDOM));
-  const isSlip = !isKnown && found <= SELDOM && word.length >= 7 && occurrences(others) > 20 * found;
+  const others = corrected.filter(
+    (term) => isLoose || term.count > (found > SELDOM ? 20 * found : 5 * SELDOM),
+  );
+  const isOutnumbered = !isKnown && word.length >= 6 && occurrences(others) > 20 * found;
+  const isSlip = isOutnumbered && found <= SELDOM && word.length >= 7;
+  const quality = isSlip ? QUALITY.begun : isOutnumbered ? QUALITY.guessed : QUALITY.doubtful;
   return [
     ...scaled(readings, isSlip ? QUALITY.corrected : 1),
-    ...scaled(correctedReadings(others, vocabulary), isSlip ? QUALITY.begun : QUALITY.doubtful),
+    ...scaled(correctedReadings(others, vocabulary), quality),
   ];
 }

@@ -71,7 +71,9 @@ export function farCorrections(word: string, vocabulary: Vocabulary, isLoose: bo
   const attempts: ((text: string) => boolean)[] = [
     (text) => stems.some((stem) => reaches(stem, text, 1, isEnding)) || reaches(word, text, 1, () => true),
     (text) =>
-      word.length >= SHORTEST_DOUBLE_TYPO[isLoose ? 'loose' : 'strict'] && reaches(word, text, 2, isEnding),
+      word.length >= SHORTEST_DOUBLE_TYPO[isLoose ? 'loose' : 'strict'] &&
+      text.length >= word.length - 1 &&
+      reaches(word, text, 2, isEnding),
   ];
   for (const attempt of attempts) {
     const found = near.filter(({ text }) => attempt(text));

@@ -7,8 +7,11 @@ export interface Term {
   /** How often it occurs now. A term at 0 belongs to removed text only. */
   count: number;
   /** Where it occurs, ascending. See `TextIndex` for what a place is. */
-  places: number[];
+  inTitles: number[];
+  inDescriptions: number[];
 }
+
+export type Field = 'inTitles' | 'inDescriptions';
 
 export function letterBits(word: string): number {
   let bits = 0;
@@ -30,7 +33,7 @@ export class Vocabulary {
   intern(text: string): Term {
     const known = this.terms.get(text);
     if (known) return known;
-    const term: Term = { text, letters: letterBits(text), count: 0, places: [] };
+    const term: Term = { text, letters: letterBits(text), count: 0, inTitles: [], inDescriptions: [] };
     this.terms.set(text, term);
     if (!isNumber(text)) this.words.push(term);
     for (let length = Math.min(SHELF_LETTERS, text.length); length > 0; length--) {
