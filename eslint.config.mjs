@@ -16,7 +16,7 @@ const forbidImports = (files, group) => ({
 
 const layersAbove = (index) =>
   APP_LAYERS.slice(0, index).flatMap((layer) => [`@/${layer}/*`, `../**/${layer}/*`]);
-const CALLS = ['@/services/entities/*', '@/services/core/apiClient', 'axios'];
+const CALLS = ['@/services/entities/*', '@/services/core/httpApi', 'axios'];
 
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'mobile/expo-env.d.ts'] },
@@ -36,6 +36,7 @@ export default defineConfig([
     ),
   },
   { files: ['**/*.mjs', '**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['mobile/test/setup.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

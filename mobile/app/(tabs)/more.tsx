@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageChips } from '@/components/account/LanguageChips';
+import { MenuRow } from '@/components/data/MenuRow';
+import { Group } from '@/components/layout/Group';
+import { Screen } from '@/components/layout/Screen';
+import { DiaryLinks } from '@/components/more/DiaryLinks';
+import { InvoiceLinks } from '@/components/more/InvoiceLinks';
+import { PartnerLinks } from '@/components/more/PartnerLinks';
+import { SettingsLinks } from '@/components/more/SettingsLinks';
+import { StockLinks } from '@/components/more/StockLinks';
+import { useSession } from '@/context/SessionContext';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useActor, useCanRead } from '@/hooks/core/useStore';
+
+export default function MoreRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useSession().session;
+  const { role } = useActor();
+  const signOut = useSignOut();
+  const worksInProjects = useCanRead('boqs');
+
+  return (
+    <Screen
+      title={t('common.more')}
+      subtitle={`${account?.user.email} · ${t(`common.role_${role}`)}`}
+      onBack={null}
+      overTabs
+      scroll
+    >
+      {worksInProjects && (
+        <Group title={t('common.groupRecords')}>
+          <PartnerLinks />
+          <InvoiceLinks />
+          <DiaryLinks />
+          <MenuRow
+            icon="account-tree"
+            label={t('projects.classifications')}
+            onPress={() => router.push('/classifications')}
+          />
+        </Group>
+      )}
+      <StockLinks />
+      <SettingsLinks />
+      <Group title={t('common.groupAccount')}>
+        <LanguageChips />
+        <MenuRow
+          icon="swap-horiz"
+          label={t('account.switchCompany')}
+          onPress={() => router.push('/companies')}
+        />
+        <MenuRow icon="logout" label={t('account.signOut')} danger onPress={signOut} />
+      </Group>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { RowInput } from '@cbq/domain/models';
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AddressFields } from '../form/AddressFields';
+import { CheckField, TextField } from '../form/fields';
+
+export function CompanyFields({ control }: { control: Control<RowInput<'companies'>> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField control={control} name="name" label={t('account.companyName')} required />
+      <TextField control={control} name="oib" label={t('common.oib')} required inputMode="numeric" />
+      <AddressFields control={control} required />
+      <CheckField control={control} name="vat_payer" label={t('common.vatPayer')} />
+    </>
+  );
+}

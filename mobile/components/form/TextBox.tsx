@@ -1,0 +1,72 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { layout, palette, space } from '@/styles/theme';
+
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { FieldFrame, type InputProps } from './FieldFrame';
+
+export interface TextBoxProps
+  extends InputProps<string>, Omit<TextInputProps, 'value' | 'onChange' | 'style'> {
+  icon?: IconName;
+  /** A unit or currency after the text. */
+  suffix?: string;
+  /** Shown between the box and its error. */
+  children?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextBox({
+  label,
+  required,
+  hint,
+  error,
+  hideLabel,
+  style,
+  value,
+  onChange,
+  icon,
+  suffix,
+  children,
+  ...input
+}: TextBoxProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame {...{ label, required, hint, error, hideLabel, style }}>
+      <View
+        style={[
+          layout.field,
+          focused && layout.focused,
+          !!error && layout.invalid,
+          input.readOnly && styles.readOnly,
+        ]}
+      >
+        {icon && <Icon name={icon} size={20} color={palette.textSecondary} />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.textSecondary}
+          {...input}
+          value={value ?? ''}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[layout.bareInput, input.multiline && styles.multiline]}
+        />
+        {!!suffix && <AppText tone="neutral">{suffix}</AppText>}
+      </View>
+      {children}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' },
+  readOnly: { borderColor: palette.panel, backgroundColor: palette.panel },
+});

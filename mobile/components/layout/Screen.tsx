@@ -1,0 +1,82 @@
+import { type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { WorkspaceContext } from '@/context/WorkspaceContext';
+import type { ScopeState } from '@/hooks/core/useScopeState';
+import { layout, palette, space } from '@/styles/theme';
+import { goBack } from '@/utils/navigation';
+
+import { IconButton } from '../buttons/IconButton';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { NotReady } from './NotReady';
+import { TitleBar } from './TitleBar';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons at the right of the title. */
+  actions?: ReactNode;
+  /** Null on a screen that has no way back. */
+  onBack?: (() => void) | null;
+  /** A tab bar stands below, and keeps clear of the home bar itself. */
+  overTabs?: boolean;
+  /** Anything but `ready` is shown in place of the content. */
+  state?: ScopeState;
+  /** Puts the content in a padded column that scrolls. Lists scroll by themselves. */
+  scroll?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of every screen. */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  onBack = goBack,
+  overTabs,
+  state = 'ready',
+  scroll,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const back = onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />;
+  const content = scroll ? (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.column, layout.padded, layout.stack]}
+    >
+      {children}
+    </ScrollView>
+  ) : (
+    <View style={layout.fill}>{children}</View>
+  );
+
+  return (
+    <SafeAreaView edges={overTabs ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <TitleBar title={title} subtitle={subtitle} leading={back}>
+          {use(WorkspaceContext) && <SyncIndicator />}
+          {actions}
+        </TitleBar>
+        {state === 'ready' ? content : <NotReady state={state} />}
+        {state === 'ready' && !!footer && (
+          <View style={styles.footer}>
+            <View style={[layout.column, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.ground },
+  footer: { borderTopWidth: 1, borderColor: palette.border },
+  footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+});

@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { palette, space } from '@/styles/theme';
+
+import { Tappable } from '../buttons/Tappable';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+
+export interface TabSpec {
+  /** The route's file name. */
+  name: string;
+  label: string;
+  icon: IconName;
+}
+
+/** The bottom tab bar. It shows only `tabs`, and scrolls when they do not fit. */
+export function TabStrip({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: TabSpec[] }): ReactNode {
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map(({ name, label, icon }) => {
+          const selected = state.routes[state.index]?.name === name;
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, selected && styles.selected]}
+            >
+              <Icon name={icon} color={selected ? palette.primaryDark : palette.textSecondary} />
+              <AppText variant="caption" bold={selected} tone={selected ? 'primary' : 'neutral'}>
+                {label}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.ground },
+  tabs: { flexGrow: 1, justifyContent: 'center' },
+  tab: {
+    flexGrow: 1,
+    minWidth: 70,
+    maxWidth: 180,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    borderTopWidth: 2,
+    borderColor: palette.clear,
+  },
+  selected: { borderColor: palette.primary },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { palette, textStyles, type Tone, tones } from '@/styles/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof textStyles;
+  tone?: Tone | 'inverse';
+  bold?: boolean;
+  /** Digits of equal width, set to the right. */
+  figure?: boolean;
+  centred?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone,
+  bold,
+  figure,
+  centred,
+  style,
+  ...rest
+}: AppTextProps): ReactNode {
+  const color = tone === 'inverse' ? palette.ground : tone ? tones[tone].ink : palette.text;
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      {...rest}
+      style={[
+        styles[variant],
+        { color },
+        bold && styles.bold,
+        figure && styles.figure,
+        centred && styles.centred,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  bold: { fontWeight: '600' },
+  figure: { fontVariant: ['tabular-nums'], textAlign: 'right' },
+  centred: { textAlign: 'center' },
+});

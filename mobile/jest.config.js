@@ -1,0 +1,12 @@
+const preset = require('jest-expo/jest-preset');
+
+const [ignored, ...rest] = preset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // These packages ship only ES modules.
+  transformIgnorePatterns: [ignored.replace('(?!(', '(?!(uuid|@shopify/flash-list|'), ...rest],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,134 @@
+import {
+  type Operation,
+  type OperationInput,
+  operations as operationsSchema,
+} from '@cbq/domain/boq/operations';
+import { changedFields, valuesFor } from '@cbq/domain/collections';
+import { type AnyRow, entityOf, type Resource, type Row, type RowInput } from '@cbq/domain/models';
+import type { RowWrite } from '@cbq/domain/sync';
+import { parseOrRefuse } from '@cbq/domain/validation';
+
+import type { Api, Change } from '../core/api';
+import type { Shelf } from '../core/shelf';
+import type { Edit } from './editQueue';
+import { BoqHistory } from './history';
+import { LocalStore, type StoreOptions } from './localStore';
+import { Overlay } from './overlay';
+import { SyncLoop } from './syncLoop';
+
+/** One user's work in one company. Every edit, online or not, goes through here, and may throw a `Refusal`. */
+export class Workspace {
+  readonly api: Api;
+  readonly shelf: Shelf;
+  readonly newId: () => string;
+  readonly store: LocalStore;
+  readonly sync: SyncLoop;
+  readonly history: BoqHistory;
+
+  constructor(options: StoreOptions & { api: Api }) {
+    this.api = options.api;
+    this.shelf = options.shelf;
+    this.newId = options.newId;
+    this.store = new LocalStore(options);
+    this.sync = new SyncLoop(this.store, options.api);
+    this.history = new BoqHistory(
+      (boqId, operations, origin) => this.editBoq(boqId, operations, origin),
+      () => this.store.notify(),
+    );
+  }
+
+  get companyId(): string {
+    return this.store.actor.company_id;
+  }
+
+  async openProject(id: string): Promise<void> {
+    await this.store.openProject(id);
+    void this.sync.run();
+  }
+
+  /** Returns the new row's id. */
+  create<R extends Resource>(resource: R, values: RowInput<R>, id = this.newId()): string {
+    this.write([{ method: 'put', resource, id, values }]);
+    return id;
+  }
+
+  /** `row` is the row as the user saw it. Only the fields that differ from it are sent. */
+  update<R extends Resource>(resource: R, row: Row<R>, fields: Partial<RowInput<R>>): void {
+    const values = changedFields(row, parseOrRefuse(entityOf(resource).patch, fields));
+    if (Object.keys(values).length > 0)
+      this.write([{ method: 'patch', resource, id: row.id, values, base_rev: row.rev }]);
+  }
+
+  remove(resource: Resource, id: string): void {
+    this.write([{ method: 'delete', resource, id }]);
+  }
+
+  /** Several writes as one edit: all or none. Keep to one scope, the company's or the active project's. */
+  write(requested: RowWrite[]): void {
+    const [first] = requested;
+    if (!first) return;
+    const seen: Edit['seen'] = {};
+    const writes = requested.map((write): RowWrite => {
+      if (write.method === 'delete') return write;
+      const entity = entityOf(write.resource);
+      if (write.method === 'put') return { ...write, values: parseOrRefuse(entity.input, write.values) };
+      const before = this.rowOf(write.resource, write.id);
+      const values = parseOrRefuse(entity.patch, write.values);
+      if (before) seen[write.id] = valuesFor(before, values);
+      return { base_rev: before?.rev, ...write, values };
+    });
+    this.commit({ type: 'rows', writes }, first, { seen });
+  }
+
+  /** Returns the batch that undoes it. Screens go through `history`, which keeps that batch. */
+  editBoq(boqId: string, requested: OperationInput[], origin?: string): Operation[] {
+    const seen: Edit['seen'] = {};
+    const operations = parseOrRefuse(operationsSchema, requested).map((operation) => {
+      const before = operation.type === 'update' && this.rowOf('boq-nodes', operation.id);
+      if (!before) return operation;
+      seen[operation.id] = valuesFor(before, operation.fields);
+      return { base_rev: before.rev, ...operation };
+    });
+    return this.commit(
+      { type: 'boq', boq_id: boqId, operations },
+      { resource: 'boqs', id: boqId },
+      { seen, origin },
+    );
+  }
+
+  /**
+   * For what only the server can do. Queued edits go first, and the result is in the store on return.
+   * Without a connection it fails, and nothing waits to be sent.
+   */
+  async online<T>(work: (api: Api, key: string) => Promise<T>): Promise<T> {
+    await this.sync.run();
+    if (this.sync.failure) throw this.sync.failure;
+    const result = await work(this.api, this.newId());
+    await this.sync.run();
+    return result;
+  }
+
+  private rowOf(resource: Resource, id: string): AnyRow | undefined {
+    return this.store.tables[resource]?.get(id);
+  }
+
+  private commit(
+    change: Change,
+    subject: { resource: Resource; id: string },
+    notes: Pick<Edit, 'seen' | 'origin'>,
+  ): Operation[] {
+    const { store } = this;
+    const entity = entityOf(subject.resource);
+    const overlay = new Overlay(store.tables, store.actor);
+    const undo = overlay.apply(change);
+    const row = overlay.read(subject.resource).get(subject.id) ?? this.rowOf(subject.resource, subject.id);
+    const project_id = entity.scope === 'project' ? (row?.project_id ?? null) : null;
+
+    store.tables = overlay.tables;
+    store.queue.add({ ...notes, key: this.newId(), project_id, change, label: row ? entity.label(row) : '' });
+    store.notify();
+    // Saved before it is sent, so that a restart in between cannot lose track of it.
+    void store.queue.stored().then(() => this.sync.run());
+    return undo;
+  }
+}
