@@ -9,40 +9,22 @@ import { Platform } from 'react-native';
 
 import { account } from './account';
 import { boq } from './boq';
-import { certificates } from './certificates';
 import { common } from './common';
-import { diary } from './diary';
-import { documents } from './documents';
-import { exporting } from './exporting';
-import { invoices } from './invoices';
+import { detail } from './detail';
 import { library } from './library';
-import { partners } from './partners';
 import { picker } from './picker';
 import { projects } from './projects';
-import { sheets } from './sheets';
-import { stock } from './stock';
 import { sync } from './sync';
-import { team } from './team';
-import { tenders } from './tenders';
 
 export const TEXTS = {
   account,
   boq,
-  certificates,
   common,
-  diary,
-  documents,
-  exporting,
-  invoices,
+  detail,
   library,
-  partners,
   picker,
   projects,
-  sheets,
-  stock,
   sync,
-  team,
-  tenders,
 };
 
 declare module 'i18next' {

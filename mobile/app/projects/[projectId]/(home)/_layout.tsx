@@ -13,12 +13,6 @@ import { restartAt } from '@/utils/navigation';
 
 const TABS = [
   { name: 'index', icon: 'list-alt', resource: 'boqs' },
-  { name: 'tenders', icon: 'gavel', resource: 'tenders' },
-  { name: 'certificates', icon: 'fact-check', resource: 'certificates' },
-  { name: 'log-book', icon: 'straighten', resource: 'log-entries' },
-  { name: 'diary', icon: 'engineering', resource: 'time-entries' },
-  { name: 'documents', icon: 'attach-file', resource: 'documents' },
-  { name: 'invoices', icon: 'receipt-long', resource: 'invoices' },
 ] as const;
 
 export default function ProjectHome(): ReactNode {

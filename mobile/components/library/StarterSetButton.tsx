@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
 
-export default function DiaryTab(): ReactNode {
+export function StarterSetButton(): ReactNode {
   return null;
 }

@@ -1,5 +1,0 @@
-import type { ReactNode } from 'react';
-
-export default function DocumentsTab(): ReactNode {
-  return null;
-}

@@ -1,3 +1,0 @@
-import { defineTexts } from './texts';
-
-export const documents = defineTexts({ en: {}, hr: {} });

@@ -1,3 +1,0 @@
-import { defineTexts } from './texts';
-
-export const sheets = defineTexts({ en: {}, hr: {} });

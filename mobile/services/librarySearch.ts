@@ -1,0 +1,50 @@
+import { LibraryIndex } from '@cbq/domain/library/search';
+import type { LibraryItem } from '@cbq/domain/models';
+
+import type { LocalStore } from './store/localStore';
+
+/** Indexing stops this often, so that the screen can paint and take keys. */
+const SLICE_MS = 12;
+
+/** Keeps a search index in step with the store's library, a slice at a time. */
+export class LibrarySearch {
+  readonly index = new LibraryIndex<LibraryItem>();
+  /** Replaced whenever a search could give another answer. */
+  state = { progress: 0 };
+
+  private items: ReadonlyMap<string, LibraryItem> | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly store: LocalStore) {
+    store.subscribe(() => this.follow());
+    this.follow();
+  }
+
+  private follow(): void {
+    const items = this.store.table('library-items');
+    if (items === this.items) return;
+    this.items = items;
+    clearTimeout(this.timer);
+    const steps = this.index.sync(items);
+    const work = (): void => {
+      const until = Date.now() + SLICE_MS;
+      let step = steps.next();
+      while (!step.done && Date.now() < until) step = steps.next();
+      const progress = step.done ? 1 : Math.min(Math.floor(step.value * 10) / 10, 0.9);
+      if (!step.done) this.timer = setTimeout(work);
+      if (!step.done && progress === this.state.progress) return;
+      this.state = { progress };
+      this.store.notify();
+    };
+    this.timer = setTimeout(work);
+  }
+}
+
+const searches = new WeakMap<LocalStore, LibrarySearch>();
+
+/** Indexing starts with the first call, and the index then serves every screen. */
+export function librarySearchOf(store: LocalStore): LibrarySearch {
+  let search = searches.get(store);
+  if (!search) searches.set(store, (search = new LibrarySearch(store)));
+  return search;
+}
