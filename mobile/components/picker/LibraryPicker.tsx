@@ -1,5 +1,17 @@
 import type { Place } from '@cbq/domain/boq/operations';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsWide } from '@/hooks/core/useIsWide';
+import { useStableCallback } from '@/hooks/core/useStableCallback';
+import { useBasket } from '@/hooks/picker/useBasket';
+import { layout, palette } from '@/styles/theme';
+
+import { IconButton } from '../buttons/IconButton';
+import { PickerBody } from './PickerBody';
+import { TargetBar } from './TargetBar';
 
 export interface LibraryPickerProps {
   boqId: string;
@@ -11,6 +23,43 @@ export interface LibraryPickerProps {
 }
 
 /** Covers the screen on a phone. On a wide window it is a column, to be put in a row beside the bill. */
-export function LibraryPicker(_props: LibraryPickerProps): ReactNode {
-  return null;
+export function LibraryPicker({ boqId, target, onClose, onInserted }: LibraryPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const basket = useBasket(boqId);
+  const { top, bottom } = useSafeAreaInsets();
+  const aim = useStableCallback(() => target && basket.change({ target, newSection: undefined }));
+  useEffect(() => void aim(), [aim, target?.parent_id, target?.after_id]);
+
+  const insert = (): void => {
+    const ids = basket.insert();
+    if (ids) onInserted(ids);
+  };
+  const content = (
+    <>
+      <View style={[layout.row, styles.head]}>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <TargetBar boqId={boqId} basket={basket} />
+      </View>
+      <PickerBody boqId={boqId} basket={basket} onInsert={insert} />
+    </>
+  );
+
+  if (useIsWide()) return <View style={styles.column}>{content}</View>;
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('picker.search')}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <View style={[layout.fill, { paddingTop: top, paddingBottom: bottom }]}>{content}</View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
 }
+
+const styles = StyleSheet.create({
+  head: { minHeight: 56, borderBottomWidth: 1, borderColor: palette.border },
+  column: { width: 400, borderLeftWidth: 1, borderColor: palette.border },
+});

@@ -27,7 +27,11 @@ export function useLibrarySearch(query: string, { limit, filter, uses }: SearchO
   const search = librarySearchOf(useWorkspace().store);
   const state = useStoreValue(() => search.state);
   return useMemo(
-    () => ({ ...search.index.search(query, { limit, filter, uses }), ...state, match: search.index.matcher(query) }),
+    () => ({
+      ...search.index.search(query, { limit, filter, uses }),
+      ...state,
+      match: search.index.matcher(query),
+    }),
     [search, state, query, limit, filter, uses],
   );
 }

@@ -11,9 +11,7 @@ import { useActor, useCanWrite, useProjectId, useRow } from '@/hooks/core/useSto
 import { palette } from '@/styles/theme';
 import { restartAt } from '@/utils/navigation';
 
-const TABS = [
-  { name: 'index', icon: 'list-alt', resource: 'boqs' },
-] as const;
+const TABS = [{ name: 'index', icon: 'list-alt', resource: 'boqs' }] as const;
 
 export default function ProjectHome(): ReactNode {
   const { t } = useTranslation();

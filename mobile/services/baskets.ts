@@ -1,0 +1,66 @@
+import { type Basket, linesReturned } from '@cbq/domain/library/basket';
+
+import { currentLanguage } from '@/locales';
+
+import type { Workspace } from './store/workspace';
+
+export const BASKET_ORIGIN = 'basket';
+export const EMPTY_BASKET: Basket = { lines: [] };
+const KEY = 'baskets';
+
+/** Each bill's basket, kept on the device. It takes back the inserts that the server refuses. */
+export class Baskets {
+  /** Undefined until storage has been read. */
+  all: Record<string, Basket> | undefined;
+  private takingBack = false;
+  private writes = Promise.resolve();
+
+  constructor(private readonly workspace: Workspace) {
+    void workspace.shelf.get<Record<string, Basket>>(KEY).then((stored = {}) => {
+      this.all = stored;
+      workspace.store.subscribe(() => this.takeBackRefused());
+      workspace.store.notify();
+    });
+  }
+
+  change(boqId: string, update: (basket: Basket) => Partial<Basket>): Promise<void> {
+    const { shelf, store } = this.workspace;
+    const basket = this.all?.[boqId] ?? EMPTY_BASKET;
+    this.all = { ...this.all, [boqId]: { ...basket, ...update(basket) } };
+    const saved = this.writes.then(() => shelf.set(KEY, this.all));
+    this.writes = saved.catch(() => store.announce({ type: 'storage-failed' }));
+    store.notify();
+    return saved;
+  }
+
+  private takeBackRefused(): void {
+    const { queue } = this.workspace.store;
+    if (this.takingBack) return;
+    this.takingBack = true;
+    for (const { key, state, origin, change } of queue.edits) {
+      if (state !== 'refused' || origin !== BASKET_ORIGIN || change.type !== 'boq') continue;
+      const nodes = change.operations.flatMap((operation) =>
+        operation.type === 'insert' ? operation.nodes : [],
+      );
+      const saved = this.change(change.boq_id, ({ lines }) => {
+        const returned = linesReturned(nodes, currentLanguage());
+        return {
+          lines: [
+            ...returned.filter(({ node }) => !lines.some((line) => line.node.id === node.id)),
+            ...lines,
+          ],
+        };
+      });
+      queue.remove([key], saved);
+    }
+    this.takingBack = false;
+  }
+}
+
+const opened = new WeakMap<Workspace, Baskets>();
+
+export function basketsOf(workspace: Workspace): Baskets {
+  let baskets = opened.get(workspace);
+  if (!baskets) opened.set(workspace, (baskets = new Baskets(workspace)));
+  return baskets;
+}
