@@ -2,6 +2,13 @@ import { defineTexts } from './texts';
 
 export const picker = defineTexts({
   en: {
+    reason_companion: 'Goes with this section',
+    reason_favourite: 'Favourite',
+    reason_recent: 'Recent',
+    category: 'Category',
+    libraryPrice: 'Library price: {{price}}',
+    lastPrice: 'Last used: {{price}}, {{project}}, {{date}}',
+    createItem: 'Create this item',
     search: 'Search the library',
     insert: 'Insert',
     next: 'Next',
@@ -18,7 +25,6 @@ export const picker = defineTexts({
     star: 'Add to favourites',
     unstar: 'Remove from favourites',
     onlyFavourites: 'Only favourites',
-    showAll: 'Show all items',
     showMore: 'Show more',
     invalidFormula: 'Invalid formula',
     sameAsPrevious: 'Same as previous: {{quantity}}',
@@ -38,6 +44,13 @@ export const picker = defineTexts({
     waiting_other: '{{count}} items are waiting in the basket.',
   },
   hr: {
+    reason_companion: 'Ide uz ovu grupu',
+    reason_favourite: 'Favorit',
+    reason_recent: 'Nedavno',
+    category: 'Kategorija',
+    libraryPrice: 'Cijena iz knjižnice: {{price}}',
+    lastPrice: 'Zadnja: {{price}}, {{project}}, {{date}}',
+    createItem: 'Izradi ovu stavku',
     search: 'Traži u knjižnici',
     insert: 'Umetni',
     next: 'Dalje',
@@ -54,7 +67,6 @@ export const picker = defineTexts({
     star: 'Dodaj u favorite',
     unstar: 'Ukloni iz favorita',
     onlyFavourites: 'Samo favoriti',
-    showAll: 'Prikaži sve stavke',
     showMore: 'Prikaži još',
     invalidFormula: 'Neispravna formula',
     sameAsPrevious: 'Kao prethodna: {{quantity}}',

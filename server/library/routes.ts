@@ -1,9 +1,22 @@
 import { LIMITS } from '@cbq/domain/limits';
 import { Refusal } from '@cbq/domain/refusal';
 
-import type { Feature } from '../feature';
+import { companyParams, type Feature } from '../feature';
+import { readIn } from '../plugins/company-access';
+import { readUsage } from './usage';
 
 export const library: Feature = {
+  routes(api) {
+    const schema = {
+      tags: ['library-items'],
+      summary: 'By item: its uses, last price and companions',
+      params: companyParams,
+    };
+    api.get('/companies/:company/library-usage', { schema }, async (request) =>
+      readUsage(await readIn(request, request.params.company)),
+    );
+  },
+
   guards: {
     'library-items': {
       async afterCreating(writer) {

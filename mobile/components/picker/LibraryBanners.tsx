@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBasket } from '@/hooks/picker/useBasket';
+import { usePickerWarmUp } from '@/hooks/picker/useUsage';
 
 import { PriceReviewBanner } from '../library/PriceReviewBanner';
 import { Banner } from '../ui/Banner';
@@ -18,6 +19,7 @@ export function LibraryBanners({
   onOpenPicker: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  usePickerWarmUp(pickerOpen);
   const count = useBasket(boq.id).lines.length;
   return (
     <>

@@ -6,7 +6,8 @@ import { useIsWide } from '@/hooks/core/useIsWide';
 import { useTable } from '@/hooks/core/useStore';
 import type { BasketState } from '@/hooks/picker/useBasket';
 import { usePickerLoop } from '@/hooks/picker/usePickerLoop';
-import { useResults } from '@/hooks/picker/useResults';
+import { type ResultFilter, useResults } from '@/hooks/picker/useResults';
+import { useUsage } from '@/hooks/picker/useUsage';
 import { layout, space } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
@@ -18,6 +19,8 @@ import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { BasketBar } from './BasketBar';
 import { BasketLines } from './BasketLines';
+import { CreateItemButton } from './CreateItemButton';
+import { FilterChips } from './FilterChips';
 import { QuantityPad } from './QuantityPad';
 import { ResultRow } from './ResultRow';
 
@@ -35,11 +38,13 @@ export function PickerBody({
   const search = useRef<TextInput>(null);
   const wide = useIsWide();
   const [query, setQuery] = useState('');
-  const [starred, setStarred] = useState(false);
+  const [filter, setFilter] = useState<ResultFilter>();
+  const filtering = filter !== undefined;
+  const usage = useUsage();
   const [reviewing, setReviewing] = useState(false);
   const [cursor, setCursor] = useState(0);
-  const results = useResults(boqId, query, starred);
-  const loop = usePickerLoop(basket, () => !reviewing && search.current?.focus());
+  const results = useResults({ boqId, sectionId: basket.landing.place.parent_id, query, filter, usage });
+  const loop = usePickerLoop(basket, usage, () => !reviewing && search.current?.focus());
   const emptyLibrary = useTable('library-items').size === 0;
   const { key: padKey, ...pad } = loop.measuring ?? { key: undefined };
 
@@ -81,11 +86,13 @@ export function PickerBody({
           onSubmitEditing={submit}
         />
         <IconButton
-          icon={starred ? 'star' : 'star-border'}
-          label={t(starred ? 'picker.showAll' : 'picker.onlyFavourites')}
-          onPress={() => setStarred(!starred)}
+          icon={filtering ? 'filter-list-off' : 'filter-list'}
+          label={t('common.filters')}
+          aria-expanded={filtering}
+          onPress={() => setFilter(filter ? undefined : {})}
         />
       </View>
+      {filter && <FilterChips filter={filter} onChange={setFilter} />}
       <ScrollView
         key={reviewing ? 'basket' : `results ${query}`}
         keyboardShouldPersistTaps="always"
@@ -108,6 +115,13 @@ export function PickerBody({
             ) : (
               !results.complete && <Banner tone="warning" message={t('picker.nearest')} />
             )}
+            <CreateItemButton
+              offered={
+                query.trim() !== '' && results.progress === 1 && (!results.complete || results.total === 0)
+              }
+              title={query.trim()}
+              onCreated={loop.pick}
+            />
             {results.sets.map((set) => (
               <MenuRow
                 key={set.id}
@@ -129,6 +143,7 @@ export function PickerBody({
                     ? basket.lines.some(({ node }) => node.id === padKey && node.library_item_id === item.id)
                     : wide && at === cursor
                 }
+                reason={results.reasons.get(item.id)}
                 onPick={loop.pick}
               />
             ))}

@@ -23,6 +23,8 @@ interface QuantityPadProps {
   amount?: string;
   /** What the line before has, where the units agree. */
   previous?: string;
+  /** The price that the line does not have: the last used, or the library's. */
+  otherPrice?: { label: string; onPress: () => void };
   onType: (typed: string) => void;
   onNext: () => void;
 }
@@ -36,6 +38,7 @@ export function QuantityPad({
   typed,
   amount,
   previous,
+  otherPrice,
   onType,
   onNext,
 }: QuantityPadProps): ReactNode {
@@ -82,6 +85,7 @@ export function QuantityPad({
           onPress={() => onType(previous)}
         />
       )}
+      {otherPrice && <PushButton {...otherPrice} variant="tinted" icon="sell" />}
       {(wide ? [''] : keyRows).map((keys) => (
         <View key={keys} style={styles.keys}>
           {[...keys].map((key) => (

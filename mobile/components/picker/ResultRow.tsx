@@ -1,4 +1,5 @@
 import type { Preview, Span } from '@cbq/domain/library/search/preview';
+import type { Reason } from '@cbq/domain/library/usage';
 import type { LibraryItem } from '@cbq/domain/models';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,8 @@ interface ResultRowProps {
   preview: Preview | undefined;
   alreadyAt: string | undefined;
   inBasket: boolean;
+  /** Why it is offered before any typing. */
+  reason: Reason | undefined;
   outlined: boolean;
   onPick: (item: LibraryItem) => void;
 }
@@ -39,6 +42,7 @@ export const ResultRow = memo(function ResultRow({
   preview,
   alreadyAt,
   inBasket,
+  reason,
   outlined,
   onPick,
 }: ResultRowProps): ReactNode {
@@ -69,6 +73,7 @@ export const ResultRow = memo(function ResultRow({
               </AppText>
             )}
             {!!alreadyAt && <Pill tone="warning" label={t('picker.alreadyAt', { number: alreadyAt })} />}
+            {!!reason && <Pill tone="primary" label={t(`picker.reason_${reason}`)} />}
             {inBasket && <Pill tone="success" label={t('picker.inBasket')} />}
           </View>
         </Tappable>

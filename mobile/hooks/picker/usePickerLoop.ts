@@ -1,5 +1,8 @@
-import { amountOfRow, lineFrom, linesOfSet } from '@cbq/domain/library/basket';
+import { amountOfRow, type BasketLine, lineFrom, linesOfSet } from '@cbq/domain/library/basket';
+import type { LibraryUsage } from '@cbq/domain/library/usage';
 import type { LibraryItem, Row } from '@cbq/domain/models';
+import { NO_PRICE } from '@cbq/domain/money';
+import { canPrice } from '@cbq/domain/roles';
 import { readTypedQuantity } from '@cbq/domain/typed-number';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +11,7 @@ import { newId } from '@/utils/ids';
 
 import { useFormat } from '../core/useFormat';
 import { useStableCallback } from '../core/useStableCallback';
-import { useTable } from '../core/useStore';
+import { useActor, useTable } from '../core/useStore';
 import type { BasketState } from './useBasket';
 
 interface Measuring {
@@ -18,6 +21,7 @@ interface Measuring {
   typed: string;
   amount?: string;
   previous?: string;
+  otherPrice?: { label: string; onPress: () => void };
   onType: (typed: string) => void;
   onNext: () => void;
 }
@@ -33,10 +37,15 @@ interface PickerLoop {
 }
 
 /** A tapped item is in the basket at once, so that whatever happens next keeps it. */
-export function usePickerLoop(basket: BasketState, backToSearch: () => void): PickerLoop {
+export function usePickerLoop(
+  basket: BasketState,
+  usage: LibraryUsage,
+  backToSearch: () => void,
+): PickerLoop {
   const { t } = useTranslation();
   const format = useFormat();
   const items = useTable('library-items');
+  const mayPrice = canPrice(useActor());
   const [open, setOpen] = useState<{
     lineId?: string;
     set?: Row<'library-sets'>;
@@ -47,6 +56,24 @@ export function usePickerLoop(basket: BasketState, backToSearch: () => void): Pi
     setOpen({});
     backToSearch();
   };
+
+  function otherPrice({ node }: BasketLine): Measuring['otherPrice'] {
+    const last = usage[node.library_item_id ?? '']?.last;
+    const listed = items.get(node.library_item_id ?? '')?.default_price ?? NO_PRICE;
+    if (!mayPrice || !last || last.unit_price === listed) return undefined;
+    const unit_price = node.unit_price === last.unit_price ? listed : last.unit_price;
+    const price = format.euro(unit_price);
+    return {
+      label:
+        unit_price === listed
+          ? t('picker.libraryPrice', { price })
+          : t('picker.lastPrice', { price, project: last.project, date: format.day(last.date) }),
+      onPress: () =>
+        basket.changeLines((lines) =>
+          lines.map((line) => (line.node.id === node.id ? { ...line, node: { ...node, unit_price } } : line)),
+        ),
+    };
+  }
 
   function measuring(): Measuring | undefined {
     const { set, typed = '', lineId } = open;
@@ -88,6 +115,7 @@ export function usePickerLoop(basket: BasketState, backToSearch: () => void): Pi
             lines.map((other) => (other.node.id === lineId ? { ...other, typed: text } : other)),
           ),
         onNext: finish,
+        otherPrice: otherPrice(line),
       }
     );
   }

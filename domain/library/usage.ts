@@ -1,0 +1,91 @@
+import { groupBy } from '../collections';
+import type { Day } from '../days';
+import { type Decimal, isZero } from '../decimal';
+
+/** One row of a bill that came from the library. */
+export interface Use {
+  library_item_id: string;
+  /** Identifies the row's section, or its bill at the top level. */
+  section: string;
+  unit_price: Decimal;
+  project: string;
+  /** When its bill was made. */
+  date: Day;
+}
+
+export interface ItemUsage {
+  count: number;
+  /** 0 for the item used most recently. */
+  recency: number;
+  /** The latest use that has a price. */
+  last?: Pick<Use, 'unit_price' | 'project' | 'date'>;
+  /** The items that most often share its section, with how often. */
+  companions: [id: string, count: number][];
+}
+
+export type LibraryUsage = Record<string, ItemUsage>;
+
+/** Only this many rows either side count, which keeps a huge section cheap and its far ends unrelated. */
+const NEIGHBOURS = 8;
+const COMPANIONS_KEPT = 8;
+
+const commonestFirst = (counts: Map<string, number>): [string, number][] =>
+  [...counts].sort((a, b) => b[1] - a[1]);
+
+/** Plain counts over `uses`, which come newest first. */
+export function usageOf(uses: readonly Use[]): LibraryUsage {
+  const together = new Map<string, Map<string, number>>();
+  for (const rows of groupBy(uses, (use) => use.section).values()) {
+    const ids = [...new Set(rows.map((use) => use.library_item_id))];
+    ids.forEach((id, at) => {
+      const counts = together.get(id) ?? new Map<string, number>();
+      together.set(id, counts);
+      for (const other of ids.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS + 1)) {
+        if (other !== id) counts.set(other, (counts.get(other) ?? 0) + 1);
+      }
+    });
+  }
+  const items = Array.from(
+    groupBy(uses, (use) => use.library_item_id),
+    ([id, own], recency) => {
+      const priced = own.find((use) => !isZero(use.unit_price));
+      const last = priced && { unit_price: priced.unit_price, project: priced.project, date: priced.date };
+      const companions = commonestFirst(together.get(id) ?? new Map()).slice(0, COMPANIONS_KEPT);
+      return [id, { count: own.length, recency, last, companions }] as const;
+    },
+  );
+  return Object.fromEntries(items);
+}
+
+export type Reason = 'companion' | 'favourite' | 'recent';
+const SUGGESTED_EACH = 5;
+
+/** What to offer before any typing, in order, each with its reason. */
+export function suggestionsFor(
+  usage: LibraryUsage,
+  inSection: ReadonlySet<string>,
+  favourites: ReadonlySet<string>,
+): Map<string, Reason> {
+  const counts = new Map<string, number>();
+  for (const id of inSection) {
+    for (const [other, count] of usage[id]?.companions ?? []) {
+      if (!inSection.has(other)) counts.set(other, (counts.get(other) ?? 0) + count);
+    }
+  }
+  const recent = Object.entries(usage).sort((a, b) => a[1].recency - b[1].recency);
+  const offered = new Map<string, Reason>();
+  const offer = (reason: Reason, ids: string[]): void => {
+    for (const id of ids.filter((other) => !offered.has(other)).slice(0, SUGGESTED_EACH))
+      offered.set(id, reason);
+  };
+  offer(
+    'companion',
+    commonestFirst(counts).map(([id]) => id),
+  );
+  offer('favourite', [...favourites]);
+  offer(
+    'recent',
+    recent.map(([id]) => id),
+  );
+  return offered;
+}
