@@ -1,3 +1,8 @@
-export default function Route(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { BillEditor } from '@/components/boq/BillEditor';
+import { WithRow } from '@/components/layout/WithRow';
+
+export default function BillRoute(): ReactNode {
+  return <WithRow resource="boqs">{(boq) => <BillEditor boq={boq} />}</WithRow>;
 }
