@@ -1,5 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { useSampleProject } from '@/hooks/library/useSampleProject';
+import { PushButton } from '../buttons/PushButton';
 import type { ReactNode } from 'react';
 
 export function SampleProjectButton(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const create = useSampleProject();
+  return <PushButton label={t('library.openSample')} icon="home-work" variant="tinted" onPress={create} />;
 }

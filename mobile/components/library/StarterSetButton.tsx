@@ -1,5 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { layout } from '@/styles/theme';
+import { attempt } from '@/hooks/core/attempt';
+import { useCanWrite } from '@/hooks/core/useStore';
+import { PushButton } from '../buttons/PushButton';
+import { AppText } from '../ui/AppText';
+import { starterWrites } from '@cbq/domain/library/starter-writes';
 import type { ReactNode } from 'react';
 
 export function StarterSetButton(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  if (!useCanWrite('library-items')) return null;
+  const add = (): boolean => attempt(() => workspace.write(starterWrites(workspace.newId)));
+  return (
+    <View style={layout.tightStack}>
+      <PushButton label={t('library.addStarter')} icon="library-add" variant="tinted" onPress={add} />
+      <AppText variant="small" centred>
+        {t('library.starterHint')}
+      </AppText>
+    </View>
+  );
 }
