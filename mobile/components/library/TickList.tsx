@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { layout } from '@/styles/theme';
+import { layout, space } from '@/styles/theme';
 import { CheckBox } from '../form/CheckBox';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Ticks } from '@/hooks/library/useTicks';
 
 interface TickListProps {
@@ -17,8 +18,16 @@ export function TickList({ rows, ticks }: TickListProps): ReactNode {
       keyExtractor={({ id }) => id}
       contentContainerStyle={layout.padded}
       renderItem={({ item: { id, label, hint } }) => (
-        <CheckBox label={label} hint={hint} value={ticks.has(id)} onChange={() => ticks.toggle(id)} />
+        <CheckBox
+          style={styles.row}
+          label={label}
+          hint={hint}
+          value={ticks.has(id)}
+          onChange={() => ticks.toggle(id)}
+        />
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { gap: 0, paddingBottom: space.lg } });
