@@ -61,7 +61,10 @@ function ItemLines({ node, number, amount, onEvent }: BillRowProps): ReactNode {
           tone={isUnpriced(node) || lacksQuantity(node) ? 'warning' : 'neutral'}
           style={layout.fill}
         >
-          {`${node.formula && `${node.formula} = `}${format.quantity(node.quantity)} ${node.unit} × ${format.money(node.unit_price)}`}
+          {[format.quantity(node.quantity), node.unit, '×', format.money(node.unit_price)]
+            .filter(Boolean)
+            .join(' ')}
+          {!!node.formula && <AppText variant="caption" tone="neutral">{`\n${node.formula}`}</AppText>}
         </AppText>
         <AppText bold figure>
           {format.money(amount)}
