@@ -63,7 +63,7 @@ export const boq = defineTexts({
     actionsFor: 'Radnje za {{name}}',
     saveToLibrary: 'Spremi u knjižnicu',
     saveBill: 'Spremi troškovnik u knjižnicu',
-    saveAsSet: 'Spremi kao komplet',
+    saveAsSet: 'Spremi kao sklop',
     find: 'Traži u troškovniku',
     recap: 'Rekapitulacija',
     renumber: 'Prenumeriraj',

@@ -16,7 +16,7 @@ export const detail = defineTexts({
     unlock: 'Unlock',
     newVersion: 'New version',
     versionCreated: 'Version {{version}} was created.',
-    recap: 'Summary',
+    recap: 'Recap',
     section: 'Section',
     share: 'Share',
     shares: 'Share of the total',

@@ -1,1 +1,0 @@
-export const documentsRefusals = {} as const;
