@@ -37,3 +37,21 @@ test('a set becomes ordinary lines, and a basket percentage reaches their prices
     .poll(async () => (await admin.ok('GET', `/boqs/${boq.id}`)).nodes.map((node) => node.quantity))
     .toEqual(['10.000', '100.000']);
 });
+
+test("a bill takes today's library price through the review, and Undo takes it back", async ({
+  page,
+  server,
+  admin,
+}) => {
+  const item = await admin.create('library-items', { short_text: 'Beton', unit: 'm³', default_price: '120' });
+  const boq = await admin.createBoq([
+    { library_item_id: item.id, short_text: 'Beton', unit: 'm³', quantity: '2', unit_price: '100' },
+  ]);
+  await openApp(page, server, admin, boqPath(boq));
+  await button(page, 'Review').click();
+  await page.getByRole('dialog').getByRole('checkbox').last().check();
+  await button(page, /^Apply/).click();
+  await expect(page.getByTestId('grand-total')).toHaveText('€240.00');
+  await button(page, 'Undo').last().click();
+  await expect(page.getByTestId('grand-total')).toHaveText('€200.00');
+});

@@ -36,6 +36,7 @@ export function PickerBody({
 }): ReactNode {
   const { t } = useTranslation();
   const search = useRef<TextInput>(null);
+  const list = useRef<ScrollView>(null);
   const wide = useIsWide();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ResultFilter>();
@@ -77,6 +78,7 @@ export function PickerBody({
           onChangeText={(text) => {
             setQuery(text);
             setCursor(0);
+            list.current?.scrollTo({ y: 0, animated: false });
           }}
           onFocus={() => {
             loop.measure();
@@ -94,7 +96,8 @@ export function PickerBody({
       </View>
       {filter && <FilterChips filter={filter} onChange={setFilter} />}
       <ScrollView
-        key={reviewing ? 'basket' : `results ${query}`}
+        ref={list}
+        key={String(reviewing)}
         keyboardShouldPersistTaps="always"
         style={layout.fill}
         contentContainerStyle={styles.list}

@@ -10,7 +10,7 @@ import { useRows, useTable } from '../core/useStore';
 import { useFavourites } from '../library/useFavourites';
 import { type LibraryResults, useLibrarySearch } from '../library/useLibrarySearch';
 
-const PAGE = 12;
+const PAGE = 8;
 
 export interface ResultFilter {
   favourites?: boolean;
