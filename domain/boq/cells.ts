@@ -7,17 +7,21 @@ import { readTypedNumber, readTypedQuantity } from '../typed-number';
 import type { NodePatch } from './operations';
 
 export const COLUMNS = ['short_text', 'unit', 'quantity', 'unit_price'] as const;
-export type Column = (typeof COLUMNS)[number];
+export type BillColumn = (typeof COLUMNS)[number];
 
 /** A cell as it is typed: the formula if there is one, and nothing for a zero. */
-export function cellText(row: Pick<BoqNode, Column | 'formula'>, column: Column, language: Language): string {
+export function cellText(
+  row: Pick<BoqNode, BillColumn | 'formula'>,
+  column: BillColumn,
+  language: Language,
+): string {
   if (column === 'short_text' || column === 'unit') return row[column];
   if (column === 'quantity' && row.formula) return row.formula;
   return isZero(row[column]) ? '' : showForTyping(row[column], language);
 }
 
 /** The change that typed text asks for, or nothing if it does not read as one figure. */
-export function readCell(text: string, column: Column, language: Language): NodePatch | undefined {
+export function readCell(text: string, column: BillColumn, language: Language): NodePatch | undefined {
   if (column === 'short_text' || column === 'unit') return { [column]: text };
   const reading = (column === 'quantity' ? readTypedQuantity : readTypedNumber)(text, language);
   if (reading.kind === 'invalid' || reading.kind === 'ambiguous') return undefined;

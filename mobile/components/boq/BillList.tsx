@@ -1,4 +1,4 @@
-import type { Column } from '@cbq/domain/boq/cells';
+import type { BillColumn } from '@cbq/domain/boq/cells';
 import type { NodePatch } from '@cbq/domain/boq/operations';
 import type { OutlineRow } from '@cbq/domain/boq/outline';
 import type { BoqNode } from '@cbq/domain/models';
@@ -29,7 +29,7 @@ interface BillListProps {
 export function BillList({ view, edits, table, onOpen, onEdit, onMenu }: BillListProps): ReactNode {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<OutlineRow>>(null);
-  const [cell, setCell] = useState<{ id: string; column: Column }>();
+  const [cell, setCell] = useState<{ id: string; column: BillColumn }>();
   const { shown, marked, selected } = view;
   const selecting = selected.size > 0;
 

@@ -1,4 +1,4 @@
-import { cellText, type Column, readCell } from '@cbq/domain/boq/cells';
+import { cellText, type BillColumn, readCell } from '@cbq/domain/boq/cells';
 import type { NodePatch } from '@cbq/domain/boq/operations';
 import type { BoqNode } from '@cbq/domain/models';
 import { type ReactNode, useRef, useState } from 'react';
@@ -11,7 +11,7 @@ import { showNotice } from '@/utils/notices';
 
 interface CellInputProps {
   node: BoqNode;
-  column: Column;
+  column: BillColumn;
   label: string;
   style: StyleProp<TextStyle>;
   onSave: (fields: NodePatch) => boolean;

@@ -1,4 +1,4 @@
-import { type Column, COLUMNS } from '@cbq/domain/boq/cells';
+import { type BillColumn, COLUMNS } from '@cbq/domain/boq/cells';
 import { isZero } from '@cbq/domain/decimal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ const LABELS = {
   quantity: 'common.quantity',
   unit_price: 'common.unitPrice',
 } as const;
-const isFigure = (column: Column): boolean => column === 'quantity' || column === 'unit_price';
+const isFigure = (column: BillColumn): boolean => column === 'quantity' || column === 'unit_price';
 
 export function TableHeading(): ReactNode {
   const { t } = useTranslation();

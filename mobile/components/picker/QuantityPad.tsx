@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/hooks/core/useFormat';
 import { useIsWide } from '@/hooks/core/useIsWide';
+import type { Measuring } from '@/hooks/picker/usePickerLoop';
 import { layout, palette, radius, space, TOUCH_SIZE } from '@/styles/theme';
 
 import { Chip } from '../buttons/Chip';
@@ -14,20 +15,6 @@ import { Tappable } from '../buttons/Tappable';
 import { TextBox } from '../form/TextBox';
 import { WhichNumber } from '../form/WhichNumber';
 import { AppText } from '../ui/AppText';
-
-interface QuantityPadProps {
-  title: string;
-  unit: string;
-  typed: string;
-  /** The live amount. */
-  amount?: string;
-  /** What the line before has, where the units agree. */
-  previous?: string;
-  /** The price that the line does not have: the last used, or the library's. */
-  otherPrice?: { label: string; onPress: () => void };
-  onType: (typed: string) => void;
-  onNext: () => void;
-}
 
 const ERASE = '⌫';
 
@@ -41,7 +28,7 @@ export function QuantityPad({
   otherPrice,
   onType,
   onNext,
-}: QuantityPadProps): ReactNode {
+}: Omit<Measuring, 'key'>): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const wide = useIsWide();

@@ -14,13 +14,15 @@ import { useStableCallback } from '../core/useStableCallback';
 import { useActor, useTable } from '../core/useStore';
 import type { BasketState } from './useBasket';
 
-interface Measuring {
+export interface Measuring {
   key: string;
   title: string;
   unit: string;
   typed: string;
   amount?: string;
+  /** What the line before has, where the units agree. */
   previous?: string;
+  /** The price that the line does not have: the last used, or the library's. */
   otherPrice?: { label: string; onPress: () => void };
   onType: (typed: string) => void;
   onNext: () => void;
