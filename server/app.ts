@@ -5,11 +5,16 @@ import { sql } from 'kysely';
 import { createMailer } from './auth/mailer';
 import { auth } from './auth/routes';
 import { boqs } from './boqs/routes';
+import { certificates } from './certificates/routes';
 import { changes } from './changes/routes';
 import { companies } from './companies/routes';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
+import { diary } from './diary/routes';
+import { documents } from './documents/routes';
+import { exporting } from './exports/routes';
 import type { Api } from './feature';
+import { invoices } from './invoices/routes';
 import { library } from './library/routes';
 import { requireSignIn } from './plugins/authentication';
 import { answerError } from './plugins/errors';
@@ -21,9 +26,28 @@ import { installGuards } from './resources/guards';
 import { resources } from './resources/routes';
 import type { Settings } from './settings';
 import { sheets } from './sheets/routes';
+import { stock } from './stock/routes';
 import { team } from './team/routes';
+import { tenders } from './tenders/routes';
 
-const FEATURES = [auth, companies, resources, changes, projects, boqs, library, sheets, team];
+const FEATURES = [
+  auth,
+  companies,
+  resources,
+  changes,
+  projects,
+  boqs,
+  library,
+  sheets,
+  exporting,
+  team,
+  tenders,
+  certificates,
+  invoices,
+  diary,
+  stock,
+  documents,
+];
 
 function addRoutes(api: Api): void {
   const config = { public: true };

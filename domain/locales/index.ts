@@ -1,8 +1,14 @@
 import { boqRefusals } from './boq';
+import { certificatesRefusals } from './certificates';
+import { diaryRefusals } from './diary';
+import { documentsRefusals } from './documents';
 import { generalRefusals } from './general';
+import { invoicesRefusals } from './invoices';
 import { libraryRefusals } from './library';
 import { sheetsRefusals } from './sheets';
+import { stockRefusals } from './stock';
 import { teamRefusals } from './team';
+import { tendersRefusals } from './tenders';
 
 /** Every refusal, with its HTTP status and its text in each language. */
 export const REFUSALS = {
@@ -11,6 +17,12 @@ export const REFUSALS = {
   ...libraryRefusals,
   ...sheetsRefusals,
   ...teamRefusals,
+  ...tendersRefusals,
+  ...certificatesRefusals,
+  ...invoicesRefusals,
+  ...diaryRefusals,
+  ...stockRefusals,
+  ...documentsRefusals,
 } satisfies Record<string, { status: number; en: string; hr: string }>;
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -2,6 +2,10 @@ import { defineTexts } from './texts';
 
 export const boq = defineTexts({
   en: {
+    bring_file: 'Import file',
+    bring_paste: 'Paste from spreadsheet',
+    bring_copy: 'Copy from earlier BoQ',
+    export: 'Export',
     insertFromLibrary: 'Insert from library',
     insertBelow: 'Insert from library below',
     insertInside: 'Insert from library into this section',
@@ -39,6 +43,10 @@ export const boq = defineTexts({
     emptyHint: 'Insert items from the library, or add your own with +.',
   },
   hr: {
+    bring_file: 'Uvezi datoteku',
+    bring_paste: 'Zalijepi iz tablice',
+    bring_copy: 'Kopiraj iz ranijeg troškovnika',
+    export: 'Izvezi',
     insertFromLibrary: 'Umetni iz knjižnice',
     insertBelow: 'Umetni iz knjižnice ispod',
     insertInside: 'Umetni iz knjižnice u ovu grupu',

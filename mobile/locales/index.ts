@@ -9,22 +9,42 @@ import { Platform } from 'react-native';
 
 import { account } from './account';
 import { boq } from './boq';
+import { certificates } from './certificates';
 import { common } from './common';
 import { detail } from './detail';
+import { diary } from './diary';
+import { documents } from './documents';
+import { exporting } from './exporting';
+import { invoices } from './invoices';
 import { library } from './library';
+import { partners } from './partners';
 import { picker } from './picker';
 import { projects } from './projects';
+import { sheets } from './sheets';
+import { stock } from './stock';
 import { sync } from './sync';
+import { team } from './team';
+import { tenders } from './tenders';
 
 export const TEXTS = {
   account,
   boq,
+  certificates,
   common,
   detail,
+  diary,
+  documents,
+  exporting,
+  invoices,
   library,
+  partners,
   picker,
   projects,
+  sheets,
+  stock,
   sync,
+  team,
+  tenders,
 };
 
 declare module 'i18next' {

@@ -6,6 +6,11 @@ import { LanguageChips } from '@/components/account/LanguageChips';
 import { MenuRow } from '@/components/data/MenuRow';
 import { Group } from '@/components/layout/Group';
 import { Screen } from '@/components/layout/Screen';
+import { DiaryLinks } from '@/components/more/DiaryLinks';
+import { InvoiceLinks } from '@/components/more/InvoiceLinks';
+import { PartnerLinks } from '@/components/more/PartnerLinks';
+import { SettingsLinks } from '@/components/more/SettingsLinks';
+import { StockLinks } from '@/components/more/StockLinks';
 import { useSession } from '@/context/SessionContext';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useActor, useCanRead } from '@/hooks/core/useStore';
@@ -27,6 +32,9 @@ export default function MoreRoute(): ReactNode {
     >
       {worksInProjects && (
         <Group title={t('common.groupRecords')}>
+          <PartnerLinks />
+          <InvoiceLinks />
+          <DiaryLinks />
           <MenuRow
             icon="account-tree"
             label={t('projects.classifications')}
@@ -34,6 +42,8 @@ export default function MoreRoute(): ReactNode {
           />
         </Group>
       )}
+      <StockLinks />
+      <SettingsLinks />
       <Group title={t('common.groupAccount')}>
         <LanguageChips />
         <MenuRow

@@ -15,10 +15,13 @@ import { ActionMenu, type MenuAction } from '../dialogs/ActionMenu';
 import { ChoiceSheet } from '../dialogs/ChoiceSheet';
 import { SaveAsSetSheet } from '../library/SaveAsSetSheet';
 import { SaveToLibrarySheet } from '../library/SaveToLibrarySheet';
+import { BringRows, type RowSource } from '../sheets/BringRows';
+import type { IconName } from '../ui/Icon';
 import { NodeSheet } from './NodeSheet';
 
 export type BillDialog =
   | { type: 'add' }
+  | { type: 'bring'; source: RowSource; target?: Place }
   | { type: 'form'; subject: NodeSubject }
   | { type: 'library'; ids?: string[] }
   | { type: 'menu' | 'move' | 'set'; ids: string[] };
@@ -54,12 +57,32 @@ export function BillDialogs({
     icon: kind === 'item' ? 'add' : 'create-new-folder',
     onPress: () => show({ type: 'form', subject: { kind, place } }),
   });
+  const bring = (source: RowSource, icon: IconName): MenuAction => ({
+    label: t(`boq.bring_${source}`),
+    icon,
+    onPress: () => show({ type: 'bring', source }),
+  });
 
+  if (dialog.type === 'bring')
+    return (
+      <BringRows
+        {...{ boqId, onClose }}
+        source={dialog.source}
+        target={dialog.target}
+        onInserted={view.reveal}
+      />
+    );
   if (dialog.type === 'add')
     return (
       <ActionMenu
         title={t('common.add')}
-        actions={[add('item', lastPlace(rows)), add('section', { parent_id: null })]}
+        actions={[
+          add('item', lastPlace(rows)),
+          add('section', { parent_id: null }),
+          bring('file', 'upload-file'),
+          bring('paste', 'content-paste'),
+          bring('copy', 'file-copy'),
+        ]}
         onClose={onClose}
       />
     );

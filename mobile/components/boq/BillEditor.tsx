@@ -16,6 +16,7 @@ import { layout, space } from '@/styles/theme';
 import { IconButton } from '../buttons/IconButton';
 import { SearchBox } from '../data/SearchBox';
 import { type MenuAction, MenuButton } from '../dialogs/ActionMenu';
+import { ExportSheet } from '../exporting/ExportSheet';
 import { Screen } from '../layout/Screen';
 import { LibraryBanners } from '../picker/LibraryBanners';
 import { LibraryPicker } from '../picker/LibraryPicker';
@@ -38,6 +39,7 @@ export function BillEditor({ boq }: { boq: Boq }): ReactNode {
   const maySave = useCanWrite('library-items');
   const [dialog, show] = useState<BillDialog>();
   const [picker, setPicker] = useState<{ target?: Place }>();
+  const [exporting, setExporting] = useState(false);
   const inFront = usePathname().endsWith(`/boqs/${boq.id}`);
   useUndoKeys(edits.step, edits.editable && inFront && !dialog);
 
@@ -51,6 +53,7 @@ export function BillEditor({ boq }: { boq: Boq }): ReactNode {
       icon: 'pie-chart',
       onPress: () => router.push(`/projects/${boq.project_id}/boqs/recap/${boq.id}`),
     },
+    { label: t('boq.export'), icon: 'ios-share', onPress: () => setExporting(true) },
     view.collapsed.size > 0
       ? { label: t('boq.expandAll'), icon: 'unfold-more', onPress: () => view.setCollapsed(new Set()) }
       : { label: t('boq.collapseAll'), icon: 'unfold-less', onPress: () => view.setCollapsed(sectionIds()) },
@@ -113,6 +116,7 @@ export function BillEditor({ boq }: { boq: Boq }): ReactNode {
           />
         )}
       </View>
+      {exporting && <ExportSheet boq={boq} onClose={() => setExporting(false)} />}
       {dialog && (
         <BillDialogs
           {...{ dialog, rows, view, edits, show }}

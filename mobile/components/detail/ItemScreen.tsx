@@ -9,6 +9,7 @@ import { useItemForm } from '@/hooks/detail/useItemForm';
 import { showNotice } from '@/utils/notices';
 
 import { IconButton } from '../buttons/IconButton';
+import { DocumentsGroup } from '../documents/DocumentsGroup';
 import { bind, TextField } from '../form/fields';
 import { FormScreen } from '../form/FormScreen';
 import { Group } from '../layout/Group';
@@ -50,6 +51,7 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
       {saving && <SaveToLibrarySheet boqId={node.boq_id} ids={[node.id]} onClose={() => setSaving(false)} />}
     </>
   );
+  const documents = <DocumentsGroup tag={{ boq_id: node.boq_id, node_id: node.id }} />;
 
   return editable ? (
     <FormScreen {...frame} form={form}>
@@ -58,6 +60,7 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
       <TextField control={control} name="description" label={t('common.description')} multiline />
       <TextField control={control} name="classification_code" label={t('common.kpd')} />
       <RichTextField control={control} name="spec" label={t('detail.spec')} />
+      {documents}
     </FormScreen>
   ) : (
     <Screen {...frame} scroll>
@@ -74,6 +77,7 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
           <RichText source={node.spec} />
         </Group>
       )}
+      {documents}
     </Screen>
   );
 }

@@ -11,7 +11,15 @@ import { useActor, useCanWrite, useProjectId, useRow } from '@/hooks/core/useSto
 import { palette } from '@/styles/theme';
 import { restartAt } from '@/utils/navigation';
 
-const TABS = [{ name: 'index', icon: 'list-alt', resource: 'boqs' }] as const;
+const TABS = [
+  { name: 'index', icon: 'list-alt', resource: 'boqs' },
+  { name: 'tenders', icon: 'gavel', resource: 'tenders' },
+  { name: 'certificates', icon: 'fact-check', resource: 'certificates' },
+  { name: 'log-book', icon: 'straighten', resource: 'log-entries' },
+  { name: 'diary', icon: 'engineering', resource: 'time-entries' },
+  { name: 'documents', icon: 'attach-file', resource: 'documents' },
+  { name: 'invoices', icon: 'receipt-long', resource: 'invoices' },
+] as const;
 
 export default function ProjectHome(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { BillList } from '@/components/bills/BillList';
-
 export default function BillsTab(): ReactNode {
-  return <BillList />;
+  return null;
 }

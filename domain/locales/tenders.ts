@@ -1,0 +1,1 @@
+export const tendersRefusals = {} as const;
