@@ -1,0 +1,38 @@
+import { safeFileName } from '@cbq/domain/file-name';
+import { foldText } from '@cbq/domain/text';
+import type { FastifyReply } from 'fastify';
+
+import { WorkerPool } from '../sheets/worker-pool';
+import type { Table } from './table';
+
+export * from './table';
+
+const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+const writers = new WorkerPool(
+  new URL('./writer.worker', import.meta.url),
+  { seconds: 110, megabytes: 2048 },
+  'export_too_heavy',
+);
+
+/** A Content-Disposition header, with a plain name for the clients that do not read UTF-8. */
+export function attachment(fileName: string): string {
+  const encoded = encodeURIComponent(fileName).replace(
+    /['()]/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16)}`,
+  );
+  return `attachment; filename="${foldText(fileName).replace(/[^\w .()-]/g, '_')}"; filename*=UTF-8''${encoded}`;
+}
+
+/** Writes the tables, one a sheet, off the main thread, and answers with the file `name`.xlsx. */
+export async function sendWorkbook(
+  reply: FastifyReply,
+  name: string,
+  tables: Table[],
+): Promise<FastifyReply> {
+  const bytes = await writers.run<Uint8Array>(tables);
+  return reply
+    .type(XLSX_TYPE)
+    .header('content-disposition', attachment(safeFileName(name, 'xlsx')))
+    .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+}

@@ -1,0 +1,3 @@
+import { writeTables } from './write-tables';
+
+export default writeTables;
