@@ -1,5 +1,6 @@
 import type { Resource, Row } from '@cbq/domain/models';
 import * as field from '@cbq/domain/models/fields';
+import type { Conflict } from '@cbq/domain/sync';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -36,6 +37,8 @@ export interface Guards<T> {
   /** May set the row's owned fields. */
   beforeSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
   afterSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
+  /** Sees a run of saved rows together, for a resource that is written by the thousand. May report conflicts. */
+  afterSaving?: (writer: CompanyWriter, rows: T[]) => Promise<Conflict[]>;
   /** Runs once after a run of saves that created rows. */
   afterCreating?: (writer: CompanyWriter) => Promise<void>;
   /** Not run for rows that go because their owner does. */

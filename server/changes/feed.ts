@@ -51,14 +51,15 @@ async function readPage(
   reader: CompanyReader,
   projectId: string | undefined,
   since: number,
+  without?: Resource,
 ): Promise<ChangePage> {
   const { actor } = reader;
   const { head, access } = await positionOf(reader);
   const scope: Scope = projectId
     ? { column: 'project_id', id: projectId }
     : { column: 'company_id', id: actor.company_id };
-  const readable = resourcesIn(projectId ? 'project' : 'company').filter((resource) =>
-    canRead(actor, resource),
+  const readable = resourcesIn(projectId ? 'project' : 'company').filter(
+    (resource) => resource !== without && canRead(actor, resource),
   );
   const changed = readable.length > 0 ? await changedResources(reader, readable, scope, since) : [];
   const cursor = Math.min(
@@ -91,9 +92,12 @@ export async function changesSince(
   reader: CompanyReader,
   projectId: string | undefined,
   since: number,
+  without?: Resource,
 ): Promise<ChangePage> {
   const { head, access } = await positionOf(reader);
   // Most polls find nothing new, and end here.
   if (since >= head) return { changes: {}, deleted: {}, cursor: head, head, access };
-  return readConsistently(reader.db, (db) => readPage(new CompanyReader(db, reader.actor), projectId, since));
+  return readConsistently(reader.db, (db) =>
+    readPage(new CompanyReader(db, reader.actor), projectId, since, without),
+  );
 }

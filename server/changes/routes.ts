@@ -1,3 +1,4 @@
+import { RESOURCES } from '@cbq/domain/models';
 import * as field from '@cbq/domain/models/fields';
 import { z } from 'zod';
 
@@ -30,15 +31,16 @@ export const changes: Feature = {
               .max(2 ** 31 - 1)
               .default(0),
             project_id: field.id.or(z.literal('')).optional(),
+            without: z.enum(RESOURCES).optional().describe('A resource to leave out'),
           }),
           response: { 200: changePage },
         },
       },
       async (request) => {
-        const { since, project_id } = request.query;
+        const { since, project_id, without } = request.query;
         const reader = await readIn(request, request.params.company);
         if (project_id) await visibleRow(reader, 'projects', project_id);
-        return changesSince(reader, project_id || undefined, since);
+        return changesSince(reader, project_id || undefined, since, without);
       },
     );
   },

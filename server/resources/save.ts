@@ -74,6 +74,7 @@ export async function saveRows(
 
   const rows = [...saved.values()];
   if (!oneByOne) await writer.save(resource, rows as Row<Resource>[]);
+  for (const { afterSaving } of guards) conflicts.push(...((await afterSaving?.(writer, rows)) ?? []));
   if (saved.size > stored.size) for (const { afterCreating } of guards) await afterCreating?.(writer);
   return { rows, conflicts };
 }

@@ -85,7 +85,8 @@ export class HttpApi implements Api {
   list(companyId: string, projectId: string | null, since: number): Promise<ChangePage> {
     return this.json({
       url: `/companies/${companyId}/changes`,
-      params: { since, project_id: projectId },
+      // Offers can outnumber all else in a project, so each tender fetches its own when opened.
+      params: { since, project_id: projectId, without: 'offers' },
       timeout: PATIENT_MS,
     });
   }
