@@ -126,3 +126,43 @@ export type RowReason = keyof typeof ROW_REASONS;
 
 /** The title of the section that takes conditions which stand outside every other. */
 export const CONDITIONS_TITLE = { en: 'General conditions', hr: 'Opći uvjeti' } as const;
+
+/** What an exported workbook says. The reader must know each column's heading. */
+export const EXPORT_TEXTS = {
+  en: {
+    bill: 'Bill of quantities',
+    recap: 'Recap',
+    library: 'Library',
+    number: 'No.',
+    code: 'Code',
+    category: 'Category',
+    shortText: 'Short text',
+    description: 'Description',
+    unit: 'Unit',
+    quantity: 'Quantity',
+    unitPrice: 'Unit price (€)',
+    amount: 'Amount (€)',
+    section: 'Section',
+    looseItems: 'Items outside sections',
+    total: 'Total',
+    grandTotal: 'Grand total without VAT',
+  },
+  hr: {
+    bill: 'Troškovnik',
+    recap: 'Rekapitulacija',
+    library: 'Knjižnica',
+    number: 'R. br.',
+    code: 'Šifra',
+    category: 'Kategorija',
+    shortText: 'Kratki opis',
+    description: 'Opis stavke',
+    unit: 'Jed. mj.',
+    quantity: 'Količina',
+    unitPrice: 'Jed. cijena (€)',
+    amount: 'Iznos (€)',
+    section: 'Grupa radova',
+    looseItems: 'Stavke izvan grupa',
+    total: 'Ukupno',
+    grandTotal: 'Sveukupno bez PDV-a',
+  },
+} as const;

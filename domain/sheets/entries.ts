@@ -180,6 +180,10 @@ function isOneItem({ role, line, children, closesAt }: Block): boolean {
   );
 }
 
+/** Whether these are a), b), c) or unnumbered, and so mean little without the text above them. */
+export const hasParts = (children: readonly Entry[]): boolean =>
+  children.some(({ number }) => !number || /^\(?\p{Ll}\W*$/u.test(number));
+
 /** The block's entries, and the prose that describes the block itself. */
 function contentOf(parent: Block, title: string): { children: Entry[]; prose: Line[] } {
   const children: Entry[] = [];
@@ -227,10 +231,9 @@ function entryOf(block: Block, leadIn: readonly Line[], neighbourTitle: string):
     textOfLine(line, firstLine(proseOf(only?.before ?? []))).title,
   );
   const section = entryFrom(line, withLeadIn(textOfLine(line, proseOf(prose))), 'section');
-  const hasParts = children.some((child) => !child.number || /^\(?\p{Ll}\W*$/u.test(child.number));
   return {
     ...section,
-    sharedText: block.role === 'lead' && (hasParts || !looksLikeTitle(wholeText(line))),
+    sharedText: block.role === 'lead' && (hasParts(children) || !looksLikeTitle(wholeText(line))),
     children,
   };
 }

@@ -4,6 +4,7 @@ import { type Cell, cellAt, type Sheet, type SheetRow, textOf } from './grid';
 import { type Heading, headingOf, isColumnNumberRow, isHeaderRow } from './headings';
 import { countersOf, fromDate } from './item-number';
 import { type Columns, type ImportTarget, type Layout, mappedColumns } from './mapping';
+import { markColumnIn } from './marks';
 
 const ROWS_SAMPLED = 1500;
 const COLUMNS_SAMPLED = 40;
@@ -200,6 +201,13 @@ export function guessLayout({ rows }: Sheet, target: ImportTarget, headerRow?: n
   );
   const header = rows[at];
   const body = rows.slice(at + 1, at + 1 + ROWS_SAMPLED).filter(({ cells }) => !isColumnNumberRow(cells));
+  const markColumn = markColumnIn(header);
+  if (header && markColumn !== undefined)
+    return {
+      headerRow: header.row,
+      columns: columnsByHeading(header.cells.map(headingOf), body),
+      markColumn,
+    };
   const headings = header ? headingsAt(rows, at) : [];
   const columns = columnsByHeading(headings, body);
 
@@ -230,9 +238,10 @@ export function guessLayout({ rows }: Sheet, target: ImportTarget, headerRow?: n
 /** Covers, conditions and recaps have no quantities; a price list has prices in their place. */
 export function holdsItems(
   { name, rows }: Sheet,
-  { headerRow, columns }: Layout,
+  { headerRow, columns, markColumn }: Layout,
   target: ImportTarget,
 ): boolean {
+  if (markColumn !== undefined) return true;
   if (/^\W*(?:\w{1,4}\W+)*(?:(?:sve)?ukupna |zbirna )?re[kc]ap/i.test(name)) return false;
   const measure = columns.quantity ?? (target === 'library' ? columns.price : undefined);
   const body = rows.filter(({ row, cells }) => row > headerRow && !isColumnNumberRow(cells));

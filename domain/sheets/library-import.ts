@@ -86,12 +86,17 @@ function tellVariantsApart(items: readonly ListedItem[]): void {
 }
 
 /** An old bill repeats an item from room to room. The first stays, with the first price that any of them has. */
-function withoutRepeats(found: readonly Found[], notes: Notes, language: Language): Found[] {
+function withoutRepeats(
+  found: readonly Found[],
+  notes: Notes,
+  language: Language,
+  keepTwins: boolean,
+): Found[] {
   const firsts = new Map<string, Found>();
   for (const each of found) {
     const { sheet, entry, item } = each;
     const source = { row: entry.row, cells: [entry.title || entry.code] };
-    const key = `${item.code}|${contentKey(item)}`;
+    const key = keepTwins ? `${sheet.name}!${entry.row}` : `${item.code}|${contentKey(item)}`;
     const first = firsts.get(key);
     if (!item.short_text) notes.rejected.push(rowNote(sheet, source, 'no_text', '', language));
     else if (!first) firsts.set(key, each);
@@ -134,7 +139,11 @@ export function planLibraryImport(
   const all = chosen.flatMap(({ sheet, entries }) =>
     collect(sheet, entries, [], chosen.length > 1 ? sheet.name.trim() : ''),
   );
-  const found = withoutRepeats(all, notes, language);
+  // Twins in our own export of the library are both in the library.
+  const isOwnList = chosen.every(
+    ({ layout }) => layout.markColumn !== undefined && layout.columns.quantity === undefined,
+  );
+  const found = withoutRepeats(all, notes, language, isOwnList);
   if (found.length === 0 && notes.rejected.length === 0) throw new Refusal('nothing_to_import');
 
   const hasOwnTitles = new Set(

@@ -18,6 +18,10 @@ const titleKey = ({ short_text }: ListedItem): string => plain(short_text.split(
 export const contentKey = (item: ListedItem): string =>
   `${unifyUnit(item.unit)}|${titleKey(item)}|${plain(item.description)}`;
 
+/** Tells twins apart, which may differ only in category or price. */
+const exactKey = ({ code, category, short_text, description, unit, default_price }: ListedItem): string =>
+  [code, category, short_text, description.trim(), unit, Number(default_price)].join('|');
+
 /** 1, 2, 3 is a place in somebody's list, and names another item in the next list. */
 const isOrdinal = (code: string): boolean => /^[1-9]\d{0,2}(?:\.\d{1,2})*\.?$/.test(code);
 
@@ -42,6 +46,7 @@ export function matchItems(
       if (found) free.delete((matches[at] = found));
     }
   };
+  matchBy(exactKey);
   matchBy(
     ({ code }) => code,
     (own, known) => contentKey(own) === contentKey(known),

@@ -60,21 +60,28 @@ function reasonToSkip(line: Line, headerRow: number, recognise: boolean): RowRea
   return line.amount && recognise ? 'subtotal' : 'no_text';
 }
 
-/** Reads every row that is not blank, and marks the headers among them. */
+/** Reads every row that is not blank, and marks the headers among them. Nothing is recognised in a literal row. */
 export function readLines(
   sheet: Sheet,
   layout: Layout,
   recognise: boolean,
+  isLiteral = (_row: number) => false,
 ): { lines: Line[]; doubt?: Doubt } {
   const { headerRow } = layout;
   const header = sheet.rows.find(({ row }) => row === headerRow);
   const below = (row: number): SheetRow[] => sheet.rows.filter((source) => source.row > row);
   const usual = contextFor(below(headerRow), layout, recognise);
+  const literal = { ...usual, recognise: false, zerosFillIn: false };
   let context = usual;
   let { doubt } = context;
 
   const lines: Line[] = [];
   for (const source of sheet.rows) {
+    if (isLiteral(source.row)) {
+      if (source.cells.some(Boolean) || cellAt(source, layout.columns.quantity) === 0)
+        lines.push(readLine(source, literal, false));
+      continue;
+    }
     const previous = lines.at(-1);
     const adjoins = previous?.row === source.row - 1;
     const visible = recognise && adjoins && previous.reason === 'header' ? withoutHeadings(source) : source;

@@ -37,6 +37,8 @@ export interface Layout {
   headerRow: number;
   columns: Columns;
   decimalMark?: DecimalMark;
+  /** In one of our own exports, the column that says what each row is. */
+  markColumn?: number;
 }
 
 const letter = z
@@ -77,7 +79,7 @@ export function correctedLayout(guess: Layout, mapping: SheetMapping): Layout {
     else if (chosen === undefined && guessed !== undefined && isFree(guessed)) columns[role] = guessed;
   }
   const headerRow = mapping.header_row === undefined ? guess.headerRow : (mapping.header_row ?? 0);
-  return { headerRow, columns, decimalMark: mapping.decimal_mark };
+  return { headerRow, columns, decimalMark: mapping.decimal_mark, markColumn: guess.markColumn };
 }
 
 /** The mapping that leaves nothing to guess. */

@@ -5,6 +5,7 @@ import { type Line, wholeText } from './line';
 import { readLines } from './lines';
 import type { Layout } from './mapping';
 import { nest } from './nesting';
+import { readMarked } from './read-marked';
 import { assignRoles } from './roles';
 import { recogniseTotals } from './totals';
 import { opensConditions } from './wording';
@@ -56,6 +57,7 @@ function skipLetterhead(lines: readonly Line[]): void {
 }
 
 export function readSheet(sheet: Sheet, layout: Layout, recognise = true): SheetReading {
+  if (layout.markColumn !== undefined && recognise) return readMarked(sheet, layout, layout.markColumn);
   const { lines, doubt } = readLines(sheet, layout, recognise);
   if (!recognise) return { lines, entries: oneEntryARow(lines), prose: [], doubt };
 

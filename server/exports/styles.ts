@@ -29,6 +29,8 @@ const ROWS: Record<RowStyle | 'header', Look> = {
 
 const FORMATS: Record<NonNullable<TableColumn['format']> | 'text', Look> = {
   text: { alignment: { vertical: 'top', horizontal: 'left', wrapText: true } },
+  // Formatted as text, so that a 1.2. typed there does not become a date.
+  code: { alignment: { vertical: 'top', horizontal: 'left', wrapText: true }, numFmt: '@' },
   centred: { alignment: { vertical: 'top', horizontal: 'center', wrapText: true } },
   quantity: { alignment: { vertical: 'top', horizontal: 'right' }, numFmt: '#,##0.00#' },
   money: { alignment: { vertical: 'top', horizontal: 'right' }, numFmt: '#,##0.00' },

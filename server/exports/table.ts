@@ -1,5 +1,8 @@
 import type { Decimal } from '@cbq/domain/decimal';
 
+/** Excel calls a file with a longer cell damaged, so a longer text is cut. */
+export const CELL_LENGTH = 32_767;
+
 /** Without the leading `=`. `result` is the cached value, for viewers that do not calculate. */
 export interface Formula {
   formula: string;
@@ -14,7 +17,7 @@ export interface TableColumn {
   /** In characters. */
   width: number;
   /** Wrapped text unless given. */
-  format?: 'centred' | 'quantity' | 'money';
+  format?: 'code' | 'centred' | 'quantity' | 'money';
   hidden?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { foldText } from '@cbq/domain/text';
 import type { FastifyReply } from 'fastify';
 
 import { WorkerPool } from '../sheets/worker-pool';
-import type { Table } from './table';
+import type { Contents } from './writer.worker';
 
 export * from './table';
 
@@ -28,9 +28,10 @@ export function attachment(fileName: string): string {
 export async function sendWorkbook(
   reply: FastifyReply,
   name: string,
-  tables: Table[],
+  contents: Contents,
 ): Promise<FastifyReply> {
-  const bytes = await writers.run<Uint8Array>(tables);
+  const moved = Array.isArray(contents) ? [] : contents.rows.map(({ buffer }) => buffer);
+  const bytes = await writers.run<Uint8Array>(contents, moved);
   return reply
     .type(XLSX_TYPE)
     .header('content-disposition', attachment(safeFileName(name, 'xlsx')))

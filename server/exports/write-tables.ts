@@ -4,10 +4,8 @@ import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
 
 import { stylesFor, SUBTITLE, TITLE } from './styles';
-import { firstRowUnder, type Table, type TableCell, type TableColumn } from './table';
+import { CELL_LENGTH, firstRowUnder, type Table, type TableCell, type TableColumn } from './table';
 
-/** Excel calls a file with a longer cell damaged. */
-export const CELL_LENGTH = 32_767;
 const A4 = 9;
 
 /** XML cannot hold control characters, and a spreadsheet would read a typed `_x0041_` as the letter A. */

@@ -21,7 +21,8 @@ export class WorkerPool {
     private readonly tooHeavy: Refusal['code'],
   ) {}
 
-  async run<T>(job: unknown): Promise<T> {
+  /** The buffers in `transferList` move to the worker uncopied. */
+  async run<T>(job: unknown, transferList: ArrayBuffer[] = []): Promise<T> {
     this.threads ??= new Piscina({
       filename: `${fileURLToPath(this.path)}.${FROM_SOURCE ? 'ts' : 'mjs'}`,
       execArgv: FROM_SOURCE ? ['--require', 'tsx/cjs'] : [],
@@ -32,7 +33,7 @@ export class WorkerPool {
       resourceLimits: { maxOldGenerationSizeMb: this.caps.megabytes, maxYoungGenerationSizeMb: 96 },
     });
     const signal = AbortSignal.timeout(this.caps.seconds * 1000);
-    return this.threads.run(job, { signal }).catch((error: NodeJS.ErrnoException) => {
+    return this.threads.run(job, { signal, transferList }).catch((error: NodeJS.ErrnoException) => {
       if (signal.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY') throw new Refusal(this.tooHeavy);
       throw /queue is at limit/i.test(error.message) ? new Refusal('too_many_requests') : error;
     });
