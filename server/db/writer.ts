@@ -4,6 +4,7 @@ import { inChunks } from '@cbq/domain/collections';
 import type { AnyRow, Resource, Row } from '@cbq/domain/models';
 import { Refusal } from '@cbq/domain/refusal';
 import type { Actor } from '@cbq/domain/roles';
+import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
 import { COLUMNS, encodeValue } from './codec';
@@ -15,6 +16,9 @@ const ROWS_A_STATEMENT = 500;
 
 /** One company's rows inside one transaction. Like its reader it applies no rules; `resources/` does. */
 export class CompanyWriter extends CompanyReader {
+  /** Work that no rollback could undo, such as mail. It runs once the write is committed, and must not throw. */
+  readonly afterCommit: ((request: FastifyRequest) => Promise<void>)[] = [];
+
   private rev: number;
 
   private constructor(

@@ -72,14 +72,17 @@ export async function readRow<R extends Resource>(
 }
 
 /** One write is one transaction, done once for each Idempotency-Key. `work` returns the JSON answer. */
-export function writeAs<T>(
+export async function writeAs<T>(
   request: FastifyRequest,
   actor: Actor,
   work: (writer: CompanyWriter) => Promise<T>,
 ): Promise<T> {
-  return CompanyWriter.transact(request.server.db, actor, (writer) =>
-    once(request, writer.db, () => work(writer)),
-  );
+  const { answer, tasks } = await CompanyWriter.transact(request.server.db, actor, async (writer) => ({
+    answer: await once(request, writer.db, () => work(writer)),
+    tasks: writer.afterCommit,
+  }));
+  await Promise.all(tasks.map((task) => task(request)));
+  return answer;
 }
 
 export async function writeIn<T>(

@@ -12,6 +12,8 @@ export function useRowForm<R extends Resource>(
   resource: R,
   row: Row<R> | undefined,
   initial: Partial<RowInput<R>> = {},
+  /** A rule that spans rows. It throws a `Refusal`, which the form shows. */
+  check?: (row: Row<R>) => void,
 ): SchemaForm<RowInput<R>> & { id: string } {
   const workspace = useWorkspace();
   const entity = entityOf(resource);
@@ -29,8 +31,10 @@ export function useRowForm<R extends Resource>(
   const form = useSchemaForm(
     entity.input as z.ZodType<unknown, RowInput<R>>,
     defaults as DefaultValues<RowInput<R>>,
-    (values) =>
-      opened ? workspace.update(resource, opened, values) : workspace.create(resource, values, id),
+    (values) => {
+      check?.({ ...entity.ownedDefaults(), ...opened, ...entity.input.parse(values), id } as Row<R>);
+      return opened ? workspace.update(resource, opened, values) : workspace.create(resource, values, id);
+    },
   );
   return { ...form, id };
 }
