@@ -1,6 +1,7 @@
 const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
+  members: 500,
   boqRows: 50_000,
   sectionLevels: 20,
   libraryItems: 100_000,

@@ -1,7 +1,16 @@
 import { foldText } from './text';
 
+/** The UN/ECE Recommendation 20 and 21 codes that a unit may have. The e-invoice rules accept each (BR-CL-23). */
+// prettier-ignore
+export const UNIT_CODES = [
+  'H87', 'SET', 'PR', 'LS', 'C62', 'E48', 'P1',
+  'MMT', 'CMT', 'MTR', 'KMT', 'MTK', 'H18', 'KMK', 'LTR', 'DMQ', 'MTQ', 'GRM', 'KGM', 'TNE', 'TKM',
+  'MIN', 'HUR', 'DAY', 'WEE', 'MON', 'ANN', 'KWH', 'XPK', 'XBG', 'XRO', 'XPX',
+] as const;
+export type UnitCode = (typeof UNIT_CODES)[number];
+
 /** A new company's units: the name, its UN/ECE code, and the other ways in which bills spell it. */
-export const STANDARD_UNITS = [
+export const STANDARD_UNITS: { name: string; code: UnitCode; spellings: string[] }[] = [
   { name: 'm', code: 'MTR', spellings: ['m1', "m'", 'm´', 'm’', 'm`', 'm¹', 'metar', 'metara', 'm′'] },
   { name: 'm²', code: 'MTK', spellings: ['m2', 'sqm', 'm^2'] },
   { name: 'm³', code: 'MTQ', spellings: ['m3', 'cum', 'm^3'] },

@@ -64,7 +64,7 @@ export async function buildApp(settings: Settings, webRoot?: string): Promise<Fa
   const app = Fastify({ logger: { level: settings.LOG_LEVEL }, trustProxy: settings.TRUST_PROXY });
   const db = connect(settings);
   await migrate(db);
-  app.decorate('db', db).decorate('settings', settings).decorate('mailer', createMailer(settings));
+  app.decorate('db', db).decorate('settings', settings).decorate('mailer', createMailer(settings, app.log));
   app.addHook('onClose', () => db.destroy());
   installGuards(FEATURES);
 

@@ -26,7 +26,19 @@ const partner = defineEntity(
     read: ROLES,
     visible: (row, actor) => actor.role !== 'warehouse' || row.kind.includes('supplier'),
     canVanish: true,
-    hidden: { warehouse: { oib: '', address: '', postal_code: '', city: '', email: '', phone: '' } },
+    hidden: {
+      warehouse: {
+        oib: '',
+        address: '',
+        postal_code: '',
+        city: '',
+        country: 'HR',
+        email: '',
+        phone: '',
+        kind: ['supplier'],
+        vat_payer: true,
+      },
+    },
     label: (row) => row.name,
   },
 );

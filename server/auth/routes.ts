@@ -36,12 +36,8 @@ export const auth: Feature = {
         const { email } = request.body;
         const code = await issueCode(db, email);
         const mail = SIGN_IN_MAIL[languageOf(request)](code, CODE_MINUTES);
-        await mailer({ ...mail, to: email, printed: `Sign-in code for ${email}: ${code}` }).catch(
-          (error: Error) => {
-            request.log.error(`Sending mail through SMTP_URL failed: ${error.message}`);
-            throw new Refusal('mail_failed');
-          },
-        );
+        if (!(await mailer({ ...mail, to: email, printed: `Sign-in code for ${email}: ${code}` })))
+          throw new Refusal('mail_failed');
         return reply.status(204).send();
       },
     );

@@ -25,7 +25,17 @@ async function furnish(writer: CompanyWriter, userId: string): Promise<void> {
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   await writer.save('members', [
-    { ...fresh(), id: member_id, user_id: userId, email, role: 'admin', name: '', oib: '', project_ids: [] },
+    {
+      ...fresh(),
+      id: member_id,
+      user_id: userId,
+      email,
+      role: 'admin',
+      name: '',
+      oib: '',
+      project_ids: [],
+      invitation_failed: false,
+    },
   ]);
   await writer.save(
     'units',

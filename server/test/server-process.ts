@@ -35,7 +35,7 @@ export async function startServerProcess(
       const [, address] = / is at (http\S+)$/.exec(line) ?? [];
       if (email) codes.set(email, code);
       else if (address) resolve(address);
-      else console.error(line);
+      else if (!line.startsWith('Invitation for ')) console.error(line);
     });
   });
 

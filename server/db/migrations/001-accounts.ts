@@ -48,6 +48,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   });
   await createEntityTable(db, 'members', {
     text: ['user_id', 'email', 'role', 'name', 'oib', 'project_ids'],
+    integer: ['invitation_failed'],
     indexed: ['user_id'],
   });
   await createEntityTable(db, 'units', { text: ['name', 'code'] });
