@@ -13,12 +13,13 @@ import { SettingsLinks } from '@/components/more/SettingsLinks';
 import { StockLinks } from '@/components/more/StockLinks';
 import { useSession } from '@/context/SessionContext';
 import { useSignOut } from '@/hooks/account/useSignOut';
-import { useActor, useCanRead } from '@/hooks/core/useStore';
+import { useActor, useCanRead, useRows } from '@/hooks/core/useStore';
 
 export default function MoreRoute(): ReactNode {
   const { t } = useTranslation();
   const { account } = useSession().session;
   const { role } = useActor();
+  const [company] = useRows('companies');
   const signOut = useSignOut();
   const worksInProjects = useCanRead('boqs');
 
@@ -45,13 +46,21 @@ export default function MoreRoute(): ReactNode {
       <StockLinks />
       <SettingsLinks />
       <Group title={t('common.groupAccount')}>
-        <LanguageChips />
+        <MenuRow
+          icon="person-outline"
+          label={t('team.profile')}
+          onPress={() => router.push('/settings/profile')}
+        />
         <MenuRow
           icon="swap-horiz"
           label={t('account.switchCompany')}
+          detail={company?.name}
           onPress={() => router.push('/companies')}
         />
         <MenuRow icon="logout" label={t('account.signOut')} danger onPress={signOut} />
+      </Group>
+      <Group title={t('account.language')}>
+        <LanguageChips />
       </Group>
     </Screen>
   );

@@ -13,6 +13,14 @@ export function CompanyFields({ control }: { control: Control<RowInput<'companie
       <TextField control={control} name="name" label={t('account.companyName')} required />
       <TextField control={control} name="oib" label={t('common.oib')} required inputMode="numeric" />
       <AddressFields control={control} required />
+      <TextField
+        control={control}
+        name="iban"
+        label={t('team.iban')}
+        hint={t('team.ibanHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <CheckField control={control} name="vat_payer" label={t('common.vatPayer')} />
     </>
   );
