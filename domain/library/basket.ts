@@ -1,71 +1,99 @@
-import { type NewNode, newNode, type Place } from '../boq/operations';
-import type { Outline, OutlineRow } from '../boq/outline';
-import { type Decimal, divideRounded, fromScaled, toScaled } from '../decimal';
+import { readCell } from '../boq/cells';
+import { type NewNode, newNode } from '../boq/operations';
+import {
+  type Decimal,
+  DECIMAL_PATTERN,
+  divideRounded,
+  fitsColumn,
+  fromScaled,
+  isZero,
+  toScaled,
+} from '../decimal';
 import { showForTyping } from '../figures';
 import type { Language } from '../language';
-import type { LibraryItem, Row } from '../models';
+import type { LibraryItem, LibrarySet } from '../models';
 import { FACTOR_PLACES } from '../models/library';
-import { type Cents, fromCents, lineAmount, NO_PRICE, NO_QUANTITY, QUANTITY_PLACES, toCents } from '../money';
-import { readTypedQuantity } from '../typed-number';
+import {
+  type Cents,
+  fromCents,
+  lineAmount,
+  MONEY_PLACES,
+  NO_PRICE,
+  QUANTITY_PLACES,
+  toCents,
+} from '../money';
+import type { Target } from './target';
 
 /** A row on its way into a bill. Its id is the row's, so inserting it twice adds nothing. */
 export interface BasketLine {
   node: NewNode;
   /** The quantity or formula as typed. Empty is a skipped quantity. */
   typed: string;
+  /** A price as typed, in place of the node's. */
+  typedPrice?: string;
 }
 
 export interface Basket {
   lines: BasketLine[];
-  target?: Place;
-  /** The title of a section to create at the target, around the lines. */
-  newSection?: string;
+  target: Target;
   /** Added to every price. */
-  percent?: Decimal | null;
+  percent: Decimal | null;
 }
 
-export function lineFrom(item: LibraryItem, id: string, typed = ''): BasketLine {
+export function lineFrom(item: LibraryItem, id: string): BasketLine {
   const { short_text, description, spec, unit, classification_code } = item;
   const copy = { short_text, description, spec, unit, classification_code, library_item_id: item.id };
-  return { node: newNode.parse({ ...copy, id, unit_price: item.default_price ?? NO_PRICE }), typed };
+  return { node: newNode.parse({ ...copy, id, unit_price: item.default_price ?? NO_PRICE }), typed: '' };
 }
 
-/** A set's parts at `quantity` of the set. Undefined when the library has lost one of them. */
+/** A set's parts, still without quantities. Undefined when the library has lost one of them. */
 export function linesOfSet(
-  set: Row<'library-sets'>,
-  quantity: Decimal,
+  set: LibrarySet,
   items: ReadonlyMap<string, LibraryItem>,
   newId: () => string,
-  language: Language,
 ): BasketLine[] | undefined {
-  const lines = set.lines.map(({ library_item_id, factor }) => {
-    const item = items.get(library_item_id);
-    const product = toScaled(quantity, QUANTITY_PLACES) * toScaled(factor, FACTOR_PLACES);
-    const share = fromScaled(divideRounded(product, 10n ** BigInt(FACTOR_PLACES)), QUANTITY_PLACES);
-    return item && lineFrom(item, newId(), showForTyping(share, language));
-  });
-  return lines.every((line) => line !== undefined) ? lines : undefined;
+  const parts = set.lines.map(({ library_item_id }) => items.get(library_item_id));
+  return parts.every((item) => item !== undefined) ? parts.map((item) => lineFrom(item, newId())) : undefined;
 }
 
-/** The row that a line makes, or undefined while its quantity cannot be read. */
+/** What a part's line says when the set's says `typed`. Text that is no quantity is passed on, to be noticed. */
+export function typedShare(typed: string, factor: Decimal, language: Language): string {
+  const quantity = readCell(typed, 'quantity', language)?.quantity;
+  if (quantity === undefined) return typed;
+  const product = toScaled(quantity, QUANTITY_PLACES) * toScaled(factor, FACTOR_PLACES);
+  return typedFigure(
+    fromScaled(divideRounded(product, 10n ** BigInt(FACTOR_PLACES)), QUANTITY_PLACES),
+    language,
+  );
+}
+
+const typedFigure = (value: Decimal, language: Language): string =>
+  isZero(value) ? '' : showForTyping(value, language);
+
+export const priceText = ({ node, typedPrice }: BasketLine, language: Language): string =>
+  typedPrice ?? typedFigure(node.unit_price, language);
+
+/** A discount of more than the whole price is a slip. */
+export const isPercent = (value: string): boolean =>
+  DECIMAL_PATTERN.test(value) && toScaled(value, 2) >= -10_000n && toScaled(value, 2) <= 100_000n;
+
+/** The row that a line makes, or undefined while its quantity or price cannot be read. */
 export function rowOfLine(
-  { node, typed }: BasketLine,
-  percent: Decimal | null | undefined,
+  line: BasketLine,
+  percent: Decimal | null,
   language: Language,
 ): NewNode | undefined {
-  const reading = readTypedQuantity(typed, language);
-  if (reading.kind === 'invalid' || reading.kind === 'ambiguous') return undefined;
-  const price = divideRounded(toCents(node.unit_price) * (10_000n + toScaled(percent ?? '0', 2)), 10_000n);
-  return {
-    ...node,
-    unit_price: fromCents(price),
-    quantity: reading.kind === 'empty' ? NO_QUANTITY : reading.value,
-    formula: reading.kind === 'formula' ? reading.formula : '',
-  };
+  const measure = readCell(line.typed, 'quantity', language);
+  const price = readCell(priceText(line, language), 'unit_price', language)?.unit_price;
+  if (!measure || price === undefined) return undefined;
+  const unit_price = fromCents(
+    divideRounded(toCents(price) * (10_000n + toScaled(percent ?? '0', 2)), 10_000n),
+  );
+  return fitsColumn(unit_price, MONEY_PLACES) ? { ...line.node, ...measure, unit_price } : undefined;
 }
 
-export const amountOfRow = (row: NewNode | undefined): Cents =>
-  row ? lineAmount(row.quantity, row.unit_price) : 0n;
+export const sumOfRows = (rows: readonly (NewNode | undefined)[]): Cents =>
+  rows.reduce((sum, row) => sum + (row ? lineAmount(row.quantity, row.unit_price) : 0n), 0n);
 
 /** The lines of an insert that the server refused, at the prices that they were sent with. */
 export const linesReturned = (nodes: NewNode[], language: Language): BasketLine[] =>
@@ -73,27 +101,5 @@ export const linesReturned = (nodes: NewNode[], language: Language): BasketLine[
     .filter(({ kind }) => kind === 'item')
     .map((node) => ({
       node: { ...node, parent_id: null },
-      typed: node.formula || showForTyping(node.quantity, language),
+      typed: node.formula || typedFigure(node.quantity, language),
     }));
-
-export interface Landing {
-  place: Place;
-  section?: OutlineRow;
-  after?: OutlineRow;
-}
-
-/** Where a target is today. Without one, or when its section has gone, it is the end of the bill. */
-export function landingOf({ rows }: Outline, target: Place | undefined): Landing {
-  const known =
-    target && (target.parent_id === null || rows.some(({ node }) => node.id === target.parent_id));
-  const last = rows.at(-1)?.node;
-  const place = known
-    ? target
-    : { parent_id: (last?.kind === 'section' ? last.id : last?.parent_id) ?? null };
-  const siblings = rows.filter(({ node }) => node.parent_id === place.parent_id);
-  const after =
-    place.after_id === null
-      ? undefined
-      : (siblings.find(({ node }) => node.id === place.after_id) ?? siblings.at(-1));
-  return { place, section: rows.find(({ node }) => node.id === place.parent_id), after };
-}

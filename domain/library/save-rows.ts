@@ -94,7 +94,7 @@ export function candidatesOf(
 
 export const libraryWrite = ({ id, known, content, changes }: Candidate): RowWrite =>
   known
-    ? { method: 'patch', resource: 'library-items', id, values: { ...changes, starter: false } }
+    ? { method: 'patch', resource: 'library-items', id, values: changes }
     : { method: 'put', resource: 'library-items', id, values: content };
 
 /** How much of the item goes into one unit of a set. */

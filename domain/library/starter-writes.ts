@@ -1,5 +1,5 @@
 import type { NewNodeInput } from '../boq/operations';
-import type { LibraryItem, Row } from '../models';
+import type { LibraryItem, LibrarySet } from '../models';
 import type { RowWrite } from '../sync';
 import { SAMPLE_BILL, STARTER_ITEMS, STARTER_SETS } from './starter';
 
@@ -18,10 +18,7 @@ export function starterWrites(newId: () => string): RowWrite[] {
 }
 
 /** Items that the company's own sets use stay. */
-export function starterRemovals(
-  items: readonly LibraryItem[],
-  sets: readonly Row<'library-sets'>[],
-): RowWrite[] {
+export function starterRemovals(items: readonly LibraryItem[], sets: readonly LibrarySet[]): RowWrite[] {
   const used = new Set(
     sets.flatMap((set) => (set.starter ? [] : set.lines.map((line) => line.library_item_id))),
   );
@@ -35,8 +32,10 @@ export function starterRemovals(
   ];
 }
 
-export function sampleNodes(newId: () => string): NewNodeInput[] {
+/** The sample bill's rows. They remember the starter items that the library has. */
+export function sampleNodes(library: Iterable<LibraryItem>, newId: () => string): NewNodeInput[] {
   const items = new Map(STARTER_ITEMS.map((item) => [item.code, item]));
+  const ids = new Map([...library].filter((item) => item.starter).map(({ code, id }) => [code, id]));
   return SAMPLE_BILL.flatMap(({ section, lines }): NewNodeInput[] => {
     const parent_id = newId();
     const rows = lines.map(({ code, ...figures }) => ({
@@ -44,6 +43,7 @@ export function sampleNodes(newId: () => string): NewNodeInput[] {
       ...figures,
       id: newId(),
       parent_id,
+      library_item_id: ids.get(code),
     }));
     return [{ id: parent_id, kind: 'section', short_text: section }, ...rows];
   });

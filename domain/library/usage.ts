@@ -1,12 +1,17 @@
+import type { OutlineRow } from '../boq/outline';
 import { groupBy } from '../collections';
 import type { Day } from '../days';
 import { type Decimal, isZero } from '../decimal';
+import type { LibraryItem } from '../models';
+import { toCents } from '../money';
+import { unifyUnit } from '../units';
 
 /** One row of a bill that came from the library. */
 export interface Use {
   library_item_id: string;
   /** Identifies the row's section, or its bill at the top level. */
   section: string;
+  unit: string;
   unit_price: Decimal;
   project: string;
   /** When its bill was made. */
@@ -18,7 +23,7 @@ export interface ItemUsage {
   /** 0 for the item used most recently. */
   recency: number;
   /** The latest use that has a price. */
-  last?: Pick<Use, 'unit_price' | 'project' | 'date'>;
+  last?: Pick<Use, 'unit' | 'unit_price' | 'project' | 'date'>;
   /** The items that most often share its section, with how often. */
   companions: [id: string, count: number][];
 }
@@ -49,12 +54,47 @@ export function usageOf(uses: readonly Use[]): LibraryUsage {
     groupBy(uses, (use) => use.library_item_id),
     ([id, own], recency) => {
       const priced = own.find((use) => !isZero(use.unit_price));
-      const last = priced && { unit_price: priced.unit_price, project: priced.project, date: priced.date };
+      const last = priced && {
+        unit: priced.unit,
+        unit_price: priced.unit_price,
+        project: priced.project,
+        date: priced.date,
+      };
       const companions = commonestFirst(together.get(id) ?? new Map()).slice(0, COMPANIONS_KEPT);
       return [id, { count: own.length, recency, last, companions }] as const;
     },
   );
   return Object.fromEntries(items);
+}
+
+export interface SourcedPrice {
+  unit_price: Decimal;
+  date: Day | null;
+  /** Where it was last used. The library's own price has none. */
+  project?: string;
+}
+
+/** The price last used, else the library's, whichever is not `current`. A price for another unit is no price. */
+export function otherPrice(item: LibraryItem, usage: LibraryUsage, current = '0'): SourcedPrice | undefined {
+  const last = usage[item.id]?.last;
+  const known: SourcedPrice[] = [
+    ...(last && unifyUnit(last.unit) === unifyUnit(item.unit) ? [last] : []),
+    ...(item.default_price ? [{ unit_price: item.default_price, date: item.price_date }] : []),
+  ];
+  return known.find(({ unit_price }) => toCents(unit_price) !== toCents(current));
+}
+
+/** The library items of a bill's latest edit, which the server's counts may not have yet. */
+export function latestIn(rows: readonly OutlineRow[]): string[] {
+  let newest = 0;
+  let ids: string[] = [];
+  for (const { node } of rows) {
+    const rev = node.rev || Infinity;
+    if (!node.library_item_id || rev < newest) continue;
+    if (rev > newest) [newest, ids] = [rev, []];
+    ids.push(node.library_item_id);
+  }
+  return ids.reverse();
 }
 
 export type Reason = 'companion' | 'favourite' | 'recent';
@@ -63,8 +103,11 @@ const SUGGESTED_EACH = 5;
 /** What to offer before any typing, in order, each with its reason. */
 export function suggestionsFor(
   usage: LibraryUsage,
-  inSection: ReadonlySet<string>,
-  favourites: ReadonlySet<string>,
+  {
+    inSection,
+    favourites,
+    justUsed,
+  }: Record<'inSection' | 'favourites', ReadonlySet<string>> & { justUsed: string[] },
 ): Map<string, Reason> {
   const counts = new Map<string, number>();
   for (const id of inSection) {
@@ -85,7 +128,7 @@ export function suggestionsFor(
   offer('favourite', [...favourites]);
   offer(
     'recent',
-    recent.map(([id]) => id),
+    [...new Set([...justUsed, ...recent.map(([id]) => id)])].filter((id) => !inSection.has(id)),
   );
   return offered;
 }

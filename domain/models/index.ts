@@ -36,6 +36,7 @@ export type RowInput<R extends Resource> = (typeof ENTITIES)[R]['input']['_input
 export type Boq = Row<'boqs'>;
 export type BoqNode = Row<'boq-nodes'>;
 export type LibraryItem = Row<'library-items'>;
+export type LibrarySet = Row<'library-sets'>;
 export type Project = Row<'projects'>;
 
 export const RESOURCES = Object.keys(ENTITIES) as Resource[];

@@ -7,6 +7,9 @@ import * as field from './fields';
 
 export const FACTOR_PLACES = 4;
 
+/** What the company has edited is its own, and outlives the starter set. */
+const adopted = (before: object | undefined): { starter?: false } => (before ? { starter: false } : {});
+
 const libraryItem = defineEntity(
   {
     fields: {
@@ -29,9 +32,9 @@ const libraryItem = defineEntity(
     write: ['estimator'],
     read: ['site'],
     derive: ({ default_price, price_date }, before) => {
-      if (default_price === null) return { price_date: null };
       const repriced = before && before.default_price !== default_price && before.price_date === price_date;
-      return !price_date || repriced ? { price_date: today() } : {};
+      const dated = default_price === null ? null : !price_date || repriced ? today() : price_date;
+      return { ...adopted(before), price_date: dated };
     },
     label: (row) => row.short_text,
   },
@@ -50,7 +53,13 @@ const librarySet = defineEntity(
       starter: field.flag(false),
     },
   },
-  { scope: 'company', write: ['estimator'], read: ['site'], label: (row) => row.name },
+  {
+    scope: 'company',
+    write: ['estimator'],
+    read: ['site'],
+    derive: (_row, before) => adopted(before),
+    label: (row) => row.name,
+  },
 );
 
 const libraryFavourite = defineEntity(

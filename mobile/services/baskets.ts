@@ -5,32 +5,42 @@ import { currentLanguage } from '@/locales';
 import type { Workspace } from './store/workspace';
 
 export const BASKET_ORIGIN = 'basket';
-export const EMPTY_BASKET: Basket = { lines: [] };
+const EMPTY_BASKET: Basket = { lines: [], target: {}, percent: null };
 const KEY = 'baskets';
 
 /** Each bill's basket, kept on the device. It takes back the inserts that the server refuses. */
 export class Baskets {
-  /** Undefined until storage has been read. */
-  all: Record<string, Basket> | undefined;
+  private all: Record<string, Basket> = {};
   private takingBack = false;
   private writes = Promise.resolve();
 
   constructor(private readonly workspace: Workspace) {
-    void workspace.shelf.get<Record<string, Basket>>(KEY).then((stored = {}) => {
-      this.all = stored;
+    void this.stored().then((stored) => {
+      this.all = { ...this.all, ...stored };
       workspace.store.subscribe(() => this.takeBackRefused());
       workspace.store.notify();
     });
   }
 
+  of(boqId: string): Basket {
+    return this.all[boqId] ?? EMPTY_BASKET;
+  }
+
   change(boqId: string, update: (basket: Basket) => Partial<Basket>): Promise<void> {
     const { shelf, store } = this.workspace;
-    const basket = this.all?.[boqId] ?? EMPTY_BASKET;
+    const basket = this.of(boqId);
     this.all = { ...this.all, [boqId]: { ...basket, ...update(basket) } };
-    const saved = this.writes.then(() => shelf.set(KEY, this.all));
+    // Read again, since another browser tab may be filling another bill's basket.
+    const saved = this.writes.then(async () =>
+      shelf.set(KEY, { ...(await this.stored()), [boqId]: this.of(boqId) }),
+    );
     this.writes = saved.catch(() => store.announce({ type: 'storage-failed' }));
     store.notify();
     return saved;
+  }
+
+  private async stored(): Promise<Record<string, Basket>> {
+    return (await this.workspace.shelf.get<Record<string, Basket>>(KEY)) ?? {};
   }
 
   private takeBackRefused(): void {

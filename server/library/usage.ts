@@ -20,6 +20,7 @@ export async function readUsage({ db, actor }: CompanyReader): Promise<LibraryUs
       'boqs.created_at',
       'node.boq_id',
       'node.parent_id',
+      'node.unit',
       'node.unit_price',
       'node.library_item_id',
     ])
@@ -36,6 +37,7 @@ export async function readUsage({ db, actor }: CompanyReader): Promise<LibraryUs
       .map((row) => ({
         library_item_id: row.library_item_id ?? '',
         section: row.parent_id ?? row.boq_id,
+        unit: row.unit,
         unit_price: row.unit_price,
         project: row.name,
         date: row.created_at.slice(0, 10),

@@ -144,7 +144,10 @@ function detailSpans(description: Text, title: Text, others: Set<string>[], matc
  * Two lines of title and one of detail for each result, chosen so that the results can be told apart.
  * The detail is what sets the description apart from look-alikes in the list, and any match that the title lacks.
  */
-export function previewResults(items: Searchable[], match: Matcher): Preview[] {
+export function previewResults(
+  items: Pick<Searchable, 'short_text' | 'description'>[],
+  match: Matcher,
+): Preview[] {
   const titles = items.map((item) => new Text(item.short_text));
   const descriptions = items.map((item) => new Text(item.description));
   const titleKeys = (at: number): Set<string> => (titles[at] as Text).comparison.set;
@@ -162,3 +165,11 @@ export function previewResults(items: Searchable[], match: Matcher): Preview[] {
     };
   });
 }
+
+/** A title in two lines, keeping its subject, its last size and its end. */
+export const shortTitle = (title: string): string =>
+  title.length <= TITLE_ROOM
+    ? title
+    : titleSpans(new Text(title), [], () => [])
+        .map(({ text }) => text)
+        .join('');

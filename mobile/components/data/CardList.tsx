@@ -19,6 +19,7 @@ interface CardListProps<T> {
   empty?: EmptyStateProps;
   /** The round add button; an empty list shows it as a Create button instead. */
   add?: AddButtonProps | false;
+  onEndReached?: () => void;
 }
 
 /** The list of every entity. */
@@ -28,6 +29,7 @@ export function CardList<T extends { id: string }>({
   header,
   empty,
   add,
+  onEndReached,
 }: CardListProps<T>): ReactNode {
   const { t } = useTranslation();
   const { sync } = useWorkspace();
@@ -59,6 +61,7 @@ export function CardList<T extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         refreshing={refreshing}
         onRefresh={refresh}
+        onEndReached={onEndReached}
       />
       {add && (items.length > 0 || !empty) && <AddButton {...add} />}
     </View>

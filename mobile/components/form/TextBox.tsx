@@ -14,6 +14,8 @@ export interface TextBoxProps
   suffix?: string;
   /** Shown between the box and its error. */
   children?: ReactNode;
+  /** Outlined as if focused, while keys of the app's own write in it. */
+  active?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -29,6 +31,7 @@ export function TextBox({
   icon,
   suffix,
   children,
+  active,
   ...input
 }: TextBoxProps): ReactNode {
   const [focused, setFocused] = useState(false);
@@ -37,7 +40,7 @@ export function TextBox({
       <View
         style={[
           layout.field,
-          focused && layout.focused,
+          (active ?? focused) && layout.focused,
           !!error && layout.invalid,
           input.readOnly && styles.readOnly,
         ]}

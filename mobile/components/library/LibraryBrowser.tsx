@@ -1,33 +1,77 @@
+import { isFiltering, type LibraryFilter } from '@cbq/domain/library/filter';
+import type { LibraryItem, LibrarySet } from '@cbq/domain/models';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useState, type ReactNode } from 'react';
-import { layout } from '@/styles/theme';
-import { Chip } from '../buttons/Chip';
+
+import { useCanWrite, useTable } from '@/hooks/core/useStore';
+import { useLibraryResults } from '@/hooks/library/useLibraryResults';
+
+import { CardList } from '../data/CardList';
 import { SearchPanel } from '../data/SearchPanel';
-import { LibraryItemList } from './LibraryItemList';
-import { LibrarySetList } from './LibrarySetList';
+import type { EmptyStateProps } from '../ui/EmptyState';
+import { EmptyLibraryActions } from './EmptyLibraryActions';
+import { FilterChips } from './FilterChips';
+import { ResultRow } from './ResultRow';
+import { SearchNote } from './SearchNote';
+import { SetRow } from './SetRow';
+import { SetSheet } from './SetSheet';
 
 const VIEWS = ['favourites', 'sets', 'archived'] as const;
+const PAGE = 24;
+
+const edit = ({ id }: LibraryItem): void => router.push(`/library/edit/${id}`);
 
 export function LibraryBrowser(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const [view, setView] = useState<(typeof VIEWS)[number] | null>(null);
+  const [filter, setFilter] = useState<LibraryFilter>({});
+  const [editedSet, editSet] = useState<LibrarySet>();
+  const editable = useCanWrite('library-items');
+  const results = useLibraryResults(query, filter, PAGE);
+  const ofSets = filter.only === 'sets';
+  const isEmpty = useTable(ofSets ? 'library-sets' : 'library-items').size === 0;
+  const empty: EmptyStateProps = ofSets
+    ? { icon: 'layers', title: t('library.noSets'), hint: t('library.noSetsHint') }
+    : {
+        icon: 'menu-book',
+        title: t('library.empty'),
+        hint: t('library.emptyHint'),
+        children: <EmptyLibraryActions />,
+      };
+  const noted = !isEmpty && (results.progress < 1 || !results.complete);
+
   return (
     <>
-      <SearchPanel label={t('library.search')} query={query} onQuery={setQuery} filtering={view !== null}>
-        <View style={layout.wrap}>
-          {VIEWS.map((name) => (
-            <Chip
-              key={name}
-              label={t(`library.${name}`)}
-              selected={view === name}
-              onPress={() => setView(view === name ? null : name)}
-            />
-          ))}
-        </View>
+      <SearchPanel
+        label={t('library.search')}
+        query={query}
+        onQuery={setQuery}
+        filtering={isFiltering(filter)}
+      >
+        <FilterChips filter={filter} views={VIEWS} onChange={setFilter} />
       </SearchPanel>
-      {view === 'sets' ? <LibrarySetList query={query} /> : <LibraryItemList query={query} only={view} />}
+      <CardList
+        items={[...results.sets, ...results.items]}
+        renderCard={(row) =>
+          'lines' in row ? (
+            <SetRow set={row} withParts={ofSets} onPick={editable ? editSet : undefined} />
+          ) : (
+            <ResultRow
+              item={row}
+              preview={results.previews[results.items.indexOf(row)]}
+              onPick={editable ? edit : undefined}
+            />
+          )
+        }
+        header={noted ? <SearchNote results={results} /> : undefined}
+        empty={isEmpty ? empty : undefined}
+        add={
+          editable && !ofSets && { label: t('library.new'), onPress: () => router.push('/library/create') }
+        }
+        onEndReached={results.showMore}
+      />
+      {editedSet && <SetSheet set={editedSet} onClose={() => editSet(undefined)} />}
     </>
   );
 }

@@ -12,16 +12,11 @@ export function LibraryItemForm({ row }: { row?: LibraryItem }): ReactNode {
   const { t } = useTranslation();
   const form = useRowForm('library-items', row);
   const { control } = form;
-  const submit = (): Promise<void> => {
-    // An edited item is the company's own, and outlives the starter set.
-    form.setValue('starter', false);
-    return form.submit();
-  };
 
   return (
     <FormScreen
       title={t(row ? 'library.edit' : 'library.new')}
-      form={{ ...form, submit }}
+      form={form}
       actions={<DeleteButton resource="library-items" row={row} />}
     >
       <TextField

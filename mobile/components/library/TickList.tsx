@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { layout, space } from '@/styles/theme';
 import { CheckBox } from '../form/CheckBox';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Ticks } from '@/hooks/library/useTicks';
 
@@ -11,10 +12,20 @@ interface TickListProps {
 }
 
 export function TickList({ rows, ticks }: TickListProps): ReactNode {
+  const { t } = useTranslation();
+  const all = rows.length > 1 && (
+    <CheckBox
+      style={styles.row}
+      label={t('common.all')}
+      value={rows.every(({ id }) => ticks.has(id))}
+      onChange={ticks.setAll}
+    />
+  );
   return (
     <FlashList
       data={rows}
       extraData={ticks}
+      ListHeaderComponent={all || null}
       keyExtractor={({ id }) => id}
       contentContainerStyle={layout.padded}
       renderItem={({ item: { id, label, hint } }) => (

@@ -2,8 +2,8 @@ import type { Boq } from '@cbq/domain/models';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBasket } from '@/hooks/picker/useBasket';
-import { usePickerWarmUp } from '@/hooks/picker/useUsage';
+import { usePickerWarmUp } from '@/hooks/library/useUsage';
+import { useBasketSize } from '@/hooks/picker/useBasket';
 
 import { PriceReviewBanner } from '../library/PriceReviewBanner';
 import { Banner } from '../ui/Banner';
@@ -20,7 +20,7 @@ export function LibraryBanners({
 }): ReactNode {
   const { t } = useTranslation();
   usePickerWarmUp(pickerOpen);
-  const count = useBasket(boq.id).lines.length;
+  const count = useBasketSize(boq.id);
   return (
     <>
       {count > 0 && !pickerOpen && (

@@ -27,20 +27,21 @@ export function LibraryPicker({ boqId, target, onClose, onInserted }: LibraryPic
   const { t } = useTranslation();
   const basket = useBasket(boqId);
   const { top, bottom } = useSafeAreaInsets();
-  const aim = useStableCallback(() => target && basket.change({ target, newSection: undefined }));
+  const aim = useStableCallback(() => target && basket.change({ target: { place: target } }));
   useEffect(() => void aim(), [aim, target?.parent_id, target?.after_id]);
 
-  const insert = (): void => {
-    const ids = basket.insert();
-    if (ids) onInserted(ids);
-  };
   const content = (
     <>
       <View style={[layout.row, styles.head]}>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-        <TargetBar boqId={boqId} basket={basket} />
+        <TargetBar
+          boqId={boqId}
+          categorised
+          target={basket.target}
+          onChange={(to) => basket.change({ target: to })}
+        />
       </View>
-      <PickerBody boqId={boqId} basket={basket} onInsert={insert} />
+      <PickerBody {...{ boqId, basket, onInserted, onClose }} />
     </>
   );
 
@@ -49,7 +50,7 @@ export function LibraryPicker({ boqId, target, onClose, onInserted }: LibraryPic
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={t('picker.search')}
+      aria-label={t('library.search')}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>

@@ -1,115 +1,112 @@
-import { NUMBER_MARKS } from '@cbq/domain/language';
-import { readTypedQuantity } from '@cbq/domain/typed-number';
-import type { ReactNode } from 'react';
+import { shortTitle } from '@cbq/domain/library/search/preview';
+import { canPrice } from '@cbq/domain/roles';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
 import { useFormat } from '@/hooks/core/useFormat';
 import { useIsWide } from '@/hooks/core/useIsWide';
-import type { Measuring } from '@/hooks/picker/usePickerLoop';
-import { layout, palette, radius, space, TOUCH_SIZE } from '@/styles/theme';
+import { useActor } from '@/hooks/core/useStore';
+import type { Measured } from '@/hooks/picker/useMeasuring';
+import { type PadField, usePad } from '@/hooks/picker/usePad';
+import { layout, palette, space } from '@/styles/theme';
 
-import { Chip } from '../buttons/Chip';
+import { IconButton } from '../buttons/IconButton';
 import { PushButton } from '../buttons/PushButton';
-import { Tappable } from '../buttons/Tappable';
-import { TextBox } from '../form/TextBox';
+import { TextBox, type TextBoxProps } from '../form/TextBox';
 import { WhichNumber } from '../form/WhichNumber';
 import { AppText } from '../ui/AppText';
+import { Keypad } from './Keypad';
+import { Shortcuts } from './Shortcuts';
 
-const ERASE = '⌫';
-
-/** The phone's keyboard lacks brackets beside its digits, so the app draws its own keys. */
-export function QuantityPad({
-  title,
-  unit,
-  typed,
-  amount,
-  previous,
-  otherPrice,
-  onType,
-  onNext,
-}: Omit<Measuring, 'key'>): ReactNode {
+/** The chosen item's quantity, price and live amount. */
+export function QuantityPad({ measured, onNext }: { measured: Measured; onNext: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { language } = useFormat();
-  const wide = useIsWide();
-  const reading = readTypedQuantity(typed, language);
-  const next = (): void => void (reading.kind !== 'invalid' && reading.kind !== 'ambiguous' && onNext());
-  const keyRows = ['789/(', '456×)', `123-${ERASE}`, `0${NUMBER_MARKS[language].decimal}+`];
+  const format = useFormat();
+  const mayPrice = canPrice(useActor());
+  const pad = usePad(measured, onNext);
+  const quantityBox = useRef<TextInput>(null);
+  const hasKeyboard = useIsWide() && Platform.OS === 'web';
+  const title = useMemo(() => shortTitle(measured.title), [measured.title]);
+  const { unread } = pad;
+
+  const box = (field: PadField, label: string): TextBoxProps => ({
+    label,
+    placeholder: label,
+    hideLabel: true,
+    inputMode: hasKeyboard ? 'decimal' : 'none',
+    showSoftInputOnFocus: false,
+    blurOnSubmit: false,
+    active: pad.field === field,
+    value: measured[field]?.text ?? '',
+    onChange: (text) => pad.type(field, text),
+    onFocus: () => pad.enter(field),
+    onSubmitEditing: pad.next,
+  });
 
   return (
     <View style={styles.pad}>
-      <AppText variant="small" bold numberOfLines={1}>
-        {title}
-      </AppText>
-      <View style={layout.columns}>
-        <TextBox
-          hideLabel
-          autoFocus
-          inputMode="none"
-          showSoftInputOnFocus={false}
-          label={t('common.quantity')}
-          placeholder={t('common.quantity')}
-          suffix={unit}
-          value={typed}
-          onChange={onType}
-          onSubmitEditing={next}
-          blurOnSubmit={false}
-          error={reading.kind === 'invalid' ? t('picker.invalidFormula') : undefined}
-          style={layout.fill}
-        >
-          {reading.kind === 'ambiguous' && <WhichNumber reading={reading} onChoose={onType} />}
-        </TextBox>
-        {!!amount && (
-          <AppText figure variant="title" tone="primary" style={styles.amount}>
-            {amount}
-          </AppText>
-        )}
+      <View style={layout.row}>
+        <AppText variant="small" bold numberOfLines={2} style={layout.fill}>
+          {title}
+        </AppText>
+        <AppText testID="line-amount" figure variant="title" tone="primary">
+          {format.euro(measured.amount)}
+        </AppText>
       </View>
-      {!!previous && (
-        <Chip
-          icon="history"
-          label={t('picker.sameAsPrevious', { quantity: previous })}
-          onPress={() => onType(previous)}
+      <View style={[layout.row, styles.fields]}>
+        <TextBox
+          {...box('quantity', t('common.quantity'))}
+          ref={quantityBox}
+          autoFocus
+          suffix={measured.unit}
+          style={styles.quantity}
         />
+        {measured.price && (
+          <TextBox
+            {...box('price', t('picker.price'))}
+            {...(!mayPrice && { readOnly: true, onFocus: undefined })}
+            selectTextOnFocus={mayPrice}
+            suffix="€"
+            style={styles.price}
+          />
+        )}
+        <IconButton
+          icon="delete-outline"
+          label={t('common.remove')}
+          color={palette.dangerDark}
+          onPress={() => {
+            measured.remove();
+            onNext();
+          }}
+        />
+      </View>
+      {unread?.reading.kind === 'ambiguous' && (
+        <WhichNumber reading={unread.reading} onChoose={(text) => pad.type(unread.field, text)} />
       )}
-      {otherPrice && <PushButton {...otherPrice} variant="tinted" icon="sell" />}
-      {(wide ? [''] : keyRows).map((keys) => (
-        <View key={keys} style={styles.keys}>
-          {[...keys].map((key) => (
-            <Tappable
-              key={key}
-              aria-label={key === ERASE ? t('common.delete') : key}
-              onPress={() => onType(key === ERASE ? typed.slice(0, -1) : typed + key)}
-              style={[styles.key, !/[\d.,]/.test(key) && styles.sign]}
-            >
-              <AppText variant="heading">{key}</AppText>
-            </Tappable>
-          ))}
-          {keys.length < 5 && <PushButton label={t('picker.next')} onPress={next} style={styles.next} />}
-        </View>
-      ))}
+      {unread?.reading.kind === 'invalid' && (
+        <AppText role="alert" variant="small" tone="danger">
+          {t(`picker.unread_${unread.field}`)}
+        </AppText>
+      )}
+      <Shortcuts measured={measured} onUsed={() => quantityBox.current?.focus()} />
+      {hasKeyboard ? (
+        <PushButton
+          label={t('picker.next')}
+          icon="keyboard-return"
+          onPress={pad.next}
+          style={styles.fields}
+        />
+      ) : (
+        <Keypad onKey={pad.press} onErase={pad.erase} onNext={pad.next} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pad: {
-    gap: space.xs,
-    padding: space.sm,
-    borderTopWidth: 2,
-    borderColor: palette.primary,
-    backgroundColor: palette.panel,
-  },
-  amount: { paddingVertical: space.md },
-  keys: { flexDirection: 'row', justifyContent: 'space-between' },
-  key: {
-    width: '19%',
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.field,
-    backgroundColor: palette.ground,
-  },
-  sign: { backgroundColor: palette.border },
-  next: { width: '39.25%' },
+  pad: { padding: space.sm, borderTopWidth: 2, borderColor: palette.primary, backgroundColor: palette.panel },
+  fields: { gap: space.xs, marginTop: space.xs },
+  quantity: { flex: 3 },
+  price: { flex: 2 },
 });

@@ -1,52 +1,81 @@
 import { rowTitle } from '@cbq/domain/boq/outline';
-import { type ReactNode, useState } from 'react';
+import { landingOf, type Target } from '@cbq/domain/library/target';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOutline } from '@/hooks/boq/useOutline';
-import type { BasketState } from '@/hooks/picker/useBasket';
 import { layout, space, TOUCH_SIZE } from '@/styles/theme';
 
 import { Tappable } from '../buttons/Tappable';
-import { ChoiceSheet } from '../dialogs/ChoiceSheet';
+import { type Choice, ChoiceSheet } from '../dialogs/ChoiceSheet';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-/** Says where the items will land, and lets that be another section or a new one. */
-export function TargetBar({ boqId, basket }: { boqId: string; basket: BasketState }): ReactNode {
+const BY_CATEGORY = 'by-category';
+
+interface TargetBarProps {
+  boqId: string;
+  target: Target;
+  onChange: (target: Target) => void;
+  /** The rows have categories, so they can be sorted into sections. */
+  categorised?: boolean;
+}
+
+/** Says where new rows will land, and lets that be another section or a new one. */
+export function TargetBar({ boqId, target, onChange, categorised }: TargetBarProps): ReactNode {
   const { t } = useTranslation();
-  const { rows } = useOutline(boqId);
+  const outline = useOutline(boqId);
   const [choosing, setChoosing] = useState(false);
-  const { section, after } = basket.landing;
-  const name = basket.newSection
-    ? t('picker.newSection', { name: basket.newSection })
-    : section
-      ? rowTitle(section)
-      : t('picker.topLevel');
+  const { section, after, place } = useMemo(() => landingOf(outline, target.place), [outline, target.place]);
+  const name = target.newSection
+    ? t('picker.newSection', { name: target.newSection })
+    : target.byCategory
+      ? t('picker.byCategory')
+      : section
+        ? rowTitle(section)
+        : t('picker.topLevel');
+  const choices = (): Choice[] => [
+    ...(categorised
+      ? [{ id: BY_CATEGORY, label: t('picker.byCategory'), detail: t('picker.byCategoryHint') }]
+      : []),
+    ...outline.rows
+      .filter(({ node }) => node.kind === 'section')
+      .map((row) => ({ id: row.node.id, label: rowTitle(row), depth: row.depth })),
+  ];
 
   return (
     <>
-      <Tappable onPress={() => setChoosing(true)} style={[layout.row, styles.bar]}>
+      <Tappable testID="target" onPress={() => setChoosing(true)} style={[layout.row, styles.bar]}>
         <View style={layout.fill}>
           <AppText variant="caption" tone="neutral">
             {t('picker.insertInto')}
           </AppText>
-          <AppText bold numberOfLines={1}>
-            {after ? t('picker.after', { name, number: after.number }) : name}
-          </AppText>
+          <View style={styles.line}>
+            <AppText bold numberOfLines={1} style={styles.name}>
+              {name}
+            </AppText>
+            {after && !target.byCategory && (
+              <AppText numberOfLines={1} style={styles.after}>
+                {t('picker.after', { number: after.number })}
+              </AppText>
+            )}
+          </View>
         </View>
         <Icon name="expand-more" />
       </Tappable>
       {choosing && (
         <ChoiceSheet
           title={t('picker.insertInto')}
+          searchLabel={t('picker.findOrNameSection')}
           noneLabel={t('picker.topLevel')}
-          choices={rows
-            .filter(({ node }) => node.kind === 'section')
-            .map((row) => ({ id: row.node.id, label: rowTitle(row), depth: row.depth }))}
-          onChoose={(parent_id) => basket.change({ target: { parent_id }, newSection: undefined })}
+          value={target.newSection ? undefined : target.byCategory ? BY_CATEGORY : place.parent_id}
+          choices={choices()}
+          onChoose={(id) =>
+            onChange(id === BY_CATEGORY ? { byCategory: true } : { place: { parent_id: id } })
+          }
           onCreate={(newSection) => {
-            basket.change({ target: { parent_id: null }, newSection });
+            onChange({ place: { parent_id: null }, newSection });
             setChoosing(false);
             return undefined;
           }}
@@ -57,4 +86,9 @@ export function TargetBar({ boqId, basket }: { boqId: string; basket: BasketStat
   );
 }
 
-const styles = StyleSheet.create({ bar: { flex: 1, minHeight: TOUCH_SIZE, paddingRight: space.sm } });
+const styles = StyleSheet.create({
+  bar: { flex: 1, minHeight: TOUCH_SIZE, paddingRight: space.sm },
+  line: { flexDirection: 'row' },
+  name: { flexShrink: 1 },
+  after: { flexShrink: 0, maxWidth: '50%' },
+});

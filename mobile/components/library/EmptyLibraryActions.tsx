@@ -9,7 +9,7 @@ import { AppText } from '../ui/AppText';
 import { starterWrites } from '@cbq/domain/library/starter-writes';
 import type { ReactNode } from 'react';
 
-export function StarterSetButton(): ReactNode {
+export function EmptyLibraryActions(): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   if (!useCanWrite('library-items')) return null;

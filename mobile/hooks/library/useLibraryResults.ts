@@ -1,0 +1,71 @@
+import { inChunks } from '@cbq/domain/collections';
+import { isFiltering, itemTest, type LibraryFilter } from '@cbq/domain/library/filter';
+import { type Preview, previewResults } from '@cbq/domain/library/search/preview';
+import { setSearch } from '@cbq/domain/library/set-search';
+import type { LibraryItem, LibrarySet } from '@cbq/domain/models';
+import { useMemo, useState } from 'react';
+
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { librarySearchOf } from '@/services/librarySearch';
+
+import { useStoreValue, useTable } from '../core/useStore';
+import { useFavourites } from './useFavourites';
+import { useUsage } from './useUsage';
+
+/** Unless sets are asked for, only this many stand above the items, and only once a word is typed. */
+const SETS_AMONG_ITEMS = 2;
+const WORD_LENGTH = 3;
+/** Results are told apart from their neighbours, which keeps a long list cheap. */
+const COMPARED_TOGETHER = 24;
+
+export interface LibraryResults {
+  items: LibraryItem[];
+  previews: Preview[];
+  sets: LibrarySet[];
+  total: number;
+  /** False when no item has every word, and these are the nearest. */
+  complete: boolean;
+  /** Below 1 while the library is being indexed. */
+  progress: number;
+  showMore: () => void;
+}
+
+/** The library's search, a page at a time. The items whose ids are keys of `first` lead the list. */
+export function useLibraryResults(
+  query: string,
+  filter: LibraryFilter | undefined,
+  page: number,
+  first?: ReadonlyMap<string, unknown>,
+): LibraryResults {
+  const search = librarySearchOf(useWorkspace().store);
+  const state = useStoreValue(() => search.state);
+  const library = useTable('library-items');
+  const allSets = useTable('library-sets');
+  const favourites = useFavourites().ids;
+  const usage = useUsage();
+  const [more, setMore] = useState({ query, limit: page });
+  const limit = more.query === query ? more.limit : page;
+
+  const found = useMemo(() => {
+    const passes = itemTest(filter ?? {}, favourites);
+    const uses = (id: string): number => usage[id]?.count ?? 0;
+    const result = search.index.search(query, { limit, filter: passes, uses });
+    const leading = [...(first?.keys() ?? [])].flatMap((id) => library.get(id) ?? []).filter(passes);
+    const items = [...leading, ...result.items.filter(({ id }) => !first?.has(id))].slice(0, limit);
+    const match = search.index.matcher(query);
+    const previews = inChunks(items, COMPARED_TOGETHER).flatMap((chunk) => previewResults(chunk, match));
+    return { ...result, ...state, items, previews };
+  }, [search, state, library, query, limit, filter, favourites, usage, first]);
+
+  const findSets = useMemo(() => setSearch(allSets.values()), [allSets]);
+  const sets = useMemo(() => {
+    if (filter?.only === 'sets') return findSets(query);
+    const wanted = !isFiltering(filter) && query.trim().length >= WORD_LENGTH;
+    return wanted ? findSets(query).slice(0, SETS_AMONG_ITEMS) : [];
+  }, [findSets, filter, query]);
+
+  const showMore = (): void => {
+    if (found.total > limit) setMore({ query, limit: limit + COMPARED_TOGETHER });
+  };
+  return { ...found, sets, showMore };
+}
