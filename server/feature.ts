@@ -36,6 +36,8 @@ export type Api = FastifyInstance<
 export interface Guards<T> {
   /** May set the row's owned fields. */
   beforeSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
+  /** As `beforeSave`, for a whole run in few queries. `stored` has the rows that it replaces, by id. */
+  beforeSaveAll?: (writer: CompanyWriter, rows: T[], stored: ReadonlyMap<string, T>) => Promise<void>;
   afterSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
   /** Sees a run of saved rows together, for a resource that is written by the thousand. May report conflicts. */
   afterSaving?: (writer: CompanyWriter, rows: T[]) => Promise<Conflict[]>;

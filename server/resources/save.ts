@@ -49,6 +49,10 @@ export async function saveRows(
   );
   const saved = new Map<string, AnyRow>();
   const conflicts: Conflict[] = [];
+  const store = async (rows: AnyRow[]): Promise<void> => {
+    for (const { beforeSaveAll } of guards) await beforeSaveAll?.(writer, rows, stored);
+    await writer.save(resource, rows as Row<Resource>[]);
+  };
 
   for (const [index, write] of writes.entries()) {
     const { id } = write;
@@ -68,12 +72,12 @@ export async function saveRows(
     saved.set(id, row);
     if (!oneByOne) continue;
     for (const { beforeSave } of guards) await beforeSave?.(writer, row, before);
-    await writer.save(resource, [row as Row<Resource>]);
+    await store([row]);
     for (const { afterSave } of guards) await afterSave?.(writer, row, before);
   }
 
   const rows = [...saved.values()];
-  if (!oneByOne) await writer.save(resource, rows as Row<Resource>[]);
+  if (!oneByOne) await store(rows);
   for (const { afterSaving } of guards) conflicts.push(...((await afterSaving?.(writer, rows)) ?? []));
   if (saved.size > stored.size) for (const { afterCreating } of guards) await afterCreating?.(writer);
   return { rows, conflicts };
