@@ -1,0 +1,36 @@
+import { rowTitle } from '@cbq/domain/boq/outline';
+import { useMemo } from 'react';
+
+import { useRows } from '../core/useStore';
+import { useOutlines } from './useOutline';
+
+export interface ItemChoice {
+  id: string;
+  label: string;
+  detail: string;
+}
+
+/** Every item of the active project. Its unit, section and, among several, its bill tell like items apart. */
+export function useItemChoices(): ItemChoice[] {
+  const bills = useRows('boqs');
+  const outlines = useOutlines();
+  return useMemo(
+    () =>
+      [...bills]
+        .sort((a, b) => b.version - a.version || a.created_at.localeCompare(b.created_at))
+        .flatMap((bill) => {
+          const billName =
+            bills.length > 1 && (bill.version > 1 ? `${bill.title} v${bill.version}` : bill.title);
+          const sections = new Map<string | null, string>();
+          const choices: ItemChoice[] = [];
+          for (const row of outlines.get(bill.id)?.rows ?? []) {
+            const { id, kind, unit, parent_id, short_text } = row.node;
+            const detail = [unit, sections.get(parent_id), billName].filter(Boolean).join(' · ');
+            if (kind === 'section') sections.set(id, short_text);
+            else choices.push({ id, label: rowTitle(row), detail });
+          }
+          return choices;
+        }),
+    [bills, outlines],
+  );
+}
