@@ -1,3 +1,69 @@
-import type { Feature } from '../feature';
+import { requireRole } from '@cbq/domain/access';
+import { APPROVING_ROLES, checkReopenable } from '@cbq/domain/certificates/periods';
+import { totalOf } from '@cbq/domain/certificates/statement';
+import { ENTITIES } from '@cbq/domain/models';
+import type { Certificate } from '@cbq/domain/models/certificate';
+import { fromCents } from '@cbq/domain/money';
+import { Refusal } from '@cbq/domain/refusal';
+import { z } from 'zod';
 
-export const certificates: Feature = {};
+import { lockBoq } from '../boqs/lock';
+import type { CompanyWriter } from '../db/writer';
+import { type Feature, idParams } from '../feature';
+import { readRow, writeRow } from '../plugins/company-access';
+import { guards } from './guards';
+import { readSeries, readStatement } from './reading';
+
+const totalledRow: z.ZodType = ENTITIES.certificates.row.extend({ total: z.string() });
+
+const totalled = (row: Certificate): Certificate & { total: string } => ({
+  ...row,
+  total: fromCents(totalOf(row.lines)),
+});
+
+async function approve(writer: CompanyWriter, draft: Certificate): Promise<Certificate> {
+  requireRole(writer.actor, APPROVING_ROLES);
+  if (draft.status !== 'draft') throw new Refusal('certificate_approved');
+  const { lines, obstacles } = await readStatement(writer, draft);
+  if (obstacles[0]) throw obstacles[0].refusal;
+  if (draft.number === 1) await lockBoq(writer, await writer.get('boqs', draft.boq_id));
+  return totalled(await writer.update('certificates', draft, { status: 'approved', lines }));
+}
+
+async function reopen(writer: CompanyWriter, certificate: Certificate): Promise<Certificate> {
+  requireRole(writer.actor, ['admin']);
+  checkReopenable(await readSeries(writer, certificate.boq_id), certificate);
+  return totalled(await writer.update('certificates', certificate, { status: 'draft', lines: [] }));
+}
+
+export const certificates: Feature = {
+  guards,
+
+  routes(api) {
+    const schema = { tags: ['certificates'], params: idParams, response: { 200: totalledRow } };
+
+    api.get(
+      '/certificates/:id',
+      {
+        schema: { ...schema, summary: "The certificate with its total; a draft's lines follow the log book" },
+      },
+      async (request) => {
+        const { reader, row } = await readRow(request, 'certificates', request.params.id);
+        const { lines } = row.status === 'draft' ? await readStatement(reader, row) : row;
+        return totalled({ ...row, lines });
+      },
+    );
+
+    api.post(
+      '/certificates/:id/approve',
+      { schema: { ...schema, summary: 'Fix the lines, and close the log book up to the end of the period' } },
+      (request) => writeRow(request, 'certificates', request.params.id, approve),
+    );
+
+    api.post(
+      '/certificates/:id/reopen',
+      { schema: { ...schema, summary: 'Make the latest approved certificate a draft again' } },
+      (request) => writeRow(request, 'certificates', request.params.id, reopen),
+    );
+  },
+};

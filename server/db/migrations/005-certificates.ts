@@ -3,7 +3,7 @@ import type { Kysely } from 'kysely';
 import { createEntityTable } from './entity-table';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await createEntityTable(db, 'proof_sheets', { scope: 'project', text: ['title', 'lines'] });
+  await createEntityTable(db, 'proof_sheets', { scope: 'project', text: ['title', 'lines', 'total'] });
   await createEntityTable(db, 'log_entries', {
     scope: 'project',
     text: ['node_id', 'date', 'location', 'proof_sheet_id', 'quantity'],
