@@ -1,6 +1,7 @@
 import type { Membership } from '@cbq/domain/account';
 import { ENTITIES, type RowInput } from '@cbq/domain/models';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { useSession } from '@/context/SessionContext';
 import { createCompany, fetchAccount } from '@/services/entities/account';
@@ -8,15 +9,28 @@ import { newId } from '@/utils/ids';
 
 import { type SchemaForm, useSchemaForm } from '../core/useSchemaForm';
 
-/** The user's companies: those known to the device at once, and the server's list when it answers. */
+const REFRESH_MS = 5000;
+
+/** The user's companies: those known to the device at once, then the server's list, so that an invitation appears. */
 export function useMemberships(): Membership[] {
   const { session, change, api } = useSession();
-  useEffect(() => {
-    fetchAccount(api).then(
-      (account) => change({ account }),
-      () => undefined,
-    );
-  }, [api, change]);
+  useFocusEffect(
+    useCallback(() => {
+      // An answer that comes after a sign-out, or after a company was made, must not put the old account back.
+      let focused = true;
+      const refresh = (): void =>
+        void fetchAccount(api).then(
+          (account) => focused && change({ account }),
+          () => undefined,
+        );
+      refresh();
+      const timer = setInterval(refresh, REFRESH_MS);
+      return () => {
+        focused = false;
+        clearInterval(timer);
+      };
+    }, [api, change]),
+  );
   return session.account?.memberships ?? [];
 }
 

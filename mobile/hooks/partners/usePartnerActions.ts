@@ -25,10 +25,15 @@ export function usePartnerActions(partner: Row<'partners'>): PartnerActions {
     void attempt(() => workspace.update('partners', partner, { archived }));
 
   // Only the server knows the tenders of every project, so it is asked while it is within reach.
-  const deletePartner = async (): Promise<unknown> =>
-    workspace.sync.failure
-      ? workspace.remove('partners', partner.id)
-      : workspace.online((api, key) => deleteNow(api, 'partners', partner, key));
+  async function deletePartner(): Promise<void> {
+    if (workspace.sync.failure) return workspace.remove('partners', partner.id);
+    try {
+      await workspace.online((api, key) => deleteNow(api, 'partners', partner, key));
+    } catch (error) {
+      if (!asFailure(error, currentLanguage()).unreachable) throw error;
+      workspace.remove('partners', partner.id);
+    }
+  }
 
   async function remove(): Promise<void> {
     const title = t('common.deleteTitle', { name: partner.name });
