@@ -42,7 +42,10 @@ test('an invited member signs in and sees only their projects', async ({ page, b
 
 const MORE_TAB = {
   admin: { shows: ['Partners', 'Members and roles', 'Company data', 'Invoice series', 'Units'], hides: [] },
-  site: { shows: ['Partners'], hides: ['Members and roles', 'Company data', 'Units', 'Invoices'] },
+  site: {
+    shows: ['Partners'],
+    hides: ['Classifications', 'Members and roles', 'Company data', 'Units', 'Invoices'],
+  },
   warehouse: { shows: [], hides: ['Partners', 'Classifications', 'Members and roles', 'Invoices'] },
 };
 for (const [role, { shows, hides }] of Object.entries(MORE_TAB)) {
@@ -142,7 +145,7 @@ test('an admin keeps company data, series and units', async ({ page, server, adm
   await expect.poll(() => admin.list('units', 'code=XBG')).toMatchObject([{ name: 'vreća' }]);
 });
 
-test('a wrong code is explained, and the right one still works', async ({ page, server, admin }) => {
+test('a wrong code is explained, and a new one can be asked for', async ({ page, server, admin }) => {
   await page.goto(server.url);
   await textbox(page, 'Email').fill(admin.email);
   await button(page, 'Send code').click();
@@ -150,7 +153,9 @@ test('a wrong code is explained, and the right one still works', async ({ page, 
   await textbox(page, 'Sign-in code').fill(code === '000000' ? '111111' : '000000');
   await button(page, 'Sign in').click();
   await expect(shown(page, 'The code is wrong or has expired')).toHaveCount(1);
-  await textbox(page, 'Sign-in code').fill(code);
+  await button(page, 'New code').click();
+  await expect(shown(page, 'The code is wrong or has expired')).toHaveCount(0);
+  await textbox(page, 'Sign-in code').fill(await server.codeFor(admin.email));
   await button(page, 'Sign in').click();
   await expect(shown(page, 'No projects yet')).toBeVisible();
 });

@@ -13,7 +13,7 @@ import { SettingsLinks } from '@/components/more/SettingsLinks';
 import { StockLinks } from '@/components/more/StockLinks';
 import { useSession } from '@/context/SessionContext';
 import { useSignOut } from '@/hooks/account/useSignOut';
-import { useActor, useCanRead, useRows } from '@/hooks/core/useStore';
+import { useActor, useCanRead, useCanWrite, useRows } from '@/hooks/core/useStore';
 
 export default function MoreRoute(): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +22,7 @@ export default function MoreRoute(): ReactNode {
   const [company] = useRows('companies');
   const signOut = useSignOut();
   const worksInProjects = useCanRead('boqs');
+  const classifies = useCanWrite('classifications');
 
   return (
     <Screen
@@ -36,15 +37,20 @@ export default function MoreRoute(): ReactNode {
           <PartnerLinks />
           <InvoiceLinks />
           <DiaryLinks />
-          <MenuRow
-            icon="account-tree"
-            label={t('projects.classifications')}
-            onPress={() => router.push('/classifications')}
-          />
+          {classifies && (
+            <MenuRow
+              icon="account-tree"
+              label={t('projects.classifications')}
+              onPress={() => router.push('/classifications')}
+            />
+          )}
         </Group>
       )}
       <StockLinks />
       <SettingsLinks />
+      <Group title={t('account.language')}>
+        <LanguageChips />
+      </Group>
       <Group title={t('common.groupAccount')}>
         <MenuRow
           icon="person-outline"
@@ -58,9 +64,6 @@ export default function MoreRoute(): ReactNode {
           onPress={() => router.push('/companies')}
         />
         <MenuRow icon="logout" label={t('account.signOut')} danger onPress={signOut} />
-      </Group>
-      <Group title={t('account.language')}>
-        <LanguageChips />
       </Group>
     </Screen>
   );

@@ -16,7 +16,7 @@ export default function NewCompanyRoute(): ReactNode {
       saveLabel={t('common.create')}
       onSaved={() => restartAt('/')}
     >
-      <CompanyFields control={form.control} />
+      <CompanyFields control={form.control} isNew />
     </FormScreen>
   );
 }

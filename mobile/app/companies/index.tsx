@@ -17,6 +17,7 @@ export default function CompaniesRoute(): ReactNode {
   const { session, change } = useSession();
   const memberships = useMemberships();
   const signOut = useSignOut();
+  const inCompany = !!use(WorkspaceContext);
   const email = session.account?.user.email;
 
   const open = (companyId: string): void => {
@@ -28,10 +29,10 @@ export default function CompaniesRoute(): ReactNode {
       <PushButton
         label={t('account.newCompany')}
         icon="add"
-        variant="add"
+        variant={memberships.length === 0 ? 'add' : 'tinted'}
         onPress={() => router.push('/companies/create')}
       />
-      <PushButton label={t('account.signOut')} variant="text" onPress={signOut} />
+      {!inCompany && <PushButton label={t('account.signOut')} variant="text" onPress={signOut} />}
     </>
   );
 
@@ -39,7 +40,7 @@ export default function CompaniesRoute(): ReactNode {
     <Screen
       title={t('account.companies')}
       subtitle={email}
-      onBack={use(WorkspaceContext) ? undefined : null}
+      onBack={inCompany ? undefined : null}
       scroll
       footer={footer}
     >

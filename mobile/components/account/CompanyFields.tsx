@@ -6,11 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { AddressFields } from '../form/AddressFields';
 import { CheckField, TextField } from '../form/fields';
 
-export function CompanyFields({ control }: { control: Control<RowInput<'companies'>> }): ReactNode {
+export function CompanyFields({
+  control,
+  isNew,
+}: {
+  control: Control<RowInput<'companies'>>;
+  isNew?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <TextField control={control} name="name" label={t('account.companyName')} required />
+      <TextField control={control} name="name" label={t('account.companyName')} required autoFocus={isNew} />
       <TextField control={control} name="oib" label={t('common.oib')} required inputMode="numeric" />
       <AddressFields control={control} required />
       <TextField

@@ -15,7 +15,7 @@ import { Banner } from '../ui/Banner';
 export function SignInCard(): ReactNode {
   const { t } = useTranslation();
   const { session, change } = useSession();
-  const { emailForm, codeForm, sentTo, startOver } = useSignIn();
+  const { emailForm, codeForm, sentTo, sendAgain, startOver } = useSignIn();
   const emailState = useFormState({ control: emailForm.control });
   const codeState = useFormState({ control: codeForm.control });
   const { errors, isSubmitting } = sentTo ? codeState : emailState;
@@ -45,6 +45,8 @@ export function SignInCard(): ReactNode {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
+          selectTextOnFocus
+          blurOnSubmit={false}
           onSubmitEditing={codeForm.submit}
         />
       ) : (
@@ -67,7 +69,17 @@ export function SignInCard(): ReactNode {
         busy={isSubmitting}
         onPress={sentTo ? codeForm.submit : emailForm.submit}
       />
-      {!!sentTo && <PushButton label={t('account.otherEmail')} variant="text" onPress={startOver} />}
+      {!!sentTo && (
+        <View style={layout.row}>
+          <PushButton label={t('account.sendAgain')} variant="text" onPress={sendAgain} style={layout.fill} />
+          <PushButton
+            label={t('account.otherEmail')}
+            variant="text"
+            onPress={startOver}
+            style={layout.fill}
+          />
+        </View>
+      )}
     </View>
   );
 }

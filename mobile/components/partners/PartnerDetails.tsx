@@ -1,13 +1,13 @@
 import type { Row } from '@cbq/domain/models';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
-
-import { layout } from '@/styles/theme';
+import { Linking } from 'react-native';
 
 import { InfoLine } from '../data/InfoLine';
 import { MenuRow } from '../data/MenuRow';
+import { RecordCard } from '../data/RecordCard';
 import { Group } from '../layout/Group';
+import { kindsText } from './PartnerCard';
 
 /** A tablet may have no app that calls, which is no error. */
 const reach = (url: string): void => void Linking.openURL(url).catch(() => undefined);
@@ -18,11 +18,12 @@ export function PartnerDetails({ partner }: { partner: Row<'partners'> }): React
   const place = [address, `${postal_code} ${city}`.trim(), country !== 'HR' && country];
   return (
     <>
-      <View style={layout.card}>
+      <RecordCard title={partner.name}>
+        <InfoLine icon="handshake" text={kindsText(t, partner)} />
         <InfoLine icon="badge" text={oib && `${t('common.oib')} ${oib}`} />
         <InfoLine icon="percent" text={t(vat_payer ? 'common.vatPayer' : 'partners.notVatPayer')} />
         <InfoLine icon="place" text={place.filter(Boolean).join(', ')} />
-      </View>
+      </RecordCard>
       {!!(phone || email) && (
         <Group title={t('partners.contact')}>
           {!!phone && (

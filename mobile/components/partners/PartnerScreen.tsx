@@ -2,11 +2,11 @@ import type { Row } from '@cbq/domain/models';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCanRead, useCanWrite } from '@/hooks/core/useStore';
 import { usePartnerActions } from '@/hooks/partners/usePartnerActions';
-import { layout } from '@/styles/theme';
+import { palette } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
 import { PushButton } from '../buttons/PushButton';
@@ -14,7 +14,6 @@ import { MenuButton } from '../dialogs/ActionMenu';
 import { DocumentsGroup } from '../documents/DocumentsGroup';
 import { Screen } from '../layout/Screen';
 import { Banner } from '../ui/Banner';
-import { kindsText } from './PartnerCard';
 import { PartnerDetails } from './PartnerDetails';
 
 const TABS = ['Details', 'Documents'] as const;
@@ -48,21 +47,21 @@ export function PartnerScreen({ partner }: { partner: Row<'partners'> }): ReactN
     : undefined;
 
   return (
-    <Screen title={name} subtitle={kindsText(t, partner)} actions={actions} scroll>
+    <Screen title={name} actions={actions} scroll>
       {archived && (
         <Banner tone="warning" icon="inventory-2" message={t('partners.archivedNote')} action={restore} />
       )}
       {hasDocuments && (
-        <View role="tablist" style={layout.row}>
+        <View role="tablist" style={styles.tabs}>
           {TABS.map((each) => (
             <PushButton
               key={each}
               role="tab"
               aria-selected={each === tab}
               label={t(`partners.tab${each}`)}
-              variant={each === tab ? 'primary' : 'tinted'}
+              variant="text"
               onPress={() => setTab(each)}
-              style={layout.fill}
+              style={[styles.tab, each === tab && styles.selected]}
             />
           ))}
         </View>
@@ -71,3 +70,9 @@ export function PartnerScreen({ partner }: { partner: Row<'partners'> }): ReactN
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, borderRadius: 0, borderBottomWidth: 2, borderColor: palette.border },
+  selected: { borderColor: palette.primary, backgroundColor: palette.primaryFaint },
+});

@@ -1,5 +1,6 @@
 import type { Membership } from '@cbq/domain/account';
 import { ENTITIES, type RowInput } from '@cbq/domain/models';
+import { compareText } from '@cbq/domain/text';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
@@ -31,7 +32,9 @@ export function useMemberships(): Membership[] {
       };
     }, [api, change]),
   );
-  return session.account?.memberships ?? [];
+  return [...(session.account?.memberships ?? [])].sort((a, b) =>
+    compareText(a.company_name, b.company_name),
+  );
 }
 
 export function useNewCompanyForm(): SchemaForm<RowInput<'companies'>> {

@@ -1,8 +1,12 @@
 import { codeAnswer, codeRequest } from '@cbq/domain/account';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
+import { currentLanguage } from '@/locales';
+import { asFailure } from '@/services/core/api';
 import { requestCode, verifyCode } from '@/services/entities/account';
+import { showNotice } from '@/utils/notices';
 
 import { type SchemaForm, useSchemaForm } from '../core/useSchemaForm';
 
@@ -11,12 +15,14 @@ interface SignIn {
   codeForm: SchemaForm<{ code: string }>;
   /** The address that a code was sent to. */
   sentTo: string | undefined;
+  sendAgain: () => Promise<void>;
   startOver: () => void;
 }
 
 const codeOnly = codeAnswer.pick({ code: true });
 
 export function useSignIn(): SignIn {
+  const { t } = useTranslation();
   const { session, change, api } = useSession();
   const [sentTo, setSentTo] = useState<string>();
 
@@ -38,5 +44,15 @@ export function useSignIn(): SignIn {
     },
   );
 
-  return { emailForm, codeForm, sentTo, startOver: () => setSentTo(undefined) };
+  async function sendAgain(): Promise<void> {
+    try {
+      await requestCode(api, sentTo ?? '');
+      codeForm.reset();
+      showNotice(t('account.sentAgain'));
+    } catch (error) {
+      codeForm.setError('root', { message: asFailure(error, currentLanguage()).message });
+    }
+  }
+
+  return { emailForm, codeForm, sentTo, sendAgain, startOver: () => setSentTo(undefined) };
 }
