@@ -31,10 +31,10 @@ export function seriesOf<P extends Period>(certificates: Iterable<P>, boqId: str
 export const lastApproved = <P extends Period>(series: readonly P[]): P | undefined =>
   series.filter(({ status }) => status !== 'draft').at(-1);
 
-/** From the day after the last period, or from `firstDay`, to the end of that month. */
-export function nextSpan(series: readonly Period[], firstDay: Day): Span {
+/** From the day after the last period, or from the start of the month of `firstWork`, to the month's end. */
+export function nextSpan(series: readonly Period[], firstWork: Day): Span {
   const last = series.at(-1);
-  const period_from = last ? addDays(last.period_to, 1) : firstDay;
+  const period_from = last ? addDays(last.period_to, 1) : dayOf(dayjs(firstWork).startOf('month').toDate());
   return { period_from, period_to: dayOf(dayjs(period_from).endOf('month').toDate()) };
 }
 

@@ -59,6 +59,11 @@ export const certificatesRefusals = {
     en: 'Invalid formula on the proof sheets of entries in this period ({count}, the first on {day}). Correct it before approving.',
     hr: 'Neispravna formula u dokaznicama upisa ovog razdoblja ({count}, prvi od {day}). Ispravite je prije ovjere.',
   },
+  certificate_changed: {
+    status: 409,
+    en: 'The amount has changed meanwhile. Check the certificate, then approve it again.',
+    hr: 'Iznos se u međuvremenu promijenio. Provjerite situaciju pa je ponovno ovjerite.',
+  },
   certificate_invoiced: {
     status: 409,
     en: 'This certificate has an invoice, so it cannot be reopened.',

@@ -119,6 +119,14 @@ test('approval refuses an entry that falls in no period, and an invalid formula'
   expect((await approve(march)).lines).toMatchObject([{ period_qty: '6.000' }]);
 });
 
+test('approval refuses an amount that the approver has not seen', async () => {
+  const { log, draft } = await openSite(admin);
+  const { id } = await draft(JANUARY);
+  await log('2025-01-10', '2');
+  expect(await outcome('POST', `/certificates/${id}/approve`, { total: '0.00' })).toBe('certificate_changed');
+  expect(await outcome('POST', `/certificates/${id}/approve`, { total: '25' })).toBe('done');
+});
+
 test('a negative entry corrects an earlier period exactly', async () => {
   const { gravel, log, draft, approve } = await openSite(admin);
   await log('2025-01-10', '0.1', { node_id: gravel.id });

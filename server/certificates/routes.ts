@@ -1,9 +1,10 @@
 import { requireRole } from '@cbq/domain/access';
 import { APPROVING_ROLES, checkReopenable } from '@cbq/domain/certificates/periods';
 import { totalOf } from '@cbq/domain/certificates/statement';
+import { type Decimal, DECIMAL_PATTERN } from '@cbq/domain/decimal';
 import { ENTITIES } from '@cbq/domain/models';
 import type { Certificate } from '@cbq/domain/models/certificate';
-import { fromCents } from '@cbq/domain/money';
+import { fromCents, toCents } from '@cbq/domain/money';
 import { Refusal } from '@cbq/domain/refusal';
 import { z } from 'zod';
 
@@ -16,16 +17,22 @@ import { readSeries, readStatement } from './reading';
 
 const totalledRow: z.ZodType = ENTITIES.certificates.row.extend({ total: z.string() });
 
+const approval = z.object({
+  total: z.string().regex(DECIMAL_PATTERN).optional().describe('Approve only if the total is still this'),
+});
+
 const totalled = (row: Certificate): Certificate & { total: string } => ({
   ...row,
   total: fromCents(totalOf(row.lines)),
 });
 
-async function approve(writer: CompanyWriter, draft: Certificate): Promise<Certificate> {
+async function approve(writer: CompanyWriter, draft: Certificate, seenTotal?: Decimal): Promise<Certificate> {
   requireRole(writer.actor, APPROVING_ROLES);
   if (draft.status !== 'draft') throw new Refusal('certificate_approved');
   const { lines, obstacles } = await readStatement(writer, draft);
   if (obstacles[0]) throw obstacles[0].refusal;
+  if (seenTotal !== undefined && toCents(seenTotal) !== totalOf(lines))
+    throw new Refusal('certificate_changed');
   if (draft.number === 1) await lockBoq(writer, await writer.get('boqs', draft.boq_id));
   return totalled(await writer.update('certificates', draft, { status: 'approved', lines }));
 }
@@ -56,8 +63,17 @@ export const certificates: Feature = {
 
     api.post(
       '/certificates/:id/approve',
-      { schema: { ...schema, summary: 'Fix the lines, and close the log book up to the end of the period' } },
-      (request) => writeRow(request, 'certificates', request.params.id, approve),
+      {
+        schema: {
+          ...schema,
+          summary: 'Fix the lines, and close the log book up to the end of the period',
+          body: approval,
+        },
+      },
+      (request) =>
+        writeRow(request, 'certificates', request.params.id, (writer, draft) =>
+          approve(writer, draft, request.body.total),
+        ),
     );
 
     api.post(

@@ -1,4 +1,5 @@
 import { rowTitle } from '@cbq/domain/boq/outline';
+import type { Boq } from '@cbq/domain/models';
 import { useMemo } from 'react';
 
 import { useRows } from '../core/useStore';
@@ -10,6 +11,8 @@ export interface ItemChoice {
   detail: string;
 }
 
+export const billName = ({ title, version }: Boq): string => (version > 1 ? `${title} v${version}` : title);
+
 /** Every item of the active project. Its unit, section and, among several, its bill tell like items apart. */
 export function useItemChoices(): ItemChoice[] {
   const bills = useRows('boqs');
@@ -19,13 +22,12 @@ export function useItemChoices(): ItemChoice[] {
       [...bills]
         .sort((a, b) => b.version - a.version || a.created_at.localeCompare(b.created_at))
         .flatMap((bill) => {
-          const billName =
-            bills.length > 1 && (bill.version > 1 ? `${bill.title} v${bill.version}` : bill.title);
+          const source = bills.length > 1 && billName(bill);
           const sections = new Map<string | null, string>();
           const choices: ItemChoice[] = [];
           for (const row of outlines.get(bill.id)?.rows ?? []) {
             const { id, kind, unit, parent_id, short_text } = row.node;
-            const detail = [unit, sections.get(parent_id), billName].filter(Boolean).join(' · ');
+            const detail = [unit, sections.get(parent_id), source].filter(Boolean).join(' · ');
             if (kind === 'section') sections.set(id, short_text);
             else choices.push({ id, label: rowTitle(row), detail });
           }

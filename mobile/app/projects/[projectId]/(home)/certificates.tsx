@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { CertificateList } from '@/components/certificates/CertificateList';
+
 export default function CertificatesTab(): ReactNode {
-  return null;
+  return <CertificateList />;
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { EntryList } from '@/components/logbook/EntryList';
+
 export default function LogBookTab(): ReactNode {
-  return null;
+  return <EntryList />;
 }
