@@ -47,3 +47,7 @@ export function fitsColumn(value: Decimal, places: number): boolean {
   const scaled = toScaled(value, places);
   return scaled < 100_000_000_000_000n && scaled > -100_000_000_000_000n;
 }
+
+export function negated(value: Decimal): Decimal {
+  return value.startsWith('-') ? value.slice(1) : isZero(value) ? value : `-${value}`;
+}

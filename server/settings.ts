@@ -19,6 +19,8 @@ const environment = z.object({
     .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
     .optional(),
   MAIL_FROM: z.string().default('no-reply@localhost'),
+  /** A CSV of code,name_hr,name_en that replaces the built-in KPD codes. */
+  KPD_FILE: z.string().optional(),
   SIGN_INS_PER_MINUTE: z.coerce.number().int().positive().default(60),
   /** Addresses of reverse proxies whose X-Forwarded-For is believed, separated by commas. */
   TRUST_PROXY: z.string().optional(),

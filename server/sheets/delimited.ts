@@ -10,7 +10,7 @@ import { detect } from 'jschardet';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 30_000;
-const LENIENT: Options = {
+export const LENIENT: Options = {
   relax_quotes: true,
   relax_column_count: true,
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -29,7 +29,7 @@ export function cleanText(text: string): Cell {
   );
 }
 
-function decode(bytes: Uint8Array, encoding: Encoding | undefined): string {
+export function decode(bytes: Uint8Array, encoding: Encoding | undefined): string {
   const name = encoding ?? detect(bytes, DETECTED).encoding?.replace(/-sig$|-(?=[lb]e$)/i, '');
   return new TextDecoder(name).decode(bytes);
 }

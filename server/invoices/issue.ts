@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+
+import { checkBillsCertificate } from '@cbq/domain/invoices/from-certificate';
+import { asIssued, inZagreb, reversalOf } from '@cbq/domain/invoices/issuing';
+import { gapsOf, incomplete, type IssueFacts, operatorGaps } from '@cbq/domain/invoices/missing';
+import { unitCoder } from '@cbq/domain/invoices/unit-codes';
+import type { Row } from '@cbq/domain/models';
+import { type Invoice, type Parties, partiesAtIssue } from '@cbq/domain/models/invoice';
+import { Refusal } from '@cbq/domain/refusal';
+
+import type { CompanyReader } from '../db/reader';
+import type { CompanyWriter } from '../db/writer';
+import { enterInRegister, nextSequence, readRegister } from './register';
+import { type UblContext, writeUbl } from './ubl';
+
+export async function factsFor(
+  reader: CompanyReader,
+  { buyer_id }: Invoice,
+  kpdCodes: ReadonlySet<string>,
+): Promise<IssueFacts> {
+  return {
+    seller: await reader.get('companies', reader.actor.company_id),
+    buyer: buyer_id ? await reader.find('partners', buyer_id) : undefined,
+    operator: await reader.get('members', reader.actor.member_id),
+    isKnownKpd: (code) => kpdCodes.has(code),
+    unitCodeOf: unitCoder(await reader.list('units')),
+  };
+}
+
+const certificateOf = async (
+  reader: CompanyReader,
+  { certificate_id }: Invoice,
+): Promise<Row<'certificates'> | undefined> =>
+  certificate_id ? reader.get('certificates', certificate_id) : undefined;
+
+/** Numbers the invoice, keeps its XML, and moves its certificate on or back. */
+async function lock(
+  writer: CompanyWriter,
+  draft: Invoice,
+  parties: Parties,
+  context: UblContext,
+): Promise<Invoice> {
+  const now = inZagreb(new Date());
+  const sequence = await nextSequence(writer, draft.series, now.year);
+  const invoice = asIssued(draft, partiesAtIssue.parse(parties), sequence, now);
+  await enterInRegister(writer, {
+    invoice_id: invoice.id,
+    series: invoice.series,
+    year: now.year,
+    sequence,
+    unit_codes: JSON.stringify(context.unitCodes),
+    xml: writeUbl(invoice, context),
+  });
+  await writer.save('invoices', [invoice]);
+  const { certificate, reversed } = context;
+  if (certificate)
+    await writer.update('certificates', certificate, { status: reversed ? 'approved' : 'invoiced' });
+  return invoice;
+}
+
+/** An invoice that is issued already is returned as it is, so a retry gets the same number. */
+export async function issue(
+  writer: CompanyWriter,
+  draft: Invoice,
+  kpdCodes: ReadonlySet<string>,
+): Promise<Invoice> {
+  if (draft.status !== 'draft') return draft;
+  const certificate = await certificateOf(writer, draft);
+  if (certificate) checkBillsCertificate(draft, certificate);
+  const facts = await factsFor(writer, draft, kpdCodes);
+  const gaps = gapsOf(draft, facts);
+  const { seller, buyer, operator, unitCodeOf } = facts;
+  if (gaps.length > 0 || !buyer) throw incomplete(gaps);
+
+  const delivery_date = draft.delivery_date ?? certificate?.period_to ?? null;
+  const unitCodes = draft.lines.map(({ unit }) => unitCodeOf(unit));
+  return lock(writer, { ...draft, delivery_date }, { seller, buyer, operator }, { certificate, unitCodes });
+}
+
+/** A reversal repeats the original's parties and codes, whatever has changed since. There is at most one. */
+export async function reverse(writer: CompanyWriter, original: Invoice): Promise<Invoice> {
+  if (!original.parties) throw new Refusal('invoice_not_issued');
+  if (original.reverses_id) throw new Refusal('invoice_is_reversal');
+  const [existing] = await writer.list('invoices', { reverses_id: original.id });
+  if (existing) return existing;
+
+  const operator = await writer.get('members', writer.actor.member_id);
+  const gaps = operatorGaps(operator);
+  if (gaps.length > 0) throw incomplete(gaps);
+  const reversal = reversalOf(original, randomUUID(), inZagreb(new Date()).day);
+  return lock(
+    writer,
+    reversal,
+    { ...original.parties, operator },
+    {
+      reversed: original,
+      certificate: await certificateOf(writer, original),
+      unitCodes: JSON.parse(await readRegister(writer, original.id, 'unit_codes')),
+    },
+  );
+}
