@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { InvoiceList } from '@/components/invoices/InvoiceList';
+import { useProjectId } from '@/hooks/core/useStore';
+
 export default function InvoicesTab(): ReactNode {
-  return null;
+  return <InvoiceList projectId={useProjectId()} />;
 }
