@@ -16,6 +16,7 @@ export const RESOURCE_NAMES: Record<Resource, Record<Language, string>> = {
   'library-sets': { en: 'sets', hr: 'sklopovi' },
   'library-favourites': { en: 'favourites', hr: 'favoriti' },
   tenders: { en: 'tenders', hr: 'natječaji' },
+  'tender-bidders': { en: 'bidders in tenders', hr: 'ponuditelji u natječajima' },
   offers: { en: 'offers', hr: 'ponude' },
   'proof-sheets': { en: 'proof sheets', hr: 'dokaznice mjera' },
   'log-entries': { en: 'log book entries', hr: 'upisi u građevinsku knjigu' },

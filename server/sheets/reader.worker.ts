@@ -9,6 +9,7 @@ import { planLibraryImport } from '@cbq/domain/sheets/library-import';
 import type { Encoding } from '@cbq/domain/sheets/mapping';
 import { previewOf } from '@cbq/domain/sheets/preview';
 import type { Sheet } from '@cbq/domain/sheets/grid';
+import { returnedRows } from '@cbq/domain/tenders/returned-rows';
 
 import { parseWorkbook } from './workbook';
 
@@ -32,6 +33,7 @@ const JOBS = {
     planBoqImport(sheets, readSheets(sheets, input), { language, withPrices, newId: randomUUID }),
   library: (sheets: Sheet[], input: JobInput) =>
     planLibraryImport(sheets, readSheets(sheets, input), input.language),
+  offer: (sheets: Sheet[], input: JobInput) => returnedRows(readSheets(sheets, input), input.language),
 };
 
 export type JobName = keyof typeof JOBS;
