@@ -62,7 +62,7 @@ export default defineConfig([
     },
   },
   forbidImports(['domain/**'], ['node:*', 'react*', 'expo*', '@/*', '@cbq/*', '**/server/*', '**/mobile/*']),
-  forbidImports(['server/**'], ['react*', 'expo*', '@/*', '@cbq/mobile/*', '**/mobile/*']),
+  forbidImports(['server/**'], ['react*', 'expo', 'expo-*', '@/*', '@cbq/mobile/*', '**/mobile/*']),
   ...APP_LAYERS.map((layer, index) =>
     forbidImports(
       [`mobile/${layer}/**`],
