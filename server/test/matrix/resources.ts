@@ -109,6 +109,12 @@ export const RESOURCE_ACCESS: Record<string, ResourceAccess> = {
     inProject,
     sample: async ({ id }) => ({ boq_id: await id('boqs'), title: 'Zemljani radovi' }),
   },
+  'tender-bidders': {
+    read: ['estimator'],
+    write: ['estimator'],
+    inProject,
+    sample: async ({ id }) => ({ tender_id: await id('tenders'), partner_id: await id('partners') }),
+  },
   offers: {
     read: ['estimator'],
     write: ['estimator'],

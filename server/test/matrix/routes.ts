@@ -96,6 +96,21 @@ export const ROUTE_ACCESS: Record<string, RouteAccess | RouteAccess[]> = {
   'POST /companies/:company/library-items/import/preview': libraryImport,
   'GET /companies/:company/library-items/export.xlsx': { allowed: ['estimator', 'site'] },
 
+  // Tenders
+  'GET /tenders/:id/prices': { allowed: ['estimator'], inProject, prepare: on('tenders') },
+  'GET /tenders/:id/sheet.xlsx': { allowed: ['estimator'], inProject, prepare: on('tenders') },
+  'POST /tenders/:id/offers/:partner/import': {
+    allowed: ['estimator'],
+    inProject,
+    async prepare({ make, id }) {
+      const { boq_id } = await make('boq-nodes', { short_text: 'Iskop zemlje' });
+      return {
+        params: { id: await id('tenders', { boq_id }), partner: await id('partners') },
+        body: spreadsheet,
+      };
+    },
+  },
+
   // Certificates
   'GET /certificates/:id': { allowed: IN_PROJECTS, inProject, prepare: on('certificates') },
   'POST /certificates/:id/approve': { allowed: ['estimator'], inProject, prepare: on('certificates') },
