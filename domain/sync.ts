@@ -20,6 +20,29 @@ export type RowWrite = z.output<typeof rowWrite>;
 
 export const rowWrites = z.array(rowWrite).min(1).max(LIMITS.libraryItems);
 
+/** The calls that carry an edit from a device's queue. */
+export const isEditCall = (method: string, path: string): boolean =>
+  method === 'POST'
+    ? /^\/(companies\/[\da-f-]+\/writes|boqs\/[\da-f-]+\/operations)$/.test(path)
+    : method !== 'GET' && /^\/companies\/[\da-f-]+\/[a-z-]+\/[\da-f-]+$/.test(path);
+
+/** One such call, for sending many in one request. `body` is the JSON text that it would have by itself. */
+export const editCall = z
+  .object({
+    method: z.enum(['PUT', 'PATCH', 'DELETE', 'POST']),
+    path: z.string(),
+    key: z.string().regex(/^[!-~]{1,200}$/),
+    body: z.string().optional(),
+  })
+  .refine(({ method, path }) => isEditCall(method, path), { path: ['path'] });
+export type EditCall = z.output<typeof editCall>;
+
+export const CALLS_A_REPLAY = 200;
+
+/** The server has said no for good, so sending the same edit again cannot help. */
+export const isRefusal = (status: number): boolean =>
+  status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+
 export const conflict = z.object({
   ...target,
   /** The values that the write replaced, for the fields that it changed. */
@@ -50,6 +73,8 @@ export interface ChangePage extends ChangeSet {
   cursor: number;
   /** The company's latest change. More pages remain while `cursor` is behind it. */
   head: number;
+  /** Rows that later pages hold, while there are any. */
+  remaining?: number;
   /** Changes when what the caller may read does; the cache then starts again. */
   access: string;
 }

@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 
 import { EXPO_ENV, root, run, unlessFresh } from './fresh.mjs';
+import { completeServiceWorker } from './service-worker.mjs';
 
 const server = join(root, 'server');
 
@@ -28,9 +29,11 @@ function buildServer() {
 function buildWeb() {
   const exported = ['expo', 'export', '--platform', 'web', '--output-dir', '../dist/web'];
   run('npx', exported, { cwd: join(root, 'mobile'), env: EXPO_ENV });
+  completeServiceWorker(join(root, 'dist/web'));
 }
 
 const only = process.argv[2];
 const shared = ['domain', 'package.json', 'package-lock.json', 'scripts/build.mjs'];
 if (only !== 'web') await unlessFresh('dist/server.stamp', ['server', ...shared], buildServer);
-if (only !== 'server') await unlessFresh('dist/web.stamp', ['mobile', ...shared], buildWeb);
+if (only !== 'server')
+  await unlessFresh('dist/web.stamp', ['mobile', 'scripts/service-worker.mjs', ...shared], buildWeb);

@@ -18,6 +18,7 @@ import { invoices } from './invoices/routes';
 import { library } from './library/routes';
 import { requireSignIn } from './plugins/authentication';
 import { answerError } from './plugins/errors';
+import { rememberRefusals } from './plugins/idempotency';
 import { handleJson } from './plugins/json';
 import { registerThirdPartyPlugins } from './plugins/third-party';
 import { serveWebApp } from './plugins/web-app';
@@ -52,6 +53,7 @@ const FEATURES = [
 function addRoutes(api: Api): void {
   const config = { public: true };
   requireSignIn(api);
+  rememberRefusals(api);
   api.get('/health', { config, schema: { summary: '200 when ready' } }, async () => {
     await sql`select 1`.execute(api.db);
     return { status: 'ok' };

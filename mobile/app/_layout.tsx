@@ -8,18 +8,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmHost } from '@/components/dialogs/ConfirmHost';
 import { RouteGuard } from '@/components/layout/RouteGuard';
+import { StoreNotices } from '@/components/sync/StoreNotices';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { SessionProvider } from '@/context/SessionContext';
 import { WorkspaceProvider } from '@/context/WorkspaceContext';
-import { useStoreNotices } from '@/hooks/sync/useStoreNotices';
+import { keepAppOffline } from '@/services/device/page';
 import { layout } from '@/styles/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
 function Routes(): ReactNode {
-  useStoreNotices();
   useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => keepAppOffline(), []);
   return (
     <Stack
       screenOptions={{ headerShown: false }}
@@ -37,6 +38,7 @@ export default function AppLayout(): ReactNode {
     <GestureHandlerRootView style={layout.fill}>
       <SessionProvider>
         <WorkspaceProvider>
+          <StoreNotices />
           <ConfirmHost>
             <Routes />
           </ConfirmHost>

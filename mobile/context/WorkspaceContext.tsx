@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, use, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 
-import { userShelf } from '@/services/session';
 import { Workspace } from '@/services/store/workspace';
+import { forgetLeftCompanies, userShelf } from '@/services/userData';
 import { newId } from '@/utils/ids';
 
 import { useSession } from './SessionContext';
@@ -47,6 +47,10 @@ export function WorkspaceProvider({ children }: { children: ReactNode }): ReactN
       void sync.stop();
     };
   }, [workspace]);
+
+  useEffect(() => {
+    if (account) void forgetLeftCompanies(account);
+  }, [account]);
 
   return <WorkspaceContext value={workspace}>{children}</WorkspaceContext>;
 }

@@ -16,19 +16,34 @@ export interface Session {
 }
 
 const KEY = 'session';
+/** Stored with the session, for a later release that changes its shape. */
+const FORMAT = 1;
 const shelf = new Shelf(deviceStorage);
 
-/** Everything that the device keeps for one user, in any company. */
-export const userShelf = (userId: string): Shelf => shelf.within(`users/${userId}`);
-
 export async function loadSession(): Promise<Session> {
-  const [stored, token] = await Promise.all([shelf.get<Session>(KEY), tokenVault.read()]);
+  const [stored, kept] = await Promise.all([
+    shelf.get<Session>(KEY).catch(() => undefined),
+    tokenVault.read(),
+  ]);
   const builtIn: string | undefined = Platform.OS === 'web' ? '' : process.env.EXPO_PUBLIC_SERVER_URL;
-  // The iOS keychain outlives an uninstall, so a token counts only beside the account that it belongs to.
-  const signedIn = stored?.account && token;
-  return { ...stored, serverUrl: stored?.serverUrl || builtIn || '', token: signedIn || undefined };
+  // The two are stored apart, and the iOS keychain outlives an uninstall. A token counts only beside
+  // its own account, or one user's queue could be sent in another's name.
+  const [owner, token] = kept?.split(' ') ?? [];
+  const signedIn = owner === stored?.account?.user.id;
+  return { ...stored, serverUrl: stored?.serverUrl || builtIn || '', token: signedIn ? token : undefined };
 }
 
-export async function saveSession({ token, ...rest }: Session): Promise<void> {
-  await Promise.all([shelf.set(KEY, rest), token ? tokenVault.keep(token) : tokenVault.forget()]);
+/** The token goes first, so that another tab that hears of the session finds both. */
+export function saveSession({ token, ...rest }: Session): Promise<void> {
+  return shelf.exclusively(async () => {
+    await (token ? tokenVault.keep(`${rest.account?.user.id} ${token}`) : tokenVault.forget());
+    await shelf.set(KEY, { ...rest, format: FORMAT });
+  });
+}
+
+/** Reports the session whenever another browser tab changes it. Returns the function that stops it. */
+export function followSession(listener: (session: Session) => void): () => void {
+  return shelf.watch((keys) => {
+    if (keys.includes(KEY)) void loadSession().then(listener);
+  });
 }

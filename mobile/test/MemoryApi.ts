@@ -3,7 +3,14 @@ import { entityOf, type Resource } from '@cbq/domain/models';
 import type { Actor } from '@cbq/domain/roles';
 import type { ChangePage } from '@cbq/domain/sync';
 
-import { type Api, type ApiFailure, asFailure, type Change, noConnection } from '@/services/core/api';
+import {
+  type Api,
+  type ApiFailure,
+  asFailure,
+  type Change,
+  type KeyedChange,
+  noConnection,
+} from '@/services/core/api';
 import { Overlay } from '@/services/store/overlay';
 import type { Tables } from '@/services/store/tables';
 
@@ -82,6 +89,10 @@ export class MemoryApi implements Api {
     }
     this.saved.push(change);
     return [];
+  }
+
+  async saveMany(company: string, [{ key, change }]: KeyedChange[]) {
+    return [await this.save(company, key, change)];
   }
 
   async issue(id: string) {

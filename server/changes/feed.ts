@@ -4,12 +4,15 @@ import type { ChangePage } from '@cbq/domain/sync';
 import { sql } from 'kysely';
 
 import { sha256 } from '../auth/hash';
-import { readConsistently } from '../db/connect';
-import { CompanyReader } from '../db/reader';
+import { COLUMNS } from '../db/codec';
+import type { CompanyReader } from '../db/reader';
 import { tableOf } from '../db/tables';
 
 /** A page ends at the revision where one resource reaches this many rows. */
 const PAGE_ROWS = 5000;
+
+/** A release that adds a field changes no row's revision, so devices must fetch their rows again. */
+const SHAPE = sha256(JSON.stringify(COLUMNS));
 
 interface Scope {
   column: 'company_id' | 'project_id';
@@ -44,10 +47,26 @@ async function positionOf({ db, actor }: CompanyReader): Promise<{ head: number;
     .where('members.id', '=', actor.member_id)
     .executeTakeFirstOrThrow();
   const granted = actor.role === 'admin' ? '' : project_ids;
-  return { head: rev, access: sha256([epoch, actor.member_id, actor.role, granted].join()).slice(0, 16) };
+  const terms = [epoch, SHAPE, actor.member_id, actor.role, granted];
+  return { head: rev, access: sha256(terms.join()).slice(0, 16) };
 }
 
-async function readPage(
+async function rowsAfter(
+  reader: CompanyReader,
+  resources: Resource[],
+  { column, id }: Scope,
+  cursor: number,
+): Promise<number> {
+  let rows = 0;
+  for (const resource of resources) {
+    const later = reader.query(resource).where(column, '=', id).where('rev', '>', cursor).clearSelect();
+    rows += Number((await later.select(({ fn }) => fn.countAll().as('rows')).executeTakeFirstOrThrow()).rows);
+  }
+  return rows;
+}
+
+/** The reader must see one moment, or a row could be filtered by one access and labelled with another. */
+export async function changesSince(
   reader: CompanyReader,
   projectId: string | undefined,
   since: number,
@@ -55,6 +74,9 @@ async function readPage(
 ): Promise<ChangePage> {
   const { actor } = reader;
   const { head, access } = await positionOf(reader);
+  // Most polls find nothing new, and end here.
+  if (since >= head) return { changes: {}, deleted: {}, cursor: head, head, access };
+
   const scope: Scope = projectId
     ? { column: 'project_id', id: projectId }
     : { column: 'company_id', id: actor.company_id };
@@ -62,11 +84,13 @@ async function readPage(
     (resource) => resource !== without && canRead(actor, resource),
   );
   const changed = readable.length > 0 ? await changedResources(reader, readable, scope, since) : [];
-  const cursor = Math.min(
-    head,
-    ...changed.filter(({ found }) => Number(found) === PAGE_ROWS).map(({ reach }) => reach),
-  );
+  const overflowing = changed.filter(({ found }) => Number(found) === PAGE_ROWS);
+  const cursor = Math.min(head, ...overflowing.map(({ reach }) => reach));
   const page: ChangePage = { changes: {}, deleted: {}, cursor, head, access };
+  if (cursor < head) {
+    const resources = changed.map(({ resource }) => resource);
+    page.remaining = await rowsAfter(reader, resources, scope, cursor);
+  }
 
   for (const { resource } of changed) {
     const inPage = reader
@@ -86,18 +110,4 @@ async function readPage(
     if (gone.length > 0) page.deleted[resource] = gone;
   }
   return page;
-}
-
-export async function changesSince(
-  reader: CompanyReader,
-  projectId: string | undefined,
-  since: number,
-  without?: Resource,
-): Promise<ChangePage> {
-  const { head, access } = await positionOf(reader);
-  // Most polls find nothing new, and end here.
-  if (since >= head) return { changes: {}, deleted: {}, cursor: head, head, access };
-  return readConsistently(reader.db, (db) =>
-    readPage(new CompanyReader(db, reader.actor), projectId, since, without),
-  );
 }

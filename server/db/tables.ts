@@ -16,7 +16,14 @@ export interface Tables extends EntityTables {
   sign_in_codes: { id: string; email: string; code_hash: string; attempts: number; created_at: string };
   sessions: { token_hash: string; user_id: string; expires_at: string };
   change_counters: { company_id: string; rev: number; epoch: string };
-  write_receipts: { user_id: string; key: string; fingerprint: string; answer: string; created_at: string };
+  write_receipts: {
+    user_id: string;
+    key: string;
+    fingerprint: string;
+    status: number;
+    answer: string;
+    created_at: string;
+  };
 }
 
 export type Database = Kysely<Tables>;

@@ -4,6 +4,7 @@ import { Refusal } from '@cbq/domain/refusal';
 import type { Actor } from '@cbq/domain/roles';
 import type { FastifyRequest } from 'fastify';
 
+import { readConsistently } from '../db/connect';
 import { CompanyReader } from '../db/reader';
 import { anyTable, tableOf } from '../db/tables';
 import { CompanyWriter } from '../db/writer';
@@ -12,11 +13,11 @@ import { once } from './idempotency';
 // A route reaches a company's data only through this file, so none can skip the membership check.
 
 /** A company that the user does not belong to answers as if it did not exist. */
-async function actorIn({ server: { db }, userId }: FastifyRequest, companyId: string): Promise<Actor> {
+async function actorIn(request: FastifyRequest, companyId: string, db = request.server.db): Promise<Actor> {
   const member = await db
     .selectFrom('members')
     .select(['id', 'company_id', 'role', 'project_ids'])
-    .where('user_id', '=', userId)
+    .where('user_id', '=', request.userId)
     .where('company_id', '=', companyId)
     .where('deleted', '=', 0)
     .executeTakeFirst();
@@ -59,6 +60,17 @@ export async function visibleRow<R extends Resource>(
 
 export async function readIn(request: FastifyRequest, companyId: string): Promise<CompanyReader> {
   return new CompanyReader(request.server.db, await actorIn(request, companyId));
+}
+
+/** Reads the membership and all the rows as of one moment. */
+export function readAtOnce<T>(
+  request: FastifyRequest,
+  companyId: string,
+  read: (reader: CompanyReader) => Promise<T>,
+): Promise<T> {
+  return readConsistently(request.server.db, async (db) =>
+    read(new CompanyReader(db, await actorIn(request, companyId, db))),
+  );
 }
 
 /** For routes such as `GET /boqs/{id}`, where the row names the company. */

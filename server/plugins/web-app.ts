@@ -4,7 +4,9 @@ import type { FastifyInstance } from 'fastify';
 
 /** Serves the web build. An address that is neither a file nor the API is one of the app's screens. */
 export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
-  if (root) await app.register(fastifyStatic, { root, wildcard: false, cacheControl: false });
+  // Validators come from a file's size and date, which an npm package keeps the same from build to build.
+  const validators = { etag: false, lastModified: false };
+  if (root) await app.register(fastifyStatic, { root, wildcard: false, cacheControl: false, ...validators });
 
   app.addHook('onSend', async (request, reply) => {
     // These names hold a hash of the content.

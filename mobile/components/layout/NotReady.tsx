@@ -4,19 +4,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { WorkspaceContext } from '@/context/WorkspaceContext';
 import type { ScopeState } from '@/hooks/core/useScopeState';
-import { useStoreValue } from '@/hooks/core/useStore';
 import { palette, space } from '@/styles/theme';
 import { restartAt } from '@/utils/navigation';
 
 import { PushButton } from '../buttons/PushButton';
-import { AppText } from '../ui/AppText';
+import { SyncProgress } from '../sync/SyncProgress';
 import { EmptyState } from '../ui/EmptyState';
-
-function RowsReceived(): ReactNode {
-  const { t } = useTranslation();
-  const count = useStoreValue(({ store }) => store.company.received + (store.project?.received ?? 0));
-  return count > 0 && <AppText tone="neutral">{t('common.rowsReceived', { count })}</AppText>;
-}
 
 /** What stands in for content that is loading, out of reach or gone. */
 export function NotReady({ state }: { state: Exclude<ScopeState, 'ready'> }): ReactNode {
@@ -33,7 +26,7 @@ export function NotReady({ state }: { state: Exclude<ScopeState, 'ready'> }): Re
   return (
     <View style={styles.centre}>
       <ActivityIndicator size="large" color={palette.primary} aria-label={t('common.loading')} />
-      {use(WorkspaceContext) && <RowsReceived />}
+      {use(WorkspaceContext) && <SyncProgress />}
     </View>
   );
 }

@@ -5,8 +5,7 @@ import { useConfirm } from '@/context/ConfirmContext';
 import { useSession } from '@/context/SessionContext';
 import { WorkspaceContext } from '@/context/WorkspaceContext';
 import { revokeToken } from '@/services/entities/account';
-import { userShelf } from '@/services/session';
-import { countUnsent } from '@/services/store/editQueue';
+import { countUnsent, forgetUser } from '@/services/userData';
 
 /** Warns about unsent edits in any of the user's companies, then clears all that the device keeps for them. */
 export function useSignOut(): () => Promise<void> {
@@ -16,9 +15,8 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
 
   return async () => {
-    const shelf = userShelf(session.account?.user.id ?? '');
-    await workspace?.store.queue.stored();
-    const count = await countUnsent(shelf);
+    const userId = session.account?.user.id ?? '';
+    const count = await countUnsent(userId, workspace);
     const warning = {
       title: t('account.unsentTitle'),
       message: t('account.unsent', { count }),
@@ -30,6 +28,6 @@ export function useSignOut(): () => Promise<void> {
     change({ token: undefined, account: undefined, companyId: undefined });
     // Without signal the token cannot be revoked, and is only forgotten.
     revokeToken(api).catch(() => undefined);
-    await shelf.clear();
+    await forgetUser(userId);
   };
 }

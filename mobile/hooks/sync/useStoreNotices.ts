@@ -1,37 +1,51 @@
-import { entityOf } from '@cbq/domain/models';
-import { use, useEffect } from 'react';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/context/SessionContext';
-import { WorkspaceContext } from '@/context/WorkspaceContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { askBeforeClosing } from '@/services/device/page';
+import type { StoreEvent } from '@/services/store/events';
 import { showNotice } from '@/utils/notices';
+
+import { useStableCallback } from '../core/useStableCallback';
+import { useStoreValue } from '../core/useStore';
+import { useEditWords } from './useEditWords';
+
+/** A notice covers the screen, and a description can fill pages. The Sync screen has the rest. */
+const LONGEST_NOTICE = 240;
+const shortened = (text: string): string =>
+  text.length > LONGEST_NOTICE ? `${text.slice(0, LONGEST_NOTICE)}…` : text;
 
 /** Tells the user what the store reports. */
 export function useStoreNotices(): void {
   const { t } = useTranslation();
-  const { change } = useSession();
-  const store = use(WorkspaceContext)?.store;
+  const { session, change } = useSession();
+  const { store, companyId } = useWorkspace();
+  const { conflictLines } = useEditWords();
 
-  useEffect(
-    () =>
-      store?.onEvent((event) => {
-        if (event.type === 'access-lost') change({ companyId: undefined });
-        else if (event.type === 'storage-failed') showNotice(t('sync.storageFailed'), { tone: 'danger' });
-        else if (event.type === 'refused') {
-          showNotice(t('sync.refused', { name: event.edit.label, reason: event.edit.refusal?.message }), {
-            tone: 'danger',
-          });
-        } else {
-          const { resource, id, overwritten } = event.conflict;
-          const row = store.tables[resource]?.get(id);
-          const values = Object.values(overwritten).join(', ');
-          const lines = [
-            t('sync.conflict', { name: row && entityOf(resource).label(row) }),
-            values && t('sync.overwritten', { values }),
-          ];
-          showNotice(lines.join(' ').trim(), { tone: 'warning' });
-        }
-      }),
-    [store, change, t],
-  );
+  const tell = useStableCallback((event: StoreEvent) => {
+    const action = { label: t('sync.review'), onPress: () => router.navigate('/sync') };
+    if (event.type === 'storage-failed') {
+      showNotice(t(`sync.storage_${store.storageProblem ?? 'edits'}`), { tone: 'danger' });
+    } else if (event.type === 'conflict') {
+      const lines = [t('sync.conflict', { name: event.note.name }), ...conflictLines(event.note)];
+      showNotice(shortened(lines.join(' ')), { tone: 'warning', action });
+    } else if (event.type === 'refused') {
+      const { key, label, refusal } = event.edit;
+      const message = shortened(t('sync.refused', { name: label, reason: refusal?.message }));
+      // A feature may have taken the edit back already, as the basket does.
+      showNotice(message, { tone: 'danger', action: store.queue.get(key) && action });
+    } else {
+      const { account } = session;
+      const memberships = account?.memberships.filter(({ company_id }) => company_id !== companyId) ?? [];
+      const count = store.queue.thatAre('refused').length;
+      change({ companyId: undefined, account: account && { ...account, memberships } });
+      showNotice(count > 0 ? t('sync.removedWithEdits', { count }) : t('sync.removed'), { tone: 'danger' });
+    }
+  });
+  useEffect(() => store.onEvent(tell), [store, tell]);
+
+  const onlyInMemory = useStoreValue(() => store.storageProblem === 'edits');
+  useEffect(() => (onlyInMemory ? askBeforeClosing() : undefined), [onlyInMemory]);
 }

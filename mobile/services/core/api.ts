@@ -8,6 +8,15 @@ import type { ChangePage, Conflict, RowWrite } from '@cbq/domain/sync';
 export type Change =
   { type: 'rows'; writes: RowWrite[] } | { type: 'boq'; boq_id: string; operations: Operation[] };
 
+/** What the server made of an edit. */
+export type Outcome = Conflict[] | ApiFailure;
+
+export interface KeyedChange {
+  /** The Idempotency-Key. */
+  key: string;
+  change: Change;
+}
+
 export interface DownloadedFile {
   bytes: Uint8Array;
   mime: string;
@@ -18,6 +27,8 @@ export interface Api {
   /** One page of the change feed, for the company or one project. */
   list(companyId: string, projectId: string | null, since: number): Promise<ChangePage>;
   save(companyId: string, key: string, change: Change): Promise<Conflict[]>;
+  /** Saves the first of these edits, as many as it sees fit, in order. Each has its own outcome. */
+  saveMany(companyId: string, edits: KeyedChange[]): Promise<Outcome[]>;
   issue(invoiceId: string, key: string): Promise<Row<'invoices'>>;
   post(stockDocId: string, key: string): Promise<Row<'stock-docs'>>;
   upload<T>(

@@ -1,10 +1,20 @@
 import type { Language } from '@cbq/domain/language';
 import type { Row } from '@cbq/domain/models';
-import type { FieldProblem } from '@cbq/domain/refusal';
-import type { ChangePage, Conflict, RowWrite } from '@cbq/domain/sync';
+import { type FieldProblem, Refusal } from '@cbq/domain/refusal';
+import type { ChangePage, Conflict } from '@cbq/domain/sync';
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 
-import { type Api, ApiFailure, type Change, type DownloadedFile, noConnection } from './api';
+import {
+  type Api,
+  ApiFailure,
+  asFailure,
+  type Change,
+  type DownloadedFile,
+  type KeyedChange,
+  noConnection,
+  type Outcome,
+} from './api';
+import { callFor, conflictsIn, firstCalls, type Saved } from './editCalls';
 
 export interface Connection {
   serverUrl: string;
@@ -17,6 +27,7 @@ export interface Connection {
 const QUICK_MS = 15_000;
 /** For calls that may carry megabytes over a weak signal. */
 const PATIENT_MS = 120_000;
+const SLOWEST_BYTES_A_MS = 10;
 
 interface ErrorBody {
   code?: string;
@@ -53,12 +64,21 @@ export class HttpApi implements Api {
   private failureOf(error: unknown): unknown {
     if (!isAxiosError<ErrorBody | ArrayBuffer>(error)) return error;
     const { status = 0, data, headers } = error.response ?? {};
-    // An answer that is not our JSON comes from something in between, such as a proxy or a Wi-Fi portal.
-    if (!data || !String(headers?.['content-type']).includes('json'))
-      return noConnection(this.connection.language());
-    const body: ErrorBody = data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data;
-    if (body.code === 'signed_out') this.connection.onSignedOut?.();
-    return new ApiFailure(status, body.code ?? '', body.message ?? '', body.details);
+    const isJson = data && String(headers?.['content-type']).includes('json');
+    if (!isJson) return this.refusalOf(status, {});
+    return this.refusalOf(
+      status,
+      data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data,
+    );
+  }
+
+  private refusalOf(status: number, { code, message = '', details }: ErrorBody): ApiFailure {
+    const language = this.connection.language();
+    // An answer that is not ours comes from something in between, such as a proxy or a Wi-Fi portal.
+    // Of those, only a proxy's size limit is final: taken for no signal, it would block the queue for ever.
+    if (!code) return status === 413 ? asFailure(new Refusal('too_large'), language) : noConnection(language);
+    if (code === 'signed_out') this.connection.onSignedOut?.();
+    return new ApiFailure(status, code, message, details);
   }
 
   private async json<T>(request: AxiosRequestConfig): Promise<T> {
@@ -67,44 +87,54 @@ export class HttpApi implements Api {
     return data;
   }
 
-  private async saveOne(companyId: string, key: string, write: RowWrite): Promise<Conflict[]> {
-    const data =
-      write.method === 'delete'
-        ? undefined
-        : { ...write.values, base_rev: write.method === 'patch' ? write.base_rev : undefined };
-    const url = `/companies/${companyId}/${write.resource}/${write.id}`;
-    const { conflict } = await this.json<{ conflict?: Conflict }>({
-      method: write.method,
+  private sendText<T>(method: string, url: string, data?: string, key?: string): Promise<T> {
+    return this.json({
+      method,
       url,
       data,
-      headers: keyHeader(key),
+      // The text is JSON already, which axios would parse again to be sure.
+      transformRequest: [],
+      headers: { ...keyHeader(key), 'Content-Type': 'application/json' },
+      timeout: QUICK_MS + Math.round((data?.length ?? 0) / SLOWEST_BYTES_A_MS),
     });
-    return conflict ? [conflict] : [];
   }
 
-  list(companyId: string, projectId: string | null, since: number): Promise<ChangePage> {
-    return this.json({
+  /** Gives up when nothing has arrived for a while, so that a dead link shows soon and a slow one still works. */
+  async list(companyId: string, projectId: string | null, since: number): Promise<ChangePage> {
+    const stalled = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const wait = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => stalled.abort(), QUICK_MS);
+    };
+    wait();
+    return this.json<ChangePage>({
       url: `/companies/${companyId}/changes`,
       // Offers can outnumber all else in a project, so each tender fetches its own when opened.
       params: { since, project_id: projectId, without: 'offers' },
-      timeout: PATIENT_MS,
-    });
+      timeout: 0,
+      signal: stalled.signal,
+      onDownloadProgress: wait,
+    }).finally(() => clearTimeout(timer));
   }
 
   async save(companyId: string, key: string, change: Change): Promise<Conflict[]> {
-    if (change.type === 'rows' && change.writes[0] && change.writes.length === 1)
-      return this.saveOne(companyId, key, change.writes[0]);
-    const request =
-      change.type === 'rows'
-        ? { url: `/companies/${companyId}/writes`, data: { writes: change.writes } }
-        : { url: `/boqs/${change.boq_id}/operations`, data: { operations: change.operations } };
-    const answer = await this.json<{ conflicts: Conflict[] }>({
-      ...request,
-      method: 'post',
-      headers: keyHeader(key),
-      timeout: PATIENT_MS,
-    });
-    return answer.conflicts;
+    const { method, path, body } = callFor(companyId, { key, change });
+    return conflictsIn(await this.sendText(method, path, body, key));
+  }
+
+  async saveMany(companyId: string, edits: KeyedChange[]): Promise<Outcome[]> {
+    const calls = firstCalls(companyId, edits);
+    const [first] = edits;
+    if (first && calls.length < 2) return [await this.save(companyId, first.key, first.change)];
+    const { answers } = await this.sendText<{ answers: { status: number; body: Saved & ErrorBody }[] }>(
+      'POST',
+      '/replay',
+      JSON.stringify({ calls }),
+    );
+    return answers.map(({ status, body }) =>
+      status === 200 ? conflictsIn(body) : this.refusalOf(status, body),
+    );
   }
 
   issue(invoiceId: string, key: string): Promise<Row<'invoices'>> {

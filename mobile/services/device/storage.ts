@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { newId } from '@/utils/ids';
 
-import type { DeviceStorage } from '../core/shelf';
+import { type DeviceStorage, oneAtATime } from '../core/shelf';
 
 /** Android allows AsyncStorage 2 MB an entry and 6 MB in all, so a larger value goes to a file that its entry names. */
 const LARGEST_ENTRY = 16_000;
@@ -18,13 +18,17 @@ function deleteFileOf(entry: string | null): void {
   if (file?.exists) file.delete();
 }
 
-function entryFor(value: string): string {
-  if (value.length <= LARGEST_ENTRY) return value;
+async function setThroughFile(key: string, value: string): Promise<void> {
   // A new name each time, so that a kill in mid-write leaves the old value whole.
   const name = newId();
-  folder().create({ idempotent: true });
-  new File(folder(), name).write(value);
-  return FILE_MARK + name;
+  try {
+    folder().create({ idempotent: true });
+    new File(folder(), name).write(value);
+    await AsyncStorage.setItem(key, FILE_MARK + name);
+  } catch (error) {
+    deleteFileOf(FILE_MARK + name);
+    throw error;
+  }
 }
 
 export const deviceStorage: DeviceStorage = {
@@ -36,7 +40,7 @@ export const deviceStorage: DeviceStorage = {
   },
   async set(key, value) {
     const previous = await AsyncStorage.getItem(key);
-    await AsyncStorage.setItem(key, entryFor(value));
+    await (value.length > LARGEST_ENTRY ? setThroughFile(key, value) : AsyncStorage.setItem(key, value));
     deleteFileOf(previous);
   },
   async remove(keys) {
@@ -46,5 +50,5 @@ export const deviceStorage: DeviceStorage = {
     for (const [, entry] of entries) deleteFileOf(entry);
   },
   keys: async () => [...(await AsyncStorage.getAllKeys())],
-  exclusively: (_name, work) => work(),
+  exclusively: oneAtATime(),
 };

@@ -1,11 +1,9 @@
-import type { Change } from '../core/api';
-import type { Shelf } from '../core/shelf';
+import type { Change, KeyedChange } from '../core/api';
+import { type Entry, Ledger } from './ledger';
 
-export interface Edit {
-  /** Also the write's Idempotency-Key. */
-  key: string;
-  /** Orders the queue, across restarts. */
-  at: number;
+export interface Edit extends Entry {
+  /** How often the user has sent it again after a refusal. With `key`, it makes the Idempotency-Key. */
+  attempt: number;
   /** The project whose rows it changes, or null for the company's. */
   project_id: string | null;
   change: Change;
@@ -13,6 +11,8 @@ export interface Edit {
   label: string;
   /** By row id, the values that the user saw in the fields that they changed. */
   seen: Record<string, Record<string, unknown>>;
+  /** By row id, what the rows that it changes were called, since they may be gone when it is refused. */
+  names: Record<string, string>;
   /** A sent edit stays until the cache holds its result. A refused one stays until the user deals with it. */
   state: 'waiting' | 'sent' | 'refused';
   refusal?: { code: string; message: string };
@@ -20,60 +20,40 @@ export interface Edit {
   origin?: string;
 }
 
-/** Edits in order. Each is stored under its own key, so that no write can damage another edit. */
-export class EditQueue {
-  edits: readonly Edit[] = [];
-  private writes: Promise<unknown> = Promise.resolve();
+export const keyed = ({ key, attempt, change }: Edit): KeyedChange => ({ key: `${key}.${attempt}`, change });
 
-  constructor(
-    private readonly shelf: Shelf,
-    private readonly onStorageError: (error: unknown) => void,
-  ) {}
-
-  async load(): Promise<void> {
-    const stored = await Promise.all((await this.shelf.keys()).map((key) => this.shelf.get<Edit>(key)));
-    this.edits = stored.filter((edit) => edit !== undefined).sort((a, b) => a.at - b.at);
+/** One user's edits in one company, in order. Browser tabs share it, and any of them may send it. */
+export class EditQueue extends Ledger<Edit> {
+  get edits(): readonly Edit[] {
+    return this.entries;
   }
 
-  add(edit: Omit<Edit, 'at' | 'state'>): void {
-    const added: Edit = {
-      ...edit,
-      at: Math.max(Date.now(), (this.edits.at(-1)?.at ?? 0) + 1),
-      state: 'waiting',
-    };
-    this.edits = [...this.edits, added];
-    this.persist(() => this.shelf.set(added.key, added));
+  thatAre(state: Edit['state']): Edit[] {
+    return this.entries.filter((edit) => edit.state === state);
   }
 
-  mark(edit: Edit, outcome: Pick<Edit, 'state' | 'refusal'>): void {
-    const marked = { ...edit, ...outcome };
-    this.edits = this.edits.map((other) => (other.key === edit.key ? marked : other));
-    this.persist(() => this.shelf.set(marked.key, marked));
+  add(edit: Omit<Edit, 'at' | 'attempt' | 'state'>): void {
+    this.put({ ...edit, at: this.nextAt(), attempt: 0, state: 'waiting' });
   }
 
-  /** Takes edits out at once, and out of storage only once `afterwards` has succeeded. */
-  remove(keys: string[], afterwards?: Promise<void>): void {
-    if (keys.length === 0) return;
-    const doomed = new Set(keys);
-    this.edits = this.edits.filter(({ key }) => !doomed.has(key));
-    const erase = (): void => this.persist(() => this.shelf.remove(keys));
-    if (afterwards) afterwards.then(erase, () => undefined);
-    else erase();
+  /** Records the server's answer, unless another tab has had it first. Says whether it did. */
+  settle(edit: Edit, refusal?: Edit['refusal']): boolean {
+    const now = this.get(edit.key);
+    if (now?.state !== 'waiting' || now.attempt !== edit.attempt) return false;
+    this.put({ ...now, state: refusal ? 'refused' : 'sent', refusal });
+    return true;
   }
 
-  /** Resolves when every change so far has reached storage, or failed to. */
-  async stored(): Promise<void> {
-    await this.writes;
+  /** Puts a refused edit at the end of the queue. */
+  reopen(edit: Edit, change: Change): void {
+    // After server errors it is not known whether the edit was stored, and only the same key can tell.
+    const undecided = edit.refusal?.code === 'server_error' && change === edit.change;
+    const attempt = edit.attempt + (undecided ? 0 : 1);
+    this.put({ ...edit, change, attempt, at: this.nextAt(), state: 'waiting', refusal: undefined });
   }
 
-  private persist(write: () => Promise<void>): void {
-    this.writes = this.writes.then(write).catch(this.onStorageError);
+  /** The other tab has the edit's result, and this one goes on showing the edit until it has that too. */
+  protected override remainsOf(edit: Edit): Edit | undefined {
+    return edit.state === 'refused' ? undefined : { ...edit, state: 'sent' };
   }
-}
-
-/** Edits that the server does not have, in every queue on the shelf. */
-export async function countUnsent(shelf: Shelf): Promise<number> {
-  const keys = (await shelf.keys()).filter((key) => /(^|\/)queue\//.test(key));
-  const edits = await Promise.all(keys.map((key) => shelf.get<Edit>(key)));
-  return edits.filter((edit) => edit && edit.state !== 'sent').length;
 }

@@ -40,6 +40,7 @@ export class Overlay extends TablesDraft {
   private write(write: RowWrite): void {
     const { resource, id } = write;
     const before = this.read(resource).get(id);
+    if (resource === 'boq-nodes') this.bills.clear();
     if (write.method === 'delete') {
       if (!before) return;
       checkDeletable(this.actor, resource, before);
@@ -104,8 +105,7 @@ export function overlaid(base: Tables, changes: readonly Change[], actor: Actor)
     try {
       overlay.apply(change);
       applied.push(change);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+    } catch {
       // The refused change may be half done, so go back to the last good state.
       const clean = new Overlay(base, actor);
       for (const good of applied) clean.apply(good);

@@ -1,7 +1,20 @@
 import type { ChangePage } from '@cbq/domain/sync';
 
-import type { ScopeCache, Snapshot } from './scopeCache';
+import type { Position, ScopeCache, Snapshot } from './scopeCache';
 import { isEmpty, TablesDraft } from './tables';
+
+/** Pages that have arrived but do not yet reach the feed's head. */
+interface Download extends Position {
+  base: Snapshot | undefined;
+  pages: ChangePage[];
+}
+
+const startingFrom = (base?: Snapshot): Download => ({
+  base,
+  pages: [],
+  cursor: base?.cursor ?? 0,
+  access: base?.access ?? '',
+});
 
 /** The server's rows for the company, or for one project, kept up to date from the change feed. */
 export class Scope {
@@ -10,10 +23,15 @@ export class Scope {
   gone = false;
   /** The store's tables hold its rows, so screens can show it. */
   shown = false;
-  /** Rows received so far, while a pull of several pages is under way. */
+  /** Rows received and still to come, while a pull of several pages is under way. */
   received = 0;
+  remaining = 0;
+  /** The device has no room for it. */
+  cacheFailing = false;
   readonly cacheRead: Promise<void>;
 
+  /** Outlives a lost connection, so that a long first sync goes on where it stopped. */
+  private download: Download | undefined;
   /** The cursor of the last save. Empty pages move the snapshot's cursor on without one. */
   private savedCursor = 0;
   private unsaved: ChangePage[] = [];
@@ -21,6 +39,7 @@ export class Scope {
   constructor(
     readonly projectId: string | null,
     private readonly cache: ScopeCache,
+    private readonly newId: () => string,
   ) {
     this.cacheRead = cache.load().then(
       (snapshot) => {
@@ -35,25 +54,8 @@ export class Scope {
   /** Takes in all pages at once, so that no half of a write is ever shown. Says whether any row changed. */
   async pull(fetchPage: (since: number) => Promise<ChangePage>, onProgress: () => void): Promise<boolean> {
     await this.cacheRead;
-    let base = this.snapshot;
-    let { cursor, access } = base ?? { cursor: 0, access: '' };
-    let pages: ChangePage[] = [];
-    try {
-      for (let head = Infinity; cursor < head;) {
-        const page = await fetchPage(cursor);
-        if (cursor > 0 && (page.access !== access || page.head < cursor)) {
-          [base, cursor, pages] = [undefined, 0, []];
-          continue;
-        }
-        ({ cursor, access, head } = page);
-        if (!isEmpty(page)) pages.push(page);
-        if (cursor === head) break;
-        for (const rows of Object.values(page.changes)) this.received += rows.length;
-        onProgress();
-      }
-    } finally {
-      this.received = 0;
-    }
+    const { base, pages, cursor, access } = await this.fetchToHead(fetchPage, onProgress);
+    this.endDownload();
 
     const draft = new TablesDraft(base?.tables ?? {});
     for (const page of pages) draft.absorb(page);
@@ -67,14 +69,55 @@ export class Scope {
   async save(): Promise<void> {
     const { snapshot, savedCursor, unsaved } = this;
     if (!snapshot || (savedCursor > 0 && unsaved.length === 0)) return;
-    await this.cache.save(snapshot, savedCursor, unsaved);
-    this.savedCursor = snapshot.cursor;
+    await this.cache.save(snapshot, savedCursor, unsaved, this.newId);
+    // Unless the cache was deleted meanwhile.
+    if (this.savedCursor === savedCursor) this.savedCursor = snapshot.cursor;
     this.unsaved = [];
+  }
+
+  /** The cache has been deleted, so the next save writes all of it. */
+  uncache(): void {
+    this.savedCursor = 0;
+  }
+
+  /** Stops showing rows that the user may no longer be allowed to see. */
+  drop(): void {
+    this.snapshot = undefined;
+    this.shown = false;
+    this.uncache();
   }
 
   async forget(): Promise<void> {
     this.gone = true;
-    this.snapshot = undefined;
+    this.drop();
+    this.endDownload();
     await this.cache.clear();
+  }
+
+  private async fetchToHead(
+    fetchPage: (since: number) => Promise<ChangePage>,
+    onProgress: () => void,
+  ): Promise<Download> {
+    for (;;) {
+      const download = this.download ?? startingFrom(this.snapshot);
+      const page = await fetchPage(download.cursor);
+      // The user's access has changed, or the server was restored from a backup.
+      if (download.cursor > 0 && (page.access !== download.access || page.head < download.cursor)) {
+        this.endDownload();
+        this.download = startingFrom();
+        continue;
+      }
+      const pages = isEmpty(page) ? download.pages : [...download.pages, page];
+      this.download = { base: download.base, pages, cursor: page.cursor, access: page.access };
+      if (page.cursor >= page.head) return this.download;
+      for (const rows of Object.values(page.changes)) this.received += rows.length;
+      this.remaining = page.remaining ?? 0;
+      onProgress();
+    }
+  }
+
+  private endDownload(): void {
+    this.download = undefined;
+    this.received = this.remaining = 0;
   }
 }

@@ -1,53 +1,52 @@
-import { entriesOf } from '@cbq/domain/collections';
+import { entriesOf, inChunks } from '@cbq/domain/collections';
 import type { AnyRow } from '@cbq/domain/models';
 import type { ChangeSet } from '@cbq/domain/sync';
 
 import type { Shelf } from '../core/shelf';
 import { type Tables, TablesDraft } from './tables';
 
-/** The server's rows as of one point in its change feed. */
-export interface Snapshot {
-  tables: Tables;
+export interface Position {
   cursor: number;
   access: string;
 }
 
+/** The server's rows as of one point in its change feed. */
+export interface Snapshot extends Position {
+  tables: Tables;
+}
+
 /** Written last, so that a cache is either the old one or the new one. Chunks apply in order. */
-interface Manifest {
-  cursor: number;
-  access: string;
+interface Manifest extends Position {
+  format: number;
   chunks: string[];
   /** Chunks added since the last full write. */
   appended: number;
 }
 
+/** A cache in any other format counts as missing. Raise it when the chunks or a row's fields change. */
+const FORMAT = 1;
 const MANIFEST = 'manifest';
 /** Small enough to read or write between two frames. */
 const ROWS_A_CHUNK = 1000;
 const MOST_APPENDED = 100;
 
-function* chunksOf(rowsByResource: Partial<Record<string, Iterable<AnyRow>>>): Generator<ChangeSet> {
-  for (const [resource, rows] of entriesOf(rowsByResource)) {
-    const all = [...rows];
-    for (let at = 0; at < all.length; at += ROWS_A_CHUNK)
-      yield { changes: { [resource]: all.slice(at, at + ROWS_A_CHUNK) }, deleted: {} };
-  }
+function chunksOf(rowsByResource: [string, Iterable<AnyRow>][]): ChangeSet[] {
+  return rowsByResource.flatMap(([resource, rows]) =>
+    inChunks([...rows], ROWS_A_CHUNK).map((part) => ({ changes: { [resource]: part }, deleted: {} })),
+  );
 }
 
 /** A scope on the device, as a full copy followed by the changes since, so that saving costs what changed. */
 export class ScopeCache {
-  constructor(
-    private readonly shelf: Shelf,
-    private readonly newId: () => string,
-  ) {}
+  constructor(private readonly shelf: Shelf) {}
 
-  /** Undefined when there is none, or a part is missing; the server then sends it again. */
+  /** Undefined when there is none, or a part is missing or damaged; the server then sends it again. */
   load(): Promise<Snapshot | undefined> {
     return this.shelf.exclusively(async () => {
-      const manifest = await this.shelf.get<Manifest>(MANIFEST);
+      const manifest = await this.manifest();
       if (!manifest) return undefined;
       const draft = new TablesDraft({});
-      for (const chunk of await Promise.all(manifest.chunks.map((key) => this.shelf.get<ChangeSet>(key)))) {
+      for (const chunk of await Promise.all(manifest.chunks.map((key) => this.read<ChangeSet>(key)))) {
         if (!chunk) return void (await this.shelf.clear());
         draft.absorb(chunk);
       }
@@ -56,49 +55,59 @@ export class ScopeCache {
   }
 
   /** Stores `snapshot`, which is the state at `since` with `pages` applied. Another tab may have stored it already. */
-  save(snapshot: Snapshot, since: number, pages: ChangeSet[]): Promise<void> {
+  save(snapshot: Snapshot, since: number, pages: ChangeSet[], newId: () => string): Promise<void> {
     const { tables, cursor, access } = snapshot;
     return this.shelf.exclusively(async () => {
-      const found = await this.shelf.get<Manifest>(MANIFEST);
+      const found = await this.manifest();
       const stored = found?.access === access && since > 0 ? found : undefined;
       if (stored && stored.cursor >= cursor) return;
 
-      if (stored && stored.cursor >= since && stored.appended < MOST_APPENDED) {
-        const parts = pages.flatMap(({ changes, deleted }) => [
-          ...chunksOf(changes),
-          ...(Object.keys(deleted).length > 0 ? [{ changes: {}, deleted }] : []),
-        ]);
-        const added = await this.store(parts);
-        const manifest = {
-          cursor,
-          access,
-          chunks: [...stored.chunks, ...added],
-          appended: stored.appended + added.length,
-        };
-        return this.shelf.set(MANIFEST, manifest);
+      const earlier =
+        stored && stored.cursor >= since && stored.appended < MOST_APPENDED ? stored : undefined;
+      const parts = earlier
+        ? pages.flatMap(({ changes, deleted }) => [
+            ...chunksOf(entriesOf(changes)),
+            ...(Object.keys(deleted).length > 0 ? [{ changes: {}, deleted }] : []),
+          ])
+        : chunksOf(entriesOf(tables).map(([resource, table]) => [resource, table.values()]));
+      const added = new Map(parts.map((part) => [newId(), part]));
+      const chunks = [...(earlier?.chunks ?? []), ...added.keys()];
+      const appended = earlier ? earlier.appended + added.size : 0;
+      try {
+        for (const [key, part] of added) await this.shelf.set(key, part);
+        await this.shelf.set(MANIFEST, { format: FORMAT, cursor, access, chunks, appended });
+      } catch (error) {
+        // Half a copy would only use up the room that edits need.
+        await this.shelf.remove([...added.keys()]);
+        throw error;
       }
-
-      const all = Object.fromEntries(
-        entriesOf(tables).map(([resource, table]) => [resource, table.values()]),
-      );
-      const chunks = await this.store(chunksOf(all));
-      await this.shelf.set(MANIFEST, { cursor, access, chunks, appended: 0 });
+      if (earlier) return;
       const kept = new Set([MANIFEST, ...chunks]);
       await this.shelf.remove((await this.shelf.keys()).filter((key) => !kept.has(key)));
     });
   }
 
-  clear(): Promise<void> {
-    return this.shelf.exclusively(() => this.shelf.clear());
+  position(): Promise<Position | undefined> {
+    return this.manifest();
   }
 
-  private async store(chunks: Iterable<ChangeSet>): Promise<string[]> {
-    const keys: string[] = [];
-    for (const chunk of chunks) {
-      const key = this.newId();
-      await this.shelf.set(key, chunk);
-      keys.push(key);
-    }
-    return keys;
+  clear(): Promise<void> {
+    return this.clearIf(() => true);
+  }
+
+  clearIf(isOutdated: (position: Position) => boolean): Promise<void> {
+    return this.shelf.exclusively(async () => {
+      const manifest = await this.manifest();
+      if (!manifest || isOutdated(manifest)) await this.shelf.clear();
+    });
+  }
+
+  private async manifest(): Promise<Manifest | undefined> {
+    const manifest = await this.read<Manifest>(MANIFEST);
+    return manifest?.format === FORMAT ? manifest : undefined;
+  }
+
+  private read<T>(key: string): Promise<T | undefined> {
+    return this.shelf.get<T>(key).catch(() => undefined);
   }
 }

@@ -1,45 +1,51 @@
 import { type Api, ApiFailure } from '../core/api';
-import type { Edit } from './editQueue';
-import { realConflicts } from './events';
 import type { LocalStore } from './localStore';
-import type { Scope } from './scope';
+import { Puller } from './pull';
+import { Pusher } from './push';
 
 const POLL_MS = 3000;
-/** An edit that makes the server fail this often is set aside, so that it cannot block the queue. */
-const MOST_SERVER_ERRORS = 5;
 
 /** Sends the queue in order, then follows the change feed. Only one round runs at a time. */
 export class SyncLoop {
   /** Why the last round stopped short, if it did. */
   failure: ApiFailure | undefined;
 
+  private readonly pusher: Pusher;
+  private readonly puller: Puller;
   private round: Promise<void> = Promise.resolve();
   private nextRound: Promise<void> | undefined;
   private timer: ReturnType<typeof setInterval> | undefined;
+  private paused = false;
   private stopped = false;
-  private serverErrors = 0;
 
   constructor(
     private readonly store: LocalStore,
-    private readonly api: Api,
-  ) {}
+    api: Api,
+  ) {
+    this.pusher = new Pusher(store, api);
+    this.puller = new Puller(store, api);
+  }
 
   start(): void {
-    this.stopped = false;
-    this.timer ??= setInterval(() => void this.run(), POLL_MS);
+    this.stopped = this.paused = false;
+    this.store.followOtherTabs();
+    this.timer ??= setInterval(() => {
+      if (!this.paused || this.store.queue.thatAre('waiting').length > 0) void this.run();
+    }, POLL_MS);
     void this.run();
   }
 
-  /** Stops polling. Edits are still sent. */
+  /** Polls only while there are edits to send. */
   pause(): void {
-    clearInterval(this.timer);
-    this.timer = undefined;
+    this.paused = true;
   }
 
   /** Resolves when the round under way has ended. */
   stop(): Promise<void> {
-    this.pause();
+    clearInterval(this.timer);
+    this.timer = undefined;
     this.stopped = true;
+    this.store.ignoreOtherTabs();
     return this.round;
   }
 
@@ -54,87 +60,30 @@ export class SyncLoop {
   }
 
   private async exchange(): Promise<void> {
-    const { store } = this;
+    const { store, pusher, puller } = this;
+    const stopped = (): boolean => this.stopped;
     const before = this.failure?.code;
     await store.loaded;
-    try {
-      await this.push();
-      // One after the other, because a project's rows point at the company's.
-      await this.pull(store.company);
-      if (store.project) await this.pull(store.project);
-      this.failure = undefined;
-    } catch (error) {
-      if (!(error instanceof ApiFailure)) throw error;
-      this.failure = error;
-    }
-    if (this.failure?.code !== before) store.notify();
-  }
+    store.queue.storeAgain();
+    store.conflicts.storeAgain();
 
-  private async push(): Promise<void> {
-    const { queue } = this.store;
-    const waiting = (): Edit | undefined => queue.edits.find(({ state }) => state === 'waiting');
-    const refused: Edit[] = [];
-    try {
-      for (let edit = waiting(); edit && !this.stopped; edit = waiting()) {
-        const refusal = await this.send(edit);
-        // After a sign-out nothing may be stored again. Otherwise the edit is sent once more, to no effect.
-        if (this.stopped) return;
-        this.serverErrors = 0;
-        queue.mark(edit, refusal ? { state: 'refused', refusal } : { state: 'sent' });
-        if (refusal) refused.push({ ...edit, state: 'refused', refusal });
-      }
-    } finally {
-      if (refused.length > 0) this.store.rebuild();
-      else this.store.notify();
-      for (const edit of refused) this.store.announce({ type: 'refused', edit });
+    let failure = await failureOf(pusher.pushAll(stopped));
+    if (!failure || failure.code === 'server_error') {
+      const unread = await failureOf(puller.pullAll(stopped));
+      if (failure && !unread) pusher.blameEdit();
+      failure ??= unread;
     }
+    this.failure = failure;
+    if (failure?.code !== before) store.notify();
   }
+}
 
-  /** Returns the reason if the server refuses for good, and throws if the edit should be tried again. */
-  private async send(edit: Edit): Promise<Edit['refusal']> {
-    try {
-      const conflicts = await this.api.save(this.store.actor.company_id, edit.key, edit.change);
-      for (const conflict of realConflicts(edit, conflicts))
-        this.store.announce({ type: 'conflict', conflict });
-      return undefined;
-    } catch (error) {
-      if (!(error instanceof ApiFailure)) throw error;
-      const { status, code, message } = error;
-      const final = status >= 400 && status < 500 && ![401, 408, 429].includes(status);
-      if (final || (code === 'server_error' && ++this.serverErrors >= MOST_SERVER_ERRORS))
-        return { code, message };
+function failureOf(work: Promise<void>): Promise<ApiFailure | undefined> {
+  return work.then(
+    () => undefined,
+    (error: unknown) => {
+      if (error instanceof ApiFailure) return error;
       throw error;
-    }
-  }
-
-  private async pull(scope: Scope): Promise<void> {
-    const { store } = this;
-    const { projectId } = scope;
-    const settled = store.queue.edits.filter(
-      (edit) => edit.state === 'sent' && edit.project_id === projectId,
-    );
-    let changed = true;
-    try {
-      changed = await scope.pull(
-        (since) => this.api.list(store.actor.company_id, projectId, since),
-        () => store.notify(),
-      );
-    } catch (error) {
-      if (!(error instanceof ApiFailure) || error.code !== 'not_found') throw error;
-      // A project made a moment ago is still in the queue.
-      if (projectId && store.table('projects').get(projectId)?.rev === 0) return;
-      await scope.forget();
-      if (!projectId) this.store.announce({ type: 'access-lost' });
-    }
-
-    if (this.stopped) return;
-    // The pause lets the screen paint before the cache is written.
-    const saved = new Promise((resume) => setTimeout(resume)).then(() => scope.save());
-    store.queue.remove(
-      settled.map(({ key }) => key),
-      saved,
-    );
-    if (changed || settled.length > 0) store.rebuild();
-    await saved.catch(() => this.store.announce({ type: 'storage-failed' }));
-  }
+    },
+  );
 }

@@ -8,12 +8,13 @@ import { type AnyRow, entityOf, type Resource, type Row, type RowInput } from '@
 import type { RowWrite } from '@cbq/domain/sync';
 import { parseOrRefuse } from '@cbq/domain/validation';
 
-import type { Api, Change } from '../core/api';
+import { type Api, ApiFailure, type Change } from '../core/api';
 import type { Shelf } from '../core/shelf';
 import type { Edit } from './editQueue';
 import { BoqHistory } from './history';
 import { LocalStore, type StoreOptions } from './localStore';
 import { Overlay } from './overlay';
+import { stepsOf } from './steps';
 import { SyncLoop } from './syncLoop';
 
 /** One user's work in one company. Every edit, online or not, goes through here, and may throw a `Refusal`. */
@@ -56,7 +57,7 @@ export class Workspace {
   update<R extends Resource>(resource: R, row: Row<R>, fields: Partial<RowInput<R>>): void {
     const values = changedFields(row, parseOrRefuse(entityOf(resource).patch, fields));
     if (Object.keys(values).length > 0)
-      this.write([{ method: 'patch', resource, id: row.id, values, base_rev: row.rev }]);
+      this.commitWrites([{ method: 'patch', resource, id: row.id, values, base_rev: row.rev }], row);
   }
 
   remove(resource: Resource, id: string): void {
@@ -65,44 +66,55 @@ export class Workspace {
 
   /** Several writes as one edit: all or none. Keep to one scope, the company's or the active project's. */
   write(requested: RowWrite[]): void {
-    const [first] = requested;
-    if (!first) return;
-    const seen: Edit['seen'] = {};
-    const writes = requested.map((write): RowWrite => {
-      if (write.method === 'delete') return write;
-      const entity = entityOf(write.resource);
-      if (write.method === 'put') return { ...write, values: parseOrRefuse(entity.input, write.values) };
-      const before = this.rowOf(write.resource, write.id);
-      const values = parseOrRefuse(entity.patch, write.values);
-      if (before) seen[write.id] = valuesFor(before, values);
-      return { base_rev: before?.rev, ...write, values };
-    });
-    this.commit({ type: 'rows', writes }, first, { seen });
+    this.commitWrites(requested);
   }
 
   /** Returns the batch that undoes it. Screens go through `history`, which keeps that batch. */
   editBoq(boqId: string, requested: OperationInput[], origin?: string): Operation[] {
-    const seen: Edit['seen'] = {};
     const operations = parseOrRefuse(operationsSchema, requested).map((operation) => {
       const before = operation.type === 'update' && this.rowOf('boq-nodes', operation.id);
-      if (!before) return operation;
-      seen[operation.id] = valuesFor(before, operation.fields);
-      return { base_rev: before.rev, ...operation };
+      return before ? { base_rev: before.rev, ...operation } : operation;
     });
     return this.commit(
       { type: 'boq', boq_id: boqId, operations },
       { resource: 'boqs', id: boqId },
-      { seen, origin },
+      { origin },
     );
+  }
+
+  /** Sends a refused edit again, as it was or as `fixed`. The server alone decides, as its rows may not be open. */
+  retry(key: string, fixed?: Change): void {
+    const { store } = this;
+    const edit = store.queue.get(key);
+    if (edit?.state !== 'refused') return;
+    store.queue.reopen(edit, fixed ?? edit.change);
+    store.rebuild();
+    this.sendWhenStored();
+  }
+
+  discard(key: string): void {
+    const { store } = this;
+    if (store.queue.get(key)?.state === 'refused') store.queue.remove([key]);
+    store.notify();
+  }
+
+  dismissConflicts(keys: string[]): void {
+    this.store.conflicts.remove(keys);
+    this.store.notify();
   }
 
   /**
    * For what only the server can do. Queued edits go first, and the result is in the store on return.
-   * Without a connection it fails, and nothing waits to be sent.
+   * Without a connection it fails, and nothing waits to be sent. It also fails if one of those edits
+   * is refused, since the server would then act on something other than what the user saw.
    */
   async online<T>(work: (api: Api, key: string) => Promise<T>): Promise<T> {
+    const { queue } = this.store;
+    const ahead = queue.thatAre('waiting');
     await this.sync.run();
     if (this.sync.failure) throw this.sync.failure;
+    const refusal = ahead.map(({ key }) => queue.get(key)?.refusal).find(Boolean);
+    if (refusal) throw new ApiFailure(409, refusal.code, refusal.message);
     const result = await work(this.api, this.newId());
     await this.sync.run();
     return result;
@@ -112,10 +124,24 @@ export class Workspace {
     return this.store.tables[resource]?.get(id);
   }
 
+  private commitWrites(requested: RowWrite[], opened?: AnyRow): void {
+    const [first] = requested;
+    if (!first) return;
+    const writes = requested.map((write): RowWrite => {
+      if (write.method === 'delete') return write;
+      const entity = entityOf(write.resource);
+      if (write.method === 'put') return { ...write, values: parseOrRefuse(entity.input, write.values) };
+      const values = parseOrRefuse(entity.patch, write.values);
+      return { base_rev: this.rowOf(write.resource, write.id)?.rev, ...write, values };
+    });
+    this.commit({ type: 'rows', writes }, first, { opened });
+  }
+
+  /** `opened` is the row as a form showed it, which the store may have moved on from. */
   private commit(
     change: Change,
     subject: { resource: Resource; id: string },
-    notes: Pick<Edit, 'seen' | 'origin'>,
+    { origin, opened }: { origin?: string; opened?: AnyRow },
   ): Operation[] {
     const { store } = this;
     const entity = entityOf(subject.resource);
@@ -124,11 +150,24 @@ export class Workspace {
     const row = overlay.read(subject.resource).get(subject.id) ?? this.rowOf(subject.resource, subject.id);
     const project_id = entity.scope === 'project' ? (row?.project_id ?? null) : null;
 
+    const seen: Edit['seen'] = {};
+    const names: Edit['names'] = {};
+    for (const { action, resource, id, values } of stepsOf(change)) {
+      const before = opened ?? this.rowOf(resource, id);
+      if (!before) continue;
+      names[id] = entityOf(resource).label(before);
+      if (action === 'change') seen[id] = { ...seen[id], ...valuesFor(before, values) };
+    }
+
     store.tables = overlay.tables;
-    store.queue.add({ ...notes, key: this.newId(), project_id, change, label: row ? entity.label(row) : '' });
+    const label = row ? entity.label(row) : '';
+    store.queue.add({ key: this.newId(), project_id, change, label, seen, names, origin });
     store.notify();
-    // Saved before it is sent, so that a restart in between cannot lose track of it.
-    void store.queue.stored().then(() => this.sync.run());
+    this.sendWhenStored();
     return undo;
+  }
+
+  private sendWhenStored(): void {
+    void this.store.queue.stored().then(() => this.sync.run());
   }
 }

@@ -37,6 +37,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('user_id', 'text', required)
     .addColumn('key', 'text', required)
     .addColumn('fingerprint', 'text', required)
+    .addColumn('status', 'integer', required)
     .addColumn('answer', 'text', required)
     .addColumn('created_at', 'text', required)
     .addPrimaryKeyConstraint('write_receipts_key', ['user_id', 'key'])

@@ -1,0 +1,34 @@
+import { type EditCall, isRefusal } from '@cbq/domain/sync';
+import type { FastifyRequest } from 'fastify';
+
+interface Answer {
+  status: number;
+  body: unknown;
+}
+
+/**
+ * Spares a long queue one round trip an edit. Each call passes through its own route, with its own
+ * checks, transaction and receipt. The answers end at the first call that must be tried again.
+ */
+export async function replay(request: FastifyRequest, prefix: string, calls: EditCall[]): Promise<Answer[]> {
+  const { authorization, 'accept-language': language = '*' } = request.headers;
+  const answers: Answer[] = [];
+  for (const { method, path, key, body } of calls) {
+    const response = await request.server.inject({
+      method,
+      url: prefix + path,
+      payload: body,
+      remoteAddress: request.ip,
+      headers: {
+        authorization,
+        'accept-language': language,
+        'content-type': 'application/json',
+        'idempotency-key': key,
+      },
+    });
+    const status = response.statusCode;
+    answers.push({ status, body: response.json() });
+    if (status !== 200 && !isRefusal(status)) break;
+  }
+  return answers;
+}
