@@ -33,6 +33,13 @@ export const ROUTE_ACCESS: Record<string, RouteAccess | RouteAccess[]> = {
     prepare: async ({ mailedCode }) => ({ body: await mailedCode() }),
   },
   'GET /auth/me': { allowed: 'signed in' },
+  // Each of its calls passes through a route of this matrix, as the same caller.
+  'POST /replay': {
+    allowed: 'signed in',
+    prepare: ({ company }) => ({
+      body: { calls: [{ method: 'POST', path: `/companies/${company}/writes`, key: 'empty', body: '{}' }] },
+    }),
+  },
   'POST /auth/sign-out': { allowed: 'signed in' },
   'POST /companies': {
     allowed: 'signed in',
