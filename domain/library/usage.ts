@@ -74,14 +74,18 @@ export interface SourcedPrice {
   project?: string;
 }
 
-/** The price last used, else the library's, whichever is not `current`. A price for another unit is no price. */
+/**
+ * The price to offer a line that has `current`: the last used, or once it has that, the library's again.
+ * A price for another unit is no price.
+ */
 export function otherPrice(item: LibraryItem, usage: LibraryUsage, current = '0'): SourcedPrice | undefined {
-  const last = usage[item.id]?.last;
-  const known: SourcedPrice[] = [
-    ...(last && unifyUnit(last.unit) === unifyUnit(item.unit) ? [last] : []),
-    ...(item.default_price ? [{ unit_price: item.default_price, date: item.price_date }] : []),
-  ];
-  return known.find(({ unit_price }) => toCents(unit_price) !== toCents(current));
+  const used = usage[item.id]?.last;
+  const listed = item.default_price ? { unit_price: item.default_price, date: item.price_date } : undefined;
+  const last =
+    used && used.unit_price !== item.default_price && unifyUnit(used.unit) === unifyUnit(item.unit)
+      ? used
+      : undefined;
+  return [last, listed].find((price) => price && toCents(price.unit_price) !== toCents(current)) ?? last;
 }
 
 /** The library items of a bill's latest edit, which the server's counts may not have yet. */

@@ -19,7 +19,10 @@ const MUCH_USED = 1200;
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 const inOrder = (a: Ranked<Searchable>, b: Ranked<Searchable>): number =>
-  b.points - a.points || compare(a.item.code, b.item.code) || compare(a.item.id, b.item.id);
+  b.points - a.points ||
+  compare(a.item.code, b.item.code) ||
+  compare(a.item.short_text, b.item.short_text) ||
+  compare(a.item.id, b.item.id);
 
 /** The best of the scored items, without sorting them all, and how many pass the filter. */
 export function rank<T extends Searchable>(
@@ -42,7 +45,8 @@ export function rank<T extends Searchable>(
     if (points + mostAdded < toBeat) continue;
     // Items found by their code stay in the order of their codes.
     if (points < START_OF_CODE) {
-      points += ((SHORT_TITLE * 8) / (8 + (titleLengths[slot] as number))) | 0;
+      // With nothing typed there is no match for a short title to sharpen.
+      if (points > 0) points += ((SHORT_TITLE * 8) / (8 + (titleLengths[slot] as number))) | 0;
       if (points + mostForUse < toBeat) continue;
       const used = uses ? uses(item.id) : 0;
       if (used > 0) points += Math.round((MUCH_USED * used) / (used + 2));

@@ -50,9 +50,14 @@ export function QuantityPad({ measured, onNext }: { measured: Measured; onNext: 
         <AppText variant="small" bold numberOfLines={2} style={layout.fill}>
           {title}
         </AppText>
-        <AppText testID="line-amount" figure variant="title" tone="primary">
-          {format.euro(measured.amount)}
-        </AppText>
+        <View>
+          {!!pad.computed && (
+            <AppText figure variant="small">{`= ${format.quantity(pad.computed)} ${measured.unit}`}</AppText>
+          )}
+          <AppText testID="line-amount" figure variant="title" tone="primary">
+            {format.euro(measured.amount)}
+          </AppText>
+        </View>
       </View>
       <View style={[layout.row, styles.fields]}>
         <TextBox

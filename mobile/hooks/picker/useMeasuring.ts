@@ -32,8 +32,7 @@ export interface Measured {
   title: string;
   unit: string;
   quantity: TypedFigure;
-  /** A set has neither a line nor a price of its own. */
-  line?: BasketLine;
+  /** A set has no price of its own. */
   price?: TypedFigure;
   amount: Cents;
   /** What the line before has, where the units agree. */
@@ -91,7 +90,6 @@ export function useMeasuring(basket: BasketState): Measuring {
     }
     return {
       ...common,
-      line,
       source: library_item_id,
       title: short_text,
       quantity: { text: line.typed, onType: (typed) => revise(() => ({ typed })) },

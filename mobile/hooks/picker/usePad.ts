@@ -1,3 +1,4 @@
+import type { Decimal } from '@cbq/domain/decimal';
 import {
   type NumberReading,
   type QuantityReading,
@@ -17,6 +18,8 @@ export interface Pad {
   field: PadField;
   /** The figure that cannot be read, once that is worth saying. */
   unread?: { field: PadField; reading: QuantityReading | NumberReading };
+  /** The result, where the quantity is a formula. */
+  computed?: Decimal;
   enter: (field: PadField) => void;
   type: (field: PadField, text: string) => void;
   press: (key: string) => void;
@@ -37,8 +40,9 @@ export function usePad(measured: Measured, onNext: () => void): Pad {
     confirmed: measured.quantity.text !== '',
   });
   const text = measured[field]?.text ?? '';
+  const quantity = readTypedQuantity(measured.quantity.text, language);
   const unread = [
-    { field: 'quantity', reading: readTypedQuantity(measured.quantity.text, language) } as const,
+    { field: 'quantity', reading: quantity } as const,
     { field: 'price', reading: readTypedNumber(measured.price?.text ?? '', language) } as const,
   ].find(({ reading }) => reading.kind === 'invalid' || reading.kind === 'ambiguous');
 
@@ -49,6 +53,7 @@ export function usePad(measured: Measured, onNext: () => void): Pad {
   return {
     field,
     unread: unread && (confirmed || !isUnfinished(measured[unread.field]?.text ?? '')) ? unread : undefined,
+    computed: quantity.kind === 'formula' ? quantity.value : undefined,
     enter: (entered) => entered !== field && setState({ field: entered, untouched: true, confirmed }),
     type,
     press: useStableCallback((key: string) =>
