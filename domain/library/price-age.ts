@@ -1,16 +1,17 @@
-import dayjs from 'dayjs';
-
-import { type Day, today } from '../days';
+import type { Day } from '../days';
 
 export interface PriceAge {
   unit: 'days' | 'months' | 'years';
   count: number;
 }
 
+const DAY_MS = 86_400_000;
+const MONTH_DAYS = 30.4;
+
 /** How old a price is, in the largest whole unit. */
-export function priceAge(priced: Day, now: Day = today()): PriceAge {
-  const months = dayjs(now).diff(priced, 'month');
+export function priceAge(priced: Day, now: Day): PriceAge {
+  const days = Math.max(0, (Date.parse(now) - Date.parse(priced)) / DAY_MS);
+  const months = Math.floor(days / MONTH_DAYS);
   if (months >= 12) return { unit: 'years', count: Math.floor(months / 12) };
-  if (months >= 1) return { unit: 'months', count: months };
-  return { unit: 'days', count: Math.max(0, dayjs(now).diff(priced, 'day')) };
+  return months >= 1 ? { unit: 'months', count: months } : { unit: 'days', count: days };
 }

@@ -5,6 +5,8 @@ import type { LocalStore } from './store/localStore';
 
 /** Indexing stops this often, so that the screen can paint and take keys. */
 const SLICE_MS = 12;
+/** Up to this many new items are taken in without a word, so that an edit moves nothing on screen. */
+const FEW_ITEMS = 200;
 
 /** Keeps a search index in step with the store's library, a slice at a time. */
 export class LibrarySearch {
@@ -23,6 +25,7 @@ export class LibrarySearch {
   private follow(): void {
     const items = this.store.table('library-items');
     if (items === this.items) return;
+    const quiet = this.state.progress === 1 && items.size - (this.items?.size ?? 0) <= FEW_ITEMS;
     this.items = items;
     clearTimeout(this.timer);
     const steps = this.index.sync(items);
@@ -32,7 +35,7 @@ export class LibrarySearch {
       while (!step.done && Date.now() < until) step = steps.next();
       const progress = step.done ? 1 : Math.min(Math.floor(step.value * 10) / 10, 0.9);
       if (!step.done) this.timer = setTimeout(work);
-      if (!step.done && progress === this.state.progress) return;
+      if (!step.done && (quiet || progress === this.state.progress)) return;
       this.state = { progress };
       this.store.notify();
     };

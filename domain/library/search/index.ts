@@ -1,5 +1,5 @@
 import { highlighter, type Matcher } from './highlight';
-import { parseQuery, type Reach } from './query';
+import { type Clause, parseQuery, type Reach } from './query';
 import { rank, type SearchOptions } from './ranking';
 import { scoreClauses, withCodes } from './scoring';
 import { type Searchable, TextIndex } from './text-index';
@@ -8,7 +8,8 @@ export type { Matcher, Searchable, SearchOptions };
 
 export interface SearchResult<T> {
   items: T[];
-  total: number;
+  /** The limit left some out. */
+  more: boolean;
   /** False when no item has every word, and `items` are the nearest. */
   complete: boolean;
 }
@@ -25,8 +26,8 @@ const sameTexts = (a: Searchable, b: Searchable): boolean =>
 export class LibraryIndex<T extends Searchable> {
   private index = new TextIndex<T>();
   private latestSync = 0;
-  /** How far the last search reached, so that its results are highlighted in the same way. */
-  private lastSearch?: { query: string; reach: Reach };
+  /** How the last search read its query, so that its results are highlighted in the same way. */
+  private lastSearch?: { query: string; clauses: Clause[] };
 
   /**
    * Brings the index in line with `items`, yielding its progress (0..1) after each small slice of work.
@@ -63,20 +64,20 @@ export class LibraryIndex<T extends Searchable> {
   search(query: string, options: SearchOptions<T> = {}): SearchResult<T> {
     const { index } = this;
     const attempt = (reach: Reach): SearchResult<T> => {
-      this.lastSearch = { query, reach };
       const clauses = parseQuery(query, reach, index.vocabulary);
+      this.lastSearch = { query, clauses };
       const scores = scoreClauses(index, clauses, reach === 'nearest' ? 'any' : 'all');
       if (clauses.length === 0) scores.slots = [...index.slots.values()];
       return { ...rank(index, withCodes(index, query, scores), options), complete: reach !== 'nearest' };
     };
     const strict = attempt('strict');
-    return strict.total > 0 || query.trim() === '' ? strict : attempt('nearest');
+    return strict.items.length > 0 || query.trim() === '' ? strict : attempt('nearest');
   }
 
   /** Finds in any text the ranges that the query matches, for highlighting. */
   matcher(query: string): Matcher {
-    if (this.lastSearch?.query !== query) this.search(query, { limit: 0 });
-    return highlighter(parseQuery(query, this.lastSearch?.reach ?? 'strict', this.index.vocabulary));
+    if (this.lastSearch?.query !== query) this.search(query, { limit: 1 });
+    return highlighter(this.lastSearch?.clauses ?? []);
   }
 
   /** Swaps in the slot's newer row, or empties the slot when its texts changed. Returns the work. */

@@ -25,7 +25,7 @@ function followedBy(starts: number[], places: number[], offset: number): number[
 }
 
 /** Lists of the places where the steps occur side by side. Each place is that of the rarest step. */
-export function placesOf(steps: Term[][], field: Field): number[][] {
+function sideBySide(steps: Term[][], field: Field): number[][] {
   const [rarest, ...others] = steps
     .map((terms, offset) => ({ terms, offset, count: occurrences(terms) }))
     .sort((a, b) => a.count - b.count);
@@ -35,5 +35,18 @@ export function placesOf(steps: Term[][], field: Field): number[][] {
     lists = lists
       .flatMap((starts) => terms.map((term) => followedBy(starts, term[field], offset - rarest.offset)))
       .filter((starts) => starts.length > 0);
+  return lists;
+}
+
+// Steps are made anew when the texts change, so their places can be kept as long as they are.
+const known = {
+  inTitles: new WeakMap<Term[][], number[][]>(),
+  inDescriptions: new WeakMap<Term[][], number[][]>(),
+};
+
+export function placesOf(steps: Term[][], field: Field): number[][] {
+  if (steps.length === 1) return (steps[0] ?? []).map((term) => term[field]);
+  const lists = known[field].get(steps) ?? sideBySide(steps, field);
+  known[field].set(steps, lists);
   return lists;
 }

@@ -94,13 +94,17 @@ function clausesOf(parts: Part[], reach: Reach, vocabulary: Vocabulary): Clause[
     if (isMeasure) {
       const unfinished = reach === 'nearest' && at === parts.length - 1;
       const guide = unfinished ? unfinishedMeasure(atoms, vocabulary) : [];
-      return [{ typed, readings: [...measureReadings(atoms, vocabulary), ...guide] }];
+      const exact = vocabulary.remembered(`measure ${word}`, () => measureReadings(atoms, vocabulary));
+      return [{ typed, readings: [...exact, ...guide] }];
     }
     if (hasSubject && SMALL_WORDS.has(word)) return [];
-    const readings = [...ownReadings(part, together.length > 0, reach, vocabulary), ...together];
+    const isKnown = together.length > 0;
+    const own = vocabulary.remembered(`${reach} ${isKnown} ${word} ${part.letters}`, () =>
+      ownReadings(part, isKnown, reach, vocabulary),
+    );
+    const readings = [...own, ...together];
     const isExplained =
-      together.length > 0 ||
-      readings.some(({ steps, quality }) => steps.length === 1 && quality >= QUALITY.inside);
+      isKnown || readings.some(({ steps, quality }) => steps.length === 1 && quality >= QUALITY.inside);
     const halves = isExplained ? undefined : unglued(word, vocabulary);
     if (!halves) return [{ typed, readings }];
     return halves

@@ -26,7 +26,7 @@ export class TextIndex<T extends Searchable> {
   /** Returns the work that it took, in about the time of one character. */
   add(item: T): number {
     const slot = this.items.length;
-
+    this.vocabulary.forget();
     const known = this.stretches.size;
     this.items.push(item);
     this.slots.set(item.id, slot);
@@ -45,6 +45,7 @@ export class TextIndex<T extends Searchable> {
     if (!item) return 0;
     this.items[slot] = undefined;
     this.slots.delete(item.id);
+    this.vocabulary.forget();
 
     const text = `${item.short_text} ${item.description}`;
     for (const stretch of text.split(' ')) for (const term of this.termsOf(stretch)) term.count--;

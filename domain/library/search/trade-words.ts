@@ -74,7 +74,10 @@ export function tradeNames(
     .filter(({ name }) =>
       name.every((word, at) => at === 0 || forms(words[at]).some(({ text }) => text === word)),
     )
-    .map((entry) => ({ length: entry.name.length, readings: entryReadings(entry, vocabulary) }));
+    .map((entry) => ({
+      length: entry.name.length,
+      readings: vocabulary.remembered(entry, () => entryReadings(entry, vocabulary)),
+    }));
 }
 
 /** What a trade word means when it is half typed or mistyped. */

@@ -22,6 +22,7 @@ export function letterBits(word: string): number {
 export const occurrences = (terms: Term[]): number => terms.reduce((sum, term) => sum + term.count, 0);
 
 const SHELF_LETTERS = 3;
+const ANSWERS_KEPT = 2000;
 
 /** The distinct atoms of some texts. Shelves by first letters stand in for sorting, so adding stays cheap. */
 export class Vocabulary {
@@ -29,6 +30,18 @@ export class Vocabulary {
   readonly words: Term[] = [];
   private readonly terms = new Map<string, Term>();
   private readonly shelves = new Map<string, Term[]>();
+  private readonly answers = new Map<unknown, unknown>();
+
+  /** Each keystroke reads the earlier words again, so their readings are kept until the texts change. */
+  remembered<T>(question: unknown, answer: () => T): T {
+    if (this.answers.size > ANSWERS_KEPT) this.forget();
+    if (!this.answers.has(question)) this.answers.set(question, answer());
+    return this.answers.get(question) as T;
+  }
+
+  forget(): void {
+    if (this.answers.size > 0) this.answers.clear();
+  }
 
   intern(text: string): Term {
     const known = this.terms.get(text);

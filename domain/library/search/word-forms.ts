@@ -76,8 +76,10 @@ export const isEnding = (tail: string): boolean => ENDING_SET.has(tail);
 /** The word in every case and number. */
 export function inflections(word: string, vocabulary: Vocabulary): Term[] {
   if (word.length < 3) return vocabulary.exactly(word);
-  const stems = stemsOf(word);
-  return termsOn([...stems, ...changedStems(stems)], ENDING_SET, vocabulary);
+  return vocabulary.remembered(`forms of ${word}`, () => {
+    const stems = stemsOf(word);
+    return termsOn([...stems, ...changedStems(stems)], ENDING_SET, vocabulary);
+  });
 }
 
 /** Other words of the same root: žbuka for žbukanje, keramičke for keramika. */

@@ -1,4 +1,3 @@
-import { priceAge } from '@cbq/domain/library/price-age';
 import type { Preview } from '@cbq/domain/library/search/preview';
 import type { Reason } from '@cbq/domain/library/usage';
 import type { LibraryItem } from '@cbq/domain/models';
@@ -6,15 +5,15 @@ import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormat } from '@/hooks/core/useFormat';
-import { layout, space, TOUCH_SIZE } from '@/styles/theme';
+import { useStableCallback } from '@/hooks/core/useStableCallback';
+import { space, TOUCH_SIZE } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../ui/AppText';
-import { Pill } from '../ui/Pill';
 import { FullText } from './FullText';
 import { MarkedText } from './MarkedText';
+import { ResultFacts } from './ResultFacts';
 import { ResultFrame } from './ResultFrame';
 
 interface ResultRowProps {
@@ -29,6 +28,25 @@ interface ResultRowProps {
   onPick?: (item: LibraryItem) => void;
 }
 
+// Apart and memoised, as a keystroke changes every row's text and seldom anything else in it.
+const Expander = memo(function Expander({
+  open,
+  onPress,
+}: {
+  open: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={open ? 'expand-less' : 'expand-more'}
+      label={t('picker.fullText')}
+      aria-expanded={open}
+      onPress={onPress}
+    />
+  );
+});
+
 export const ResultRow = memo(function ResultRow({
   item,
   preview,
@@ -38,14 +56,10 @@ export const ResultRow = memo(function ResultRow({
   outlined,
   onPick,
 }: ResultRowProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
   // Lists reuse a row for other items.
   const [openId, setOpenId] = useState<string>();
   const open = openId === item.id;
-  const toggle = (): void => setOpenId(open ? undefined : item.id);
-  const price = item.default_price === null ? t('picker.noPrice') : format.euro(item.default_price);
-  const age = item.price_date && priceAge(item.price_date);
+  const toggle = useStableCallback(() => setOpenId(open ? undefined : item.id));
 
   return (
     <ResultFrame outlined={outlined}>
@@ -57,30 +71,14 @@ export const ResultRow = memo(function ResultRow({
               <MarkedText spans={preview.detail} />
             </AppText>
           )}
-          <View style={[layout.wrap, styles.facts]}>
-            <AppText variant="small" bold tone="primary">
-              {[price, item.unit].filter(Boolean).join(' / ')}
-            </AppText>
-            {!!age && (
-              <AppText variant="caption" tone={age.unit === 'years' ? 'warning' : 'neutral'}>
-                {age.count > 0 ? t(`picker.${age.unit}Old`, { count: age.count }) : t('picker.pricedToday')}
-              </AppText>
-            )}
-            {inBasket ? (
-              <Pill tone="success" label={t('picker.inBasket')} />
-            ) : alreadyAt ? (
-              <Pill tone="warning" label={t('picker.alreadyAt', { number: alreadyAt })} />
-            ) : (
-              !!reason && <Pill tone="primary" label={t(`picker.reason_${reason}`)} />
-            )}
-          </View>
+          <ResultFacts
+            price={item.default_price}
+            priced={item.price_date}
+            unit={item.unit}
+            {...{ alreadyAt, inBasket, reason }}
+          />
         </Tappable>
-        <IconButton
-          icon={open ? 'expand-less' : 'expand-more'}
-          label={t('picker.fullText')}
-          aria-expanded={open}
-          onPress={toggle}
-        />
+        <Expander open={open} onPress={toggle} />
       </View>
       {open && <FullText item={item} />}
     </ResultFrame>
@@ -90,6 +88,4 @@ export const ResultRow = memo(function ResultRow({
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   main: { flex: 1, minHeight: TOUCH_SIZE, gap: 2, paddingVertical: space.sm, paddingLeft: space.md },
-  // As high as a pill, so that one appearing moves no row.
-  facts: { minHeight: 22, rowGap: 0 },
 });

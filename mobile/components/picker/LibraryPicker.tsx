@@ -10,6 +10,7 @@ import { useBasket } from '@/hooks/picker/useBasket';
 import { layout, palette } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
+import { NoticeHost } from '../ui/NoticeHost';
 import { PickerBody } from './PickerBody';
 import { TargetBar } from './TargetBar';
 
@@ -56,6 +57,8 @@ export function LibraryPicker({ boqId, target, onClose, onInserted }: LibraryPic
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <View style={[layout.fill, { paddingTop: top, paddingBottom: bottom }]}>{content}</View>
       </KeyboardAvoidingView>
+      {/* The app's own notices would be hidden under this screen. */}
+      <NoticeHost />
     </Modal>
   );
 }

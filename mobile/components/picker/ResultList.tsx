@@ -79,9 +79,7 @@ export function ResultList({ picker, basket }: { picker: Picker; basket: BasketS
           onPick={picker.pick}
         />
       ))}
-      {offers.total > offers.items.length && (
-        <PushButton variant="tinted" label={t('picker.showMore')} onPress={offers.showMore} />
-      )}
+      {offers.more && <PushButton variant="tinted" label={t('picker.showMore')} onPress={offers.showMore} />}
     </ScrollView>
   );
 }

@@ -22,7 +22,7 @@ export interface LibraryResults {
   items: LibraryItem[];
   previews: Preview[];
   sets: LibrarySet[];
-  total: number;
+  more: boolean;
   /** False when no item has every word, and these are the nearest. */
   complete: boolean;
   /** Below 1 while the library is being indexed. */
@@ -43,19 +43,19 @@ export function useLibraryResults(
   const allSets = useTable('library-sets');
   const favourites = useFavourites().ids;
   const usage = useUsage();
+  const uses = useMemo(() => new Map(Object.entries(usage).map(([id, { count }]) => [id, count])), [usage]);
   const [more, setMore] = useState({ query, limit: page });
   const limit = more.query === query ? more.limit : page;
 
   const found = useMemo(() => {
     const passes = itemTest(filter ?? {}, favourites);
-    const uses = (id: string): number => usage[id]?.count ?? 0;
     const result = search.index.search(query, { limit, filter: passes, uses });
     const leading = [...(first?.keys() ?? [])].flatMap((id) => library.get(id) ?? []).filter(passes);
     const items = [...leading, ...result.items.filter(({ id }) => !first?.has(id))].slice(0, limit);
     const match = search.index.matcher(query);
     const previews = inChunks(items, COMPARED_TOGETHER).flatMap((chunk) => previewResults(chunk, match));
     return { ...result, ...state, items, previews };
-  }, [search, state, library, query, limit, filter, favourites, usage, first]);
+  }, [search, state, library, query, limit, filter, favourites, uses, first]);
 
   const findSets = useMemo(() => setSearch(allSets.values()), [allSets]);
   const sets = useMemo(() => {
@@ -65,7 +65,7 @@ export function useLibraryResults(
   }, [findSets, filter, query]);
 
   const showMore = (): void => {
-    if (found.total > limit) setMore({ query, limit: limit + COMPARED_TOGETHER });
+    if (found.more) setMore({ query, limit: limit + COMPARED_TOGETHER });
   };
   return { ...found, sets, showMore };
 }
