@@ -33,7 +33,7 @@ test('rows saved as a set come back as ordinary lines at another quantity', asyn
     { ...rowOf(formwork, '20', '20'), parent_id },
   ]);
   await openApp(page, server, admin, boqPath(boq));
-  await page.getByRole('button', { name: /^Actions for.*Zid|^More actions.*Zid/ }).click();
+  await page.getByRole('button', { name: /^Actions for.*Zid/ }).click();
   await button(page, 'Save as a set').click();
   await textbox(page, 'Name').fill('AB zid 20 cm');
   await textbox(page, 'Base quantity').fill('10');

@@ -44,7 +44,7 @@ export function PickerBody({ boqId, basket, ...ends }: PickerBodyProps): ReactNo
           value={picker.query}
           onChangeText={picker.type}
           onFocus={() => picker.review(false)}
-          onKeyPress={({ nativeEvent }) => picker.pressKey(nativeEvent.key)}
+          onKeyPress={(event) => picker.pressKey(event.nativeEvent.key) && event.preventDefault()}
           onSubmitEditing={picker.pressEnter}
         />
         <IconButton

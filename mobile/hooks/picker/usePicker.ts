@@ -20,7 +20,8 @@ export interface Picker extends Measuring {
   type: (query: string) => void;
   setFilter: (filter: LibraryFilter | undefined) => void;
   review: (shown: boolean) => void;
-  pressKey: (key: string) => void;
+  /** Says whether the key was for the list, and not for the search's text. */
+  pressKey: (key: string) => boolean;
   pressEnter: () => void;
   /** Ends the quantity, and selects the search's text for the next item. */
   next: () => void;
@@ -70,6 +71,7 @@ export function usePicker(
       if (step) setCursor(Math.max(0, Math.min(listed.length - 1, cursor + step)));
       if (step && cursor + step >= listed.length - 1) offers.showMore();
       if (key === 'Escape' && wide) onClose();
+      return !!step;
     },
     pressEnter() {
       if (pointedAt) return 'lines' in pointedAt ? measuring.pickSet(pointedAt) : measuring.pick(pointedAt);
