@@ -12,6 +12,7 @@ import { IconButton } from '../buttons/IconButton';
 import { DocumentsGroup } from '../documents/DocumentsGroup';
 import { bind, TextField } from '../form/fields';
 import { FormScreen } from '../form/FormScreen';
+import { KpdField } from '../invoices/KpdField';
 import { Group } from '../layout/Group';
 import { Screen } from '../layout/Screen';
 import { SaveToLibrarySheet } from '../library/SaveToLibrarySheet';
@@ -58,7 +59,7 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
       {summary}
       <TextField control={control} name="short_text" label={t('common.shortText')} />
       <TextField control={control} name="description" label={t('common.description')} multiline />
-      <TextField control={control} name="classification_code" label={t('common.kpd')} />
+      <KpdField control={control} name="classification_code" label={t('common.kpd')} />
       <RichTextField control={control} name="spec" label={t('detail.spec')} />
       {documents}
     </FormScreen>

@@ -4,6 +4,7 @@ import { layout } from '@/styles/theme';
 import { useRowForm } from '@/hooks/core/useRowForm';
 import { DeleteButton } from '../form/DeleteButton';
 import { FormScreen } from '../form/FormScreen';
+import { KpdField } from '../invoices/KpdField';
 import { TextField, DecimalField, UnitField, CheckField } from '../form/fields';
 import type { ReactNode } from 'react';
 import type { LibraryItem } from '@cbq/domain/models';
@@ -41,7 +42,7 @@ export function LibraryItemForm({ row }: { row?: LibraryItem }): ReactNode {
       <TextField control={control} name="category" label={t('library.category')} />
       <View style={layout.columns}>
         <TextField control={control} name="code" label={t('common.code')} style={layout.fill} />
-        <TextField control={control} name="classification_code" label={t('common.kpd')} style={layout.fill} />
+        <KpdField control={control} name="classification_code" label={t('common.kpd')} style={layout.fill} />
       </View>
       <CheckField control={control} name="archived" label={t('library.archived')} />
     </FormScreen>

@@ -11,6 +11,7 @@ import { layout } from '@/styles/theme';
 
 import { ChoiceField, DayField, SelectField, TextField } from '../form/fields';
 import { FormScreen } from '../form/FormScreen';
+import { KpdField } from '../invoices/KpdField';
 
 export function ProjectForm({ project }: { project?: Project }): ReactNode {
   const { t } = useTranslation();
@@ -68,7 +69,7 @@ export function ProjectForm({ project }: { project?: Project }): ReactNode {
         <DayField control={control} name="start" label={t('projects.start')} style={layout.fill} />
         <DayField control={control} name="end" label={t('projects.end')} style={layout.fill} />
       </View>
-      <TextField
+      <KpdField
         control={control}
         name="classification_code"
         label={t('projects.defaultKpd')}
