@@ -1,4 +1,5 @@
 import { canRead } from '@cbq/domain/access';
+import { checkNoIssuedInvoices } from '@cbq/domain/invoices/project-deletion';
 import { router, Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { MenuButton } from '@/components/dialogs/ActionMenu';
 import { Screen } from '@/components/layout/Screen';
 import { TabStrip } from '@/components/layout/TabStrip';
+import { attempt } from '@/hooks/core/attempt';
 import { useDeleteRow } from '@/hooks/core/useDeleteRow';
-import { useActor, useCanWrite, useProjectId, useRow } from '@/hooks/core/useStore';
+import { useActor, useCanWrite, useProjectId, useRow, useRows } from '@/hooks/core/useStore';
 import { palette } from '@/styles/theme';
 import { restartAt } from '@/utils/navigation';
 
@@ -28,6 +30,7 @@ export default function ProjectHome(): ReactNode {
   const client = useRow('partners', project?.client_id);
   const editable = useCanWrite('projects');
   const deleteProject = useDeleteRow('projects');
+  const invoices = useRows('invoices');
   if (!project) return <Screen title="" state="missing" />;
 
   const tabs = TABS.filter(({ resource }) => canRead(actor, resource)).map((tab) => ({
@@ -35,6 +38,7 @@ export default function ProjectHome(): ReactNode {
     label: t(`projects.tab_${tab.name}`),
   }));
   const remove = async (): Promise<void> => {
+    if (!attempt(() => checkNoIssuedInvoices(project, invoices))) return;
     if (await deleteProject(project, t('projects.deleteMessage'))) restartAt('/');
   };
   const menu = editable && (
