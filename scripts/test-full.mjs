@@ -7,6 +7,7 @@ import { findChromium, findProgram } from './programs.mjs';
 
 const stdio = 'inherit';
 const shared = existsSync(join(root, '../shared/samples'));
+const saxon = process.env.SAXON_JAR || '/usr/share/java/Saxon-HE.jar';
 
 const STAGES = {
   postgres: {
@@ -29,6 +30,8 @@ const STAGES = {
       'LibreOffice (soffice)': findProgram('soffice'),
       xmllint: findProgram('xmllint'),
       java: findProgram('java'),
+      'Saxon-HE (libsaxonhe-java, or SAXON_JAR)': existsSync(saxon),
+      'the folder ../shared/einvoice': existsSync(join(root, '../shared/einvoice/validate')),
     },
     run: (args) => run('npx', ['vitest', 'run', '--project', 'shared', ...args], { stdio }),
   },
