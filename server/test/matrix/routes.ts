@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { formOf } from '../../sheets/test/files';
+import { INVOICE_ROUTES } from './invoices';
 import { RESOURCE_ACCESS } from './resources';
 import { ADMIN_ONLY, type Call, EVERY_ROLE, IN_PROJECTS, type RouteAccess, type World } from './types';
 
@@ -53,6 +54,8 @@ export const ROUTE_ACCESS: Record<string, RouteAccess | RouteAccess[]> = {
     allowed: IN_PROJECTS,
     prepare: async ({ id }) => ({ shows: await id('partners', { kind: ['client'] }) }),
   },
+
+  ...INVOICE_ROUTES,
 
   // Bills
   'GET /boqs/:id': { allowed: IN_PROJECTS, inProject, prepare: on('boqs') },
