@@ -93,6 +93,7 @@ export const ROW_REASONS = {
   header: { en: 'Column headings', hr: 'Zaglavlje stupaca' },
   column_numbers: { en: 'Column numbers', hr: 'Brojevi stupaca' },
   above_header: { en: 'Title above the header', hr: 'Naslov iznad zaglavlja' },
+  page_heading: { en: 'Heading of a printed page', hr: 'Zaglavlje stranice' },
   subtotal: { en: 'Subtotal or total', hr: 'Međuzbroj ili zbroj' },
   recap: { en: 'Recap', hr: 'Rekapitulacija' },
   footer: { en: 'Text after the last total', hr: 'Tekst iza posljednjeg zbroja' },
@@ -111,6 +112,14 @@ export const ROW_REASONS = {
   amount_without_quantity: {
     en: 'Its amount of {value} is not counted, because it has no unit or quantity.',
     hr: 'Iznos {value} nije uračunat jer redak nema jedinicu mjere ni količinu.',
+  },
+  amount_differs: {
+    en: "The sheet's amount of {value} is not the quantity times the price, which is what counts here.",
+    hr: 'Iznos {value} iz tablice nije umnožak količine i cijene, a ovdje se računa taj umnožak.',
+  },
+  prices_in_kuna: {
+    en: 'The prices are in kuna. They were taken as written, and count as euro.',
+    hr: 'Cijene su u kunama. Preuzete su kako pišu i računaju se kao euri.',
   },
   quantity_rounded: {
     en: 'The quantity {value} was rounded to 3 decimals.',

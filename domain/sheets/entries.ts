@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { isInside, isLetter, sameNumber, stepsAfter } from './item-number';
 import { type Line, wholeText } from './line';
 import { type Block, hasItems } from './nesting';
+import { settleSubheadings } from './subheadings';
 import { borrowedTitle, paragraphs, type Titled, titled } from './titles';
 import { firstLine, isUpperCase, looksLikeTitle, namesNothing, opensConditions } from './wording';
 
@@ -240,6 +241,7 @@ function entryOf(block: Block, leadIn: readonly Line[], neighbourTitle: string):
 
 /** The sheet's entries, and the prose that stands outside all of them. */
 export function entriesOf(root: Block): { children: Entry[]; prose: Line[] } {
+  settleSubheadings(root);
   foldConditions(root);
   return contentOf(root, '');
 }

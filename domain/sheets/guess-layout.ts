@@ -2,9 +2,10 @@ import { isKnownUnit } from '../units';
 import { isFigure, roughValue } from './figures';
 import { type Cell, cellAt, type Sheet, type SheetRow, textOf } from './grid';
 import { type Heading, headingOf, isColumnNumberRow, isHeaderRow } from './headings';
-import { countersOf, fromDate } from './item-number';
+import { countersOf, fromDate, isLetter } from './item-number';
 import { type Columns, type ImportTarget, type Layout, mappedColumns } from './mapping';
 import { markColumnIn } from './marks';
+import { namesKuna } from './wording';
 
 const ROWS_SAMPLED = 1500;
 const COLUMNS_SAMPLED = 40;
@@ -55,10 +56,20 @@ function headingsAt(rows: readonly SheetRow[], at: number): (Heading | undefined
   });
 }
 
-function columnsByHeading(headings: (Heading | undefined)[], rows: readonly SheetRow[]): Columns {
+/** Of two columns with one heading, a sum comes before its parts, and euro before kuna. */
+const rank = (heading: Cell): number =>
+  Number(namesKuna(textOf(heading))) * 2 - Number(/ukupn|total/i.test(textOf(heading)));
+
+function columnsByHeading(
+  headings: (Heading | undefined)[],
+  header: readonly Cell[],
+  rows: readonly SheetRow[],
+): Columns {
   const all = (...wanted: Heading[]): number[] =>
     COLUMNS.filter((column) => wanted.some((heading) => heading === headings[column]));
-  const [price] = [...all('price'), ...all('money')];
+  const ranked = (heading: Heading): number[] =>
+    all(heading).sort((a, b) => rank(header[a]) - rank(header[b]));
+  const [price] = [...ranked('price'), ...ranked('money')];
   const after = (column: number): boolean => column > (price ?? -1);
   const [title] = all('short_text', 'item').filter(
     (column) => headings[column] === 'short_text' || share(rows, column, isWords) > 0.5,
@@ -71,7 +82,7 @@ function columnsByHeading(headings: (Heading | undefined)[], rows: readonly Shee
     short_text: description === undefined ? undefined : title,
     description: description ?? title,
     unit: all('unit')[0],
-    quantity: all('quantity').find((column) => count(rows, column, isFigure) > 0) ?? all('quantity')[0],
+    quantity: ranked('quantity').find((column) => count(rows, column, isFigure) > 0) ?? all('quantity')[0],
     price,
     amount: [...all('amount').filter(after), ...all('money').filter(after), ...all('amount')][0],
   };
@@ -92,7 +103,10 @@ function provenFigures(
   free: readonly number[],
 ): number[] | undefined {
   const named = [columns.quantity, columns.price, columns.amount];
-  if (products(items, named) > 0) return named as number[];
+  const amountsIn = (column: number | undefined): number =>
+    count(items, column, (cell) => Boolean(roughValue(cell)));
+  const ownProofs = products(items, named);
+  if (ownProofs * 2 > amountsIn(columns.amount)) return named as number[];
   const [quantities = [], prices = [], amounts = []] = named.map((column) =>
     [column ?? [], ...free.slice(0, 6)].flat(),
   );
@@ -102,10 +116,11 @@ function provenFigures(
   // A column of ones beside two equal columns proves nothing, so the header's quantity or amount must take part.
   const keepsToHeader = ([quantity, , amount]: number[]): boolean =>
     columns.quantity === undefined || quantity === columns.quantity || amount === columns.amount;
-  return best(triples, (triple) => {
+  const found = best(triples, (triple) => {
     const proofs = new Set(triple).size === 3 && keepsToHeader(triple) ? products(items, triple) : 0;
-    return proofs * 2 >= count(items, triple[2], (cell) => Boolean(roughValue(cell))) ? proofs : 0;
+    return proofs > ownProofs && proofs * 2 >= amountsIn(triple[2]) ? proofs : 0;
   });
+  return found ?? (ownProofs > 0 ? (named as number[]) : undefined);
 }
 
 /** Finds the figures that the header did not name, by their arithmetic or else their order. */
@@ -169,23 +184,24 @@ function findText(columns: Columns, rows: readonly SheetRow[]): void {
         (sum, { cells: { [column]: cell } }) => sum + (isWords(cell) ? Math.min(cell.length, 80) : 0),
         0,
       );
+    // Bills typed by hand put the unit under the text, in the same column.
+    const candidates = [...free(), ...COLUMNS.filter((column) => column === columns.unit && count(rows, column, isUnit))];
     columns.description =
-      best(free(), (column) => length(rows, column) + 10 * length(measured, column)) ?? columns.description;
+      best(candidates, (column) => length(rows, column) + 10 * length(measured, column)) ??
+      columns.description;
   }
 }
 
-/** Columns of numbers before the text. A heading that we do not know may head plain counts, such as a level. */
+/** Columns of numbers before the text. A heading that we do not know may head a level or a standard's clause. */
 function findNumbers(columns: Columns, rows: readonly SheetRow[], header: SheetRow | undefined): void {
   const taken = mappedColumns(columns);
   const unnamed = COLUMNS.slice(0, columns.short_text ?? columns.description ?? 0).filter((column) => {
     if (taken.has(column) || count(rows, column, isItemNumber) === 0) return false;
     const isCount = (cell: Cell): boolean => /^\d+$/.test(textOf(cell));
-    if (
-      columns.number.length > 0 &&
-      cellAt(header ?? { row: 0, cells: [] }, column) &&
-      share(rows, column, isCount) === 1
-    )
-      return false;
+    const isPart = (cell: Cell): boolean => isLetter(countersOf(textOf(cell)));
+    const follows = column > Math.max(...columns.number) && share(rows, column, isPart) < 0.5;
+    const hasOwnHeading = columns.number.length > 0 && header?.cells[column] !== undefined;
+    if (hasOwnHeading && (follows || share(rows, column, isCount) === 1)) return false;
     return count(rows, column, isItemNumber) >= count(rows, column, (cell) => textOf(cell).length <= 30) / 4;
   });
   columns.number = [...columns.number, ...unnamed].sort((a, b) => a - b);
@@ -205,11 +221,11 @@ export function guessLayout({ rows }: Sheet, target: ImportTarget, headerRow?: n
   if (header && markColumn !== undefined)
     return {
       headerRow: header.row,
-      columns: columnsByHeading(header.cells.map(headingOf), body),
+      columns: columnsByHeading(header.cells.map(headingOf), header.cells, body),
       markColumn,
     };
   const headings = header ? headingsAt(rows, at) : [];
-  const columns = columnsByHeading(headings, body);
+  const columns = columnsByHeading(headings, header?.cells ?? [], body);
 
   findText(columns, body);
   if (target === 'boq') {

@@ -1,7 +1,7 @@
 import { foldText } from '../text';
-import type { Cell } from './grid';
+import { type Cell, columnLetter } from './grid';
 import { type ColumnRole, type Columns, mappedColumns, ROLES } from './mapping';
-import { includesVat } from './wording';
+import { closeUp, includesVat } from './wording';
 
 /** `money` is a bare "cijena", and `item` a bare "stavka": their place or content decides what they are. */
 export type Heading = ColumnRole | 'number' | 'money' | 'item' | 'withVat';
@@ -44,6 +44,9 @@ const HEADING_LENGTH = 50;
 export function headingOf(cell: Cell): Heading | undefined {
   if (typeof cell !== 'string' || cell.length > HEADING_LENGTH) return undefined;
   const words = foldText(cell)
+    .split(/ {2,}|\n/)
+    .map((part) => (/^(?:\w ){3}\w$/.test(part) ? part.replaceAll(' ', '') : closeUp(part)))
+    .join(' ')
     .replace(/\(.*?\)|\[.*?\]/g, ' ')
     .replace(/[^a-z\d]+/g, ' ')
     .trim();
@@ -64,14 +67,20 @@ export function isHeaderRow(cells: readonly Cell[]): boolean {
   return new Set(named).size >= needed && named.some((heading) => FIGURE_HEADINGS.includes(heading));
 }
 
+/** `5`, `(5)` or `5 = 3 x 4`. */
+const COLUMN_LABEL = /^\(?(\w)[.)]*(?:\s*[=(][\s=(]*\w\.?\s*[x×*].*)?$/i;
+
 /** 1, 2, 3, 4, 5 under the header would read as 4 units at a price of 5. */
 export function isColumnNumberRow(cells: readonly Cell[]): boolean {
   const filled = cells.filter((cell) => cell !== undefined).slice(0, 5);
   const counts = (cell: string | number, at: number, from: number): boolean =>
-    typeof cell === 'number'
-      ? cell === from + at
-      : cell.length < 5 && cell.replace(/[().]/g, '') === `${from + at}`;
-  return filled.length >= 4 && [0, 1, 2].some((from) => filled.every((cell, at) => counts(cell, at, from)));
+    typeof cell === 'number' ? cell === from + at : COLUMN_LABEL.exec(cell)?.[1] === `${from + at}`;
+  const isLetter = (cell: string | number, at: number): boolean =>
+    COLUMN_LABEL.exec(String(cell))?.[1]?.toUpperCase() === columnLetter(at);
+  if (filled.length < 4) return false;
+  return (
+    filled.every(isLetter) || [0, 1, 2].some((from) => filled.every((cell, at) => counts(cell, at, from)))
+  );
 }
 
 /** The columns under a later header, which may put the same headings elsewhere. */

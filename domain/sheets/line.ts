@@ -25,6 +25,8 @@ export interface Line {
   category: string;
   afterBlank: boolean;
   aboveHeader: boolean;
+  /** It shares its row with the lower half of a header, and so titles a whole table. */
+  inHeader?: boolean;
   source: SheetRow;
 }
 

@@ -1,4 +1,4 @@
-import { sameValue } from '../collections';
+import { groupBy, sameValue } from '../collections';
 import type { RowReason } from '../locales/sheets';
 import { isKnownUnit } from '../units';
 import { type Doubt, isFigure, markEvidence, markFor, roughValue } from './figures';
@@ -7,13 +7,26 @@ import { headingOf, isColumnNumberRow, isHeaderRow, movedColumns } from './headi
 import { type Line, wholeText } from './line';
 import { type Layout, mappedColumns } from './mapping';
 import { readLine, type SheetContext } from './read-line';
+import { isPageHeading, saysTotal } from './wording';
 
 /** A header's second row may share its place with a section's title, which stays. */
-function withoutHeadings(source: SheetRow): SheetRow {
+function withoutHeadings(source: SheetRow, { columns }: Layout): SheetRow {
   const named = source.cells.filter((cell) => cell !== undefined && headingOf(cell)).length;
   const figures = source.cells.some((cell) => isFigure(cell) || isKnownUnit(textOf(cell)));
+  // "Materijal" and "Rad" under "Jedinična cijena" are no headings by themselves.
+  if (!figures && source.cells.findIndex(Boolean) >= (columns.quantity ?? Infinity))
+    return { ...source, cells: [] };
   if (figures || named === 0 || (named === 1 && source.cells.slice(0, 3).some(headingOf))) return source;
   return { ...source, cells: source.cells.map((cell) => (headingOf(cell) ? undefined : cell)) };
+}
+
+/** A quantity of 0 without a unit, beside text that has no number or that goes on in the next row. */
+function isStrayZero(row: SheetRow, next: SheetRow | undefined, columns: Layout['columns']): boolean {
+  if (roughValue(cellAt(row, columns.quantity)) !== 0 || cellAt(row, columns.unit)) return false;
+  const isUnnumbered = (some: SheetRow): boolean => columns.number.every((column) => !cellAt(some, column));
+  if (isUnnumbered(row)) return true;
+  const more = next?.row === row.row + 1 && isUnnumbered(next) && wordsOf(cellAt(next, columns.description));
+  return columns.unit !== undefined && Boolean(more && !saysTotal(more));
 }
 
 function contextFor(
@@ -36,11 +49,7 @@ function contextFor(
     zerosFillIn:
       recognise &&
       columns.number.length > 0 &&
-      measured.some(
-        (row) =>
-          !roughValue(cellAt(row, columns.quantity)) &&
-          [columns.unit, ...columns.number].every((column) => !cellAt(row, column)),
-      ),
+      body.some((row, at) => isStrayZero(row, body[at + 1], columns)),
     units: new Set(measured.map((row) => cellAt(row, columns.unit))),
     recognise,
   };
@@ -58,6 +67,16 @@ function reasonToSkip(line: Line, headerRow: number, recognise: boolean): RowRea
   if (recognise && isColumnNumberRow(cells)) return 'column_numbers';
   if (line.kind !== 'text' || line.number || wholeText(line)) return undefined;
   return line.amount && recognise ? 'subtotal' : 'no_text';
+}
+
+/** A letterhead that comes again on each printed page is no part of the item above it. */
+function skipPageHeadings(lines: readonly Line[]): void {
+  const headings = lines.filter(
+    ({ kind, number, text }) => kind === 'text' && !number && isPageHeading(text),
+  );
+  for (const same of groupBy(headings, ({ text }) => text.replace(/\d+/g, '')).values())
+    if (same.length > 1)
+      for (const line of same) Object.assign(line, { kind: 'skipped', reason: 'page_heading' });
 }
 
 /** Reads every row that is not blank, and marks the headers among them. Nothing is recognised in a literal row. */
@@ -84,10 +103,12 @@ export function readLines(
     }
     const previous = lines.at(-1);
     const adjoins = previous?.row === source.row - 1;
-    const visible = recognise && adjoins && previous.reason === 'header' ? withoutHeadings(source) : source;
+    const visible =
+      recognise && adjoins && previous.reason === 'header' ? withoutHeadings(source, layout) : source;
     const line = readLine(visible, context, source.row < headerRow);
     if (line.kind === 'text' && looksBlank(source)) continue;
     line.afterBlank = !adjoins;
+    line.inHeader = visible !== source;
     const reason =
       visible !== source && looksBlank(visible) ? 'header' : reasonToSkip(line, headerRow, recognise);
     lines.push(
@@ -107,5 +128,6 @@ export function readLines(
       doubt ??= context.doubt;
     }
   }
+  if (recognise) skipPageHeadings(lines.filter(({ row }) => !isLiteral(row)));
   return { lines, doubt };
 }

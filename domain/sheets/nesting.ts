@@ -146,6 +146,8 @@ class Path {
 
   /** Where the rows under it would go, but beside the unnumbered blocks that it takes over from. */
   parentOfUnnumbered(block: Block, following: readonly Block[]): number {
+    const table = block.line?.inHeader ? this.deepest((other) => Boolean(other.line?.inHeader)) : -1;
+    if (table >= 0) return table - 1;
     const run = following.findIndex((next) => !isUnnumberedHeading(next));
     const first = following[run];
     const isNumbered = first?.line?.counters && !isLetter(first.line.counters);

@@ -7,10 +7,11 @@ import { MONEY_PLACES, QUANTITY_PLACES } from '../money';
 import { Refusal } from '../refusal';
 import type { ChosenSheet } from './choose-sheets';
 import type { Entry } from './entries';
-import { columnLetter, excerpt, type Sheet, type SheetRow, textOf } from './grid';
+import { cellAt, columnLetter, excerpt, type Sheet, type SheetRow, textOf } from './grid';
 import type { Line } from './line';
 import { mappedColumns } from './mapping';
 import type { ImportedRow, ImportReport, RowNote } from './report';
+import { namesKuna } from './wording';
 
 export const reasonText = (reason: RowReason, value: string, language: Language): string =>
   ROW_REASONS[reason][language].replace('{value}', () => excerpt(value, 40));
@@ -67,6 +68,18 @@ function columnsLeftOut({ sheet, layout, lines }: ChosenSheet, language: Languag
   return notes;
 }
 
+/** Amounts are in euro, so prices in kuna would be seven and a half times too high. */
+function kunaNote(
+  { sheet, layout: { headerRow, columns }, lines }: ChosenSheet,
+  language: Language,
+): RowNote[] {
+  const header = sheet.rows.find(({ row }) => row === headerRow);
+  const isInKuna = header && namesKuna(`${cellAt(header, columns.price)} ${cellAt(header, columns.amount)}`);
+  return isInKuna && lines.some(({ price }) => Number(price))
+    ? [rowNote(sheet, header, 'prices_in_kuna', '', language)]
+    : [];
+}
+
 export type Notes = Pick<ImportReport, 'rejected' | 'skipped' | 'flagged'>;
 
 export function notesOn(sheets: readonly Sheet[], chosen: readonly ChosenSheet[], language: Language): Notes {
@@ -76,6 +89,7 @@ export function notesOn(sheets: readonly Sheet[], chosen: readonly ChosenSheet[]
     const [first] = sheet.rows;
     if (reading) notes.skipped.push(...columnsLeftOut(reading, language));
     else if (first) notes.skipped.push(rowNote(sheet, first, 'sheet_left_out', '', language));
+    if (reading) notes.flagged.push(...kunaNote(reading, language));
     for (const line of reading?.lines ?? []) {
       const isImported = line.kind === 'item' || line.kind === 'text';
       const list = isImported ? notes.flagged : line.kind === 'rejected' ? notes.rejected : notes.skipped;

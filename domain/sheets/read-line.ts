@@ -48,7 +48,8 @@ function readNumber(
 /** A number written at the start of the text counts where it heads a title or a lettered part. */
 function liftNumber(line: Line, hasNumberColumn: boolean): void {
   const split = line.number || line.shortText ? undefined : splitLeadingNumber(line.text);
-  if (!split) return;
+  // In "1. kat" the number is an ordinal.
+  if (!split || /^(?:kat|eta[zž]a|faza)\b/i.test(split.text)) return;
   const isPart = /^\p{L}\)$/u.test(split.number);
   const isTitle = line.kind !== 'item' && isUpperCase(split.text);
   if (isPart ? line.kind === 'item' : isTitle || (!hasNumberColumn && /^\p{Lu}/u.test(split.text)))
@@ -82,6 +83,10 @@ function reject(line: Line, reason: RowReason, cell: Cell): void {
   Object.assign(line, { kind: 'rejected', reason, value: textOf(cell) });
 }
 
+/** A discount, a percentage or a second price may be behind it. Less than a euro is only rounding. */
+const amountDiffers = ({ quantity, price, amount }: Line): boolean =>
+  quantity !== null && Boolean(amount) && Math.abs(Number(quantity) * Number(price) - Number(amount)) >= 1;
+
 function checkFigures(line: Line, { columns, marks }: SheetContext): void {
   const [quantity, price] = [cellAt(line.source, columns.quantity), cellAt(line.source, columns.price)];
   const isText = (cell: Cell, mark?: DecimalMark): boolean => readFigure(cell, mark).kind === 'invalid';
@@ -94,6 +99,8 @@ function checkFigures(line: Line, { columns, marks }: SheetContext): void {
   else if (line.price === null && isText(price, marks.price))
     Object.assign(line, { reason: 'price_not_numeric', value: price });
   else if (line.quantity === null && columns.quantity !== undefined) line.reason = 'no_quantity';
+  else if (amountDiffers(line))
+    Object.assign(line, { reason: 'amount_differs', value: line.amount?.toFixed(2) });
 }
 
 /** A row that is no item may run across the table, as in "Nosivost | 630 | kg". */
@@ -147,7 +154,16 @@ function readMeasure(source: SheetRow, context: SheetContext): Measure {
   return { unit, quantity, price, isItem: measured || unit !== '' || hasOddQuantity || isListed };
 }
 
-export function readLine(source: SheetRow, context: SheetContext, aboveHeader: boolean): Line {
+/** Where the unit stands under the text in one column, each cell there is one or the other. */
+function withOneRoleEach(source: SheetRow, context: SheetContext): SheetContext {
+  const { columns } = context;
+  if (columns.unit === undefined || columns.unit !== columns.description) return context;
+  const absent = isKnownUnit(textOf(source.cells[columns.unit])) ? 'description' : 'unit';
+  return { ...context, columns: { ...columns, [absent]: undefined } };
+}
+
+export function readLine(source: SheetRow, sheetContext: SheetContext, aboveHeader: boolean): Line {
+  const context = withOneRoleEach(source, sheetContext);
   const { columns, marks, recognise } = context;
   const text = (column: number | undefined): string => textOf(cellAt(source, column));
   const { isItem, unit, quantity, price } = aboveHeader ? NO_MEASURE : readMeasure(source, context);

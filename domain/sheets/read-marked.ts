@@ -36,9 +36,11 @@ class MarkedTree {
       this.open = this.open.slice(0, Math.max(0, mark.level - 1));
       this.hasEnded = mark.level === 0;
     } else if (mark.kind === 'text') {
-      if (!this.last) return this.addUnmarked(line);
-      Object.assign(line, { kind: 'text', reason: undefined });
-      this.last.description += (this.last.description && mark.gap) + text;
+      Object.assign(
+        line,
+        this.last ? { kind: 'text', reason: undefined } : { kind: 'skipped', reason: 'not_an_item' },
+      );
+      if (this.last) this.last.description += (this.last.description && mark.gap) + text;
     } else {
       if (line.kind !== 'item')
         Object.assign(line, { kind: mark.kind === 'item' ? 'item' : 'text', reason: undefined });
@@ -55,6 +57,7 @@ class MarkedTree {
   addUnmarked(line: Line): void {
     const inside = this.open.length + 1;
     if (line.kind === 'item') this.add(entryFrom(line, textOfLine(line), 'item'), inside);
+    else if (line.kind === 'rejected') this.last = undefined;
     else if (line.kind !== 'text') return;
     else if (this.hasEnded && !line.number) Object.assign(line, { kind: 'skipped', reason: 'footer' });
     else if (this.last && !line.number)

@@ -8,6 +8,8 @@ export interface Titled {
 /** A first line up to this long is the title as it stands. */
 const WHOLE_LINE = 160;
 const CUT_LINE = 110;
+/** A line this long that breaks off in mid-sentence was wrapped by hand. */
+const FULL_LINE = 35;
 
 const withoutBullet = (text: string): string => text.replace(/^[-–—~•●►▪·*]+\s*(?=\S)/, '');
 
@@ -26,6 +28,15 @@ export function titled(text: string): Titled {
   const rest = text.slice(text.indexOf(first) + first.length).trim();
   if (rest && isBareOpening(first)) {
     return { title: shorten(`${first} ${withoutBullet(firstLine(rest))}`), description: text };
+  }
+  if (
+    first.length >= FULL_LINE &&
+    first.length <= CUT_LINE &&
+    /[\p{Ll},]$/u.test(first) &&
+    /^\p{Ll}{2}/u.test(rest)
+  ) {
+    const sentence = firstLine(text.replace(/(?<=[\p{Ll},]) *\n(?=\p{Ll}{2})/gu, ' '));
+    if (sentence !== first) return { title: shorten(withoutBullet(sentence)), description: text };
   }
   if (first.length <= WHOLE_LINE) return { title: withoutBullet(first), description: rest };
   return { title: shorten(withoutBullet(first)), description: text };

@@ -33,14 +33,16 @@ function skip(line: Line, reason: 'recap' | 'subtotal' | 'footer'): void {
 /** A recap runs from its title to its last figure before the next item, or to the end of the sheet. */
 function skipTitledRecaps(lines: readonly Line[]): void {
   const titles = new Set<string>();
+  const sums = new Set<number | undefined>();
   for (const [at, line] of lines.entries()) {
     if (isRealItem(line) || line.kind === 'skipped') continue;
     if (line.number && line.text.length < 100) titles.add(line.text);
+    if (line.kind === 'total' && line.amount) sums.add(line.amount);
     if (!opensRecap(wholeText(line))) continue;
 
-    // A recap may list a section as one piece.
+    // A recap may list a section as one piece, which its title or its sum gives away.
     const resumes = (other: Line): boolean =>
-      isRealItem(other) && (other.price !== null || !titles.has(other.text));
+      isRealItem(other) && (other.price !== null || !(titles.has(other.text) || sums.has(other.amount)));
     let end = at + 1;
     while (end < lines.length && !resumes(lines[end] as Line)) end++;
     const stretch = lines.slice(at, end);

@@ -8,7 +8,8 @@ const UPPER_CASE_TITLE_LENGTH = 160;
 const opening = (text: string): string => foldText(text.slice(0, 200));
 
 /** Joins spaced-out letters, as in `R E K A P I T U L A C I J A`. */
-const closeUp = (text: string): string => text.replace(/\b(?:\w +){4,}\w\b/g, (run) => run.replace(/ /g, ''));
+export const closeUp = (text: string): string =>
+  text.replace(/\b(?:\w +){4,}\w\b/g, (run) => run.replace(/ /g, ''));
 
 export const firstLine = (text: string): string => text.split('\n', 1)[0]?.trim() ?? '';
 
@@ -21,7 +22,7 @@ export function isUpperCase(text: string): boolean {
 export const isBullet = (text: string): boolean => /^[-–—~•●►▪·*+]/.test(text);
 
 const CONDITIONS =
-  /^(?:(?:opc|posebn|tehnick|zajednick|vazn|uvodn|pogodben|obracunsk)\w* (?:i )?)*(?:uvi?jeti|uslovi|napomen[ae]|odredbe|naputci|naputak|opcenito|opce$|opci opis)|^(?:general |special )?(?:conditions|notes?\b|preambles?)/;
+  /^(?:(?:opc|posebn|tehnick|zajednick|vazn|uvodn|pogodben|obracunsk)\w* (?:i )?)*(?:uvi?jeti|uslovi|napomen[ae]|odredbe|naputci|naputak|opcenito|smjernice|opce$|opci opis)|^(?:general |special )?(?:conditions|notes?\b|preambles?)/;
 
 /** "Opći uvjeti", "Napomena": what follows is prose. */
 export const opensConditions = (text: string): boolean => CONDITIONS.test(opening(text));
@@ -34,7 +35,7 @@ export const namesNothing = (text: string): boolean =>
   !/[\p{L}\d]/u.test(text) || MEASURE.test(opening(text));
 
 const SENTENCE =
-  /\b(?:je|su|se|ce|treba\w*|mora\w*|podrazum\w+|obuhva\w+|ukljuc\w+|jednakovrijed\w+|ponudeno|shall|must|is|are)\b|!|__/;
+  /\b(?:je|su|se|ce|treba\w*|mora\w*|podrazum\w+|obuhva\w+|ukljuc\w+|jednakovrijed\w+|ponudeno|u prilogu|shall|must|is|are)\b|!|__/;
 
 /** Short, and not a sentence, a list entry or a line of technical data. */
 export function looksLikeTitle(text: string): boolean {
@@ -50,7 +51,7 @@ export const namesTrade = (text: string): boolean =>
   /\b(?:radovi|works)(?: \S+){0,2}$|^(?:\w+e |elektro)?instalacije$/.test(foldText(text));
 
 const TOTAL_WORDS =
-  /\b(?:(?:sve)?ukupno|sveukup\w+|ukupn\w+ (?:cijena|iznos|vrijednost)|svega|skupaj|zbroj|meduzbroj|(?:sub|grand|sous)?[- ]?total|carried forward)\b/g;
+  /\b(?:(?:sve)?ukupno|sveukup\w+|ukupn\w+ (?:cijena|iznos|vrijednost)|svega|skupaj|zbroj|meduzbroj|cijena ponude|(?:sub|grand|sous)?[- ]?total|carried forward)\b/g;
 
 const labelWords = (text: string): string => closeUp(foldText(text));
 
@@ -78,9 +79,25 @@ export function opensRecap(text: string): boolean {
   return isUpperCase(text) || /^\W*(?:\w{1,4}\W+)?(?:(?:sve)?ukupna |zbirna )?$/.test(words.slice(0, at));
 }
 
-/** "Dobava i ugradnja:" says what is done, and leaves the thing to the next line. */
-export const isBareOpening = (text: string): boolean =>
-  text.length <= 70 &&
-  /^(?:(?:dobava|nabava|nabavka|doprema|dostava|isporuka|izrada|montaza|ugradnja|ugradba|postava|spajanje|polaganje|i|te)\b[ ,]*)+:$/.test(
+const OPERATION =
+  '(?:dobava|nabava|nabavka|doprema|dostava|isporuka|izrada|montaza|ugradnja|ugradba|postava|postavljanje|spajanje|polaganje)';
+const STARTS_WITH_OPERATION = new RegExp(`^${OPERATION}\\b`);
+const ONLY_OPERATIONS = new RegExp(`^(?:(?:${OPERATION}|i|te)\\b[ ,]*)+:$`);
+
+/** "Ugradnja rubnjaka" reads like an item, where "Rubnjaci" reads like a group of them. */
+export const namesOperation = (text: string): boolean => STARTS_WITH_OPERATION.test(opening(text));
+
+/** "Investitor: ...", "Str. 2": printed again at the top of each page. */
+export const isPageHeading = (text: string): boolean =>
+  text.length <= 200 &&
+  /^(?:(?:gradevina|objekt|investitor|narucitelj|lokacija|projektant|z\W*o\W*p|t\W*d)\W*:|(?:str|stranica|list|page)\W*\d+\W*(?:\d+)?$)/.test(
     foldText(text),
   );
+
+/** "Dobava i ugradnja:" says what is done, and leaves the thing to the next line. */
+export const isBareOpening = (text: string): boolean =>
+  text.length <= 70 && ONLY_OPERATIONS.test(foldText(text));
+
+/** Bills from before 2023 are in kuna. */
+export const namesKuna = (text: string): boolean =>
+  /\b(?:kn|hrk|kuna\w*)\b/i.test(text) && !/€|eur/i.test(text);

@@ -20,6 +20,12 @@ const PIECE = { length: 1000, lines: 10 };
 
 const cached = (formula: string, cents: Cents): Formula => ({ formula, result: fromCents(cents) });
 
+/** A title that an import cut from the description would be printed twice. */
+function isCutFrom(description: string, title: string): boolean {
+  const cut = description.startsWith(title.slice(0, 10)) && titled(description);
+  return cut && cut.title === title && cut.description === description;
+}
+
 /** The rows of the bill's sheet, with the sheet's row number for each total. */
 class BillRows {
   readonly rows: TableRow[] = [];
@@ -57,9 +63,7 @@ class BillRows {
   private addEntry({ node, number, depth, amount }: OutlineRow): void {
     const { kind, short_text, description, unit, quantity, unit_price } = node;
     const pieces = inPieces(description, PIECE.length, PIECE.lines);
-    // A title that an import cut from the description would be printed twice.
-    const cut = titled(description);
-    const whole = pieces.length > 0 && cut.title === short_text && cut.description === description;
+    const whole = pieces.length > 0 && isCutFrom(description, short_text);
     const text = (whole ? pieces.shift()?.text : short_text) ?? '';
     const mark = writeMark({ kind, level: depth + 1, whole });
     if (kind === 'item') {

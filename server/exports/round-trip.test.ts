@@ -54,6 +54,7 @@ it('takes the rows that someone has added, cleared or typed over', async () => {
       ],
       ...[
         '1.4.|Planiranje|m2|abc|4||item 2',
+        '|Ručno.|||||text',
         subtotal,
         '2.|DODATNI RADOVI',
         '2.1.|Ograda|m|1|100',

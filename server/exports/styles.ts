@@ -2,7 +2,7 @@ import type { Style } from 'exceljs';
 
 import type { RowStyle, TableColumn } from './table';
 
-type Look = Partial<Style>;
+export type Look = Partial<Style>;
 
 const [INK, GREY, TEAL, TINT, RULE] = ['FF11181C', 'FF444B50', 'FF065D7A', 'FFE3F1F5', 'FFC9CDD1'];
 

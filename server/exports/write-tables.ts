@@ -3,10 +3,12 @@ import { buffer } from 'node:stream/consumers';
 
 import ExcelJS from 'exceljs';
 
-import { stylesFor, SUBTITLE, TITLE } from './styles';
+import { heightOf } from './row-height';
+import { type Look, stylesFor, SUBTITLE, TITLE } from './styles';
 import { CELL_LENGTH, firstRowUnder, type Table, type TableCell, type TableColumn } from './table';
 
 const A4 = 9;
+const LOWEST_ROW = 14;
 
 /** XML cannot hold control characters, and a spreadsheet would read a typed `_x0041_` as the letter A. */
 function cellText(text: string): string {
@@ -21,6 +23,25 @@ function valueOf(cell: TableCell | undefined, { format }: TableColumn): ExcelJS.
   if (!cell) return null;
   if (typeof cell !== 'string') return { formula: cell.formula, result: Number(cell.result) };
   return format === 'quantity' || format === 'money' ? Number(cell) : cellText(cell);
+}
+
+function addRow(
+  sheet: ExcelJS.Worksheet,
+  columns: readonly TableColumn[],
+  values: ExcelJS.CellValue[],
+  looks: readonly Look[],
+): void {
+  const row = sheet.addRow([]);
+  row.height = LOWEST_ROW;
+  looks.forEach((style, at) => {
+    const value = values[at] ?? null;
+    if (value === null && !style.border && !style.fill) return;
+    const cell = row.getCell(at + 1);
+    [cell.value, cell.style] = [value, style];
+    if (typeof value === 'string' && style.font)
+      row.height = Math.max(row.height, heightOf(value, columns[at]?.width ?? 0, style.font));
+  });
+  row.commit();
 }
 
 function addSheet(book: ExcelJS.Workbook, { name, titles = [], columns, rows, landscape }: Table): void {
@@ -39,29 +60,29 @@ function addSheet(book: ExcelJS.Workbook, { name, titles = [], columns, rows, la
   });
   sheet.columns = columns.map(({ width, hidden }) => ({ width, hidden }));
 
-  const addRow = (values: ExcelJS.CellValue[], looks: Partial<ExcelJS.Style>[]): void => {
-    const row = sheet.addRow([]);
-    looks.forEach((style, at) => Object.assign(row.getCell(at + 1), { value: values[at], style }));
-    row.commit();
-  };
+  titles.forEach((title, at) => {
+    const row = Object.assign(sheet.addRow([cellText(title)]), { height: at === 0 ? 22 : 15 });
+    row.getCell(1).style = at === 0 ? TITLE : SUBTITLE;
+  });
+  if (titles.length > 0) sheet.addRow([]);
   const styles = stylesFor(columns);
-  titles.forEach((title, at) => addRow([cellText(title)], [at === 0 ? TITLE : SUBTITLE]));
-  if (titles.length > 0) addRow([], []);
-  addRow(
-    columns.map(({ heading }) => cellText(heading)),
-    styles.header,
-  );
-  for (const { cells, style = 'plain' } of rows)
-    addRow(
-      columns.map((column, at) => valueOf(cells[at], column)),
-      styles[style],
-    );
+  const headings = columns.map(({ heading }) => cellText(heading));
+  addRow(sheet, columns, headings, styles.header);
+  for (const { cells, style = 'plain' } of rows) {
+    const values = columns.map((column, at) => valueOf(cells[at], column));
+    addRow(sheet, columns, values, styles[style]);
+  }
 }
 
 /** The tables as an .xlsx file. It blocks, so a request calls `sendWorkbook`, which runs it in a worker. */
 export async function writeTables(tables: readonly Table[]): Promise<Buffer> {
   const stream = new PassThrough();
-  const book = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
+  const book = new ExcelJS.stream.xlsx.WorkbookWriter({
+    stream,
+    useStyles: true,
+    useSharedStrings: true,
+    zip: { zlib: { level: 3 } },
+  });
   book.creator = book.lastModifiedBy = 'Construction Bill Quantities';
   for (const table of tables) addSheet(book, table);
   const [bytes] = await Promise.all([buffer(stream), book.commit()]);

@@ -52,11 +52,16 @@ export function readDelimited(bytes: Uint8Array, encoding?: Encoding): SheetRow[
   if (/^%PDF-|^\{\\rtf|[\0-\x08]/.test(decoded.slice(0, 2000))) throw new Refusal('not_a_spreadsheet');
   const [hint = '', named] = /^"?sep=(.)"?\r?\n/.exec(decoded) ?? [];
   const text = decoded.slice(hint.length);
+  // The parser builds an error, only to ignore it, for each row of another length. Its stack is most of the cost.
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
   try {
     return parse(text, { ...LENIENT, delimiter: named ?? separatorOf(text) })
       .map((record, index) => ({ row: index + 1, cells: record.map(cleanText) }))
       .filter(({ cells }) => cells.some(Boolean));
   } catch (error) {
     throw new Refusal('quote_not_closed', { row: Number((error as CsvError).records) + 1 });
+  } finally {
+    Error.stackTraceLimit = stackTraceLimit;
   }
 }
