@@ -1,20 +1,23 @@
-import { useTranslation } from 'react-i18next';
-import { useMemo, type ReactNode } from 'react';
-import { useWorkspace } from '@/context/WorkspaceContext';
-import { useConfirm } from '@/context/ConfirmContext';
-import { attempt } from '@/hooks/core/attempt';
-import { useRows, useCanWrite } from '@/hooks/core/useStore';
-import { MenuButton } from '../dialogs/ActionMenu';
 import { starterRemovals } from '@cbq/domain/library/starter-writes';
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/context/ConfirmContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { attempt } from '@/hooks/core/attempt';
+import { useCanWrite, useRows } from '@/hooks/core/useStore';
+
+import { MenuButton } from '../dialogs/ActionMenu';
 
 export function LibraryMenu(): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const confirm = useConfirm();
+  const mayWrite = useCanWrite('library-items');
   const items = useRows('library-items');
   const sets = useRows('library-sets');
   const removals = useMemo(() => starterRemovals(items, sets), [items, sets]);
-  if (!useCanWrite('library-items') || removals.length === 0) return null;
 
   const label = t('library.removeStarter');
   const remove = async (): Promise<void> => {
@@ -28,7 +31,14 @@ export function LibraryMenu(): ReactNode {
   return (
     <MenuButton
       title={t('common.tabLibrary')}
-      actions={[{ label, icon: 'delete-sweep', danger: true, onPress: remove }]}
+      actions={[
+        mayWrite && {
+          label: t('sheets.importLibrary'),
+          icon: 'upload-file',
+          onPress: () => router.push('/library/import'),
+        },
+        mayWrite && removals.length > 0 && { label, icon: 'delete-sweep', danger: true, onPress: remove },
+      ]}
     />
   );
 }

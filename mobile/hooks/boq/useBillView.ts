@@ -30,8 +30,8 @@ function toggled(ids: Ids, id: string): Ids {
 }
 
 /** Which of a bill's rows are shown, selected and marked. */
-export function useBillView(rows: readonly OutlineRow[]): BillView {
-  const [collapsed, setCollapsed] = useState(NONE);
+export function useBillView(rows: readonly OutlineRow[], startCollapsed: Ids = NONE): BillView {
+  const [collapsed, setCollapsed] = useState(startCollapsed);
   const [selected, setSelected] = useState(NONE);
   const [marked, setMarked] = useState(NONE);
   const [query, setQuery] = useState<string>();
