@@ -69,7 +69,7 @@ export function CopyScreen({ boqId, target, onClose, onInserted }: BringRowsProp
           choices={(source.bills ?? []).map(({ id, title, version }) => ({
             id,
             label: title,
-            detail: t('sheets.version', { version }),
+            detail: t('detail.version', { version }),
           }))}
           value={source.boqId}
           onChange={source.chooseBill}

@@ -18,7 +18,10 @@ const TONES: Record<PreviewRow['kind'], Tone> = {
   rejected: 'danger',
 };
 
-export interface SheetRowLineProps extends Partial<PreviewRow>, Pick<PreviewRow, 'row' | 'kind' | 'text'> {
+export interface SheetRowLineProps extends Partial<PreviewRow> {
+  row: number;
+  kind: PreviewRow['kind'];
+  text: string;
   /** Given where rows of several sheets are listed together. */
   sheet?: string;
   /** Names the row's kind, as this target will take it. */

@@ -61,8 +61,9 @@ export function useImportPreview(path: string): ImportPreviewState {
       : [],
   );
   // Naming the sheets keeps a correction from changing which of them are taken.
+  const taken = request?.sheets ?? (read.length > 0 ? read.map(({ name }) => name) : undefined);
   const change: ImportPreviewState['change'] = (fields) =>
-    setRequest(request && { sheets: read.map(({ name }) => name), ...request, ...fields });
+    setRequest(request && { ...request, sheets: taken, ...fields });
   const { progress, failure } =
     !request || status.of === request ? status : { progress: 0, failure: undefined };
 
