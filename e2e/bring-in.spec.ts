@@ -8,7 +8,12 @@ import { expect, test } from './support/fixtures';
 
 const HEADER = ['R.br.', 'Opis', 'Jed. mj.', 'Količina', 'Jed. cijena'];
 const THREE_ROWS = workbookOf({
-  List1: [HEADER, ['1.', 'Iskop', 'm3', 10, 12.5], ['2.', 'Nasip', 'm3', 'abc', 8], ['3.', 'Beton', 'm3', 2, 100]],
+  List1: [
+    HEADER,
+    ['1.', 'Iskop', 'm3', 10, 12.5],
+    ['2.', 'Nasip', 'm3', 'abc', 8],
+    ['3.', 'Beton', 'm3', 2, 100],
+  ],
 });
 
 const stored = (user, boq) => user.ok('GET', `/boqs/${boq.id}`);
@@ -23,7 +28,11 @@ async function openEmptyBill(page, server, admin, action) {
   return boq;
 }
 
-test('acceptance check 2: of three rows, two are imported and "abc" is rejected', async ({ page, server, admin }) => {
+test('acceptance check 2: of three rows, two are imported and "abc" is rejected', async ({
+  page,
+  server,
+  admin,
+}) => {
   const boq = await openEmptyBill(page, server, admin, 'Import file');
   await chooseFile(page, 'troskovnik.xlsx', THREE_ROWS);
   await button(page, 'Import').click();
@@ -42,11 +51,17 @@ test('acceptance check 2: of three rows, two are imported and "abc" is rejected'
   await expect.poll(() => titles(admin, boq)).toEqual([]);
 });
 
-test('acceptance check 3: four pasted lines, once mapped, are four items', async ({ page, context, server, admin }) => {
+test('acceptance check 3: four pasted lines, once mapped, are four items', async ({
+  page,
+  context,
+  server,
+  admin,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const boq = await openEmptyBill(page, server, admin, 'Paste from spreadsheet');
   // The price stands before the quantity, which no guess can know.
-  const text = 'Iskop\tm3\t12,50\t10\n"Žbuka\nu dva sloja"\tm2\t8,00\t2,5\nBeton\tm3\t1.100,00\t2\nVrata\tkom\t250,00\t4\n';
+  const text =
+    'Iskop\tm3\t12,50\t10\n"Žbuka\nu dva sloja"\tm2\t8,00\t2,5\nBeton\tm3\t1.100,00\t2\nVrata\tkom\t250,00\t4\n';
   await page.evaluate((text) => navigator.clipboard.writeText(text), text);
   await button(page, 'Paste from the clipboard').click();
   await column(page, 'C').selectOption('Unit price');
@@ -95,7 +110,10 @@ test('sheets, the header row and recognition can be corrected', async ({ page, s
   await expect(shown(page, 'Hidden in the workbook, and taken too: Stari')).toBeVisible();
 
   await button(page, 'Sheets to import: 2 of 2').click();
-  await page.getByRole('dialog', { name: 'Sheets to import' }).getByRole('checkbox', { name: 'Stari' }).click();
+  await page
+    .getByRole('dialog', { name: 'Sheets to import' })
+    .getByRole('checkbox', { name: 'Stari' })
+    .click();
   await button(page, 'Done').click();
   await textbox(page, 'Header row').fill('2');
   await page.getByRole('checkbox', { name: /^Recognise/ }).click();
@@ -104,12 +122,17 @@ test('sheets, the header row and recognition can be corrected', async ({ page, s
   expect(await titles(admin, boq)).toEqual(['Iskop', 'Obračun po m3']);
 });
 
-test('a bill that is still in the queue takes an import, and a lost answer doubles nothing', async ({ page, context, server, admin }) => {
+test('a bill that is still in the queue takes an import, and a lost answer doubles nothing', async ({
+  page,
+  context,
+  server,
+  admin,
+}) => {
   const project = await admin.create('projects', { name: 'Škola' });
   await openApp(page, server, admin, `/projects/${project.id}`);
-  await button(page, 'New bill').waitFor();
+  await button(page, 'Create').waitFor();
   await context.setOffline(true);
-  await button(page, 'New bill').click();
+  await button(page, 'Create').click();
   await button(page, 'Save').click();
   await bringRows(page, 'Import file');
   await chooseFile(page, 'troskovnik.xlsx', THREE_ROWS);
@@ -156,15 +179,21 @@ test('a real workbook gives its expected total with no correction', async ({ pag
   expect((await stored(admin, boq)).total).toBe(expected.sum_at_spec_precision);
 });
 
-test('importing a price list again updates the library, and Undo puts it back', async ({ page, server, admin }) => {
-  const prices = async () => Object.fromEntries((await admin.list('library-items')).map((item) => [item.code, item.default_price]));
-  const importList = async (rows) => {
+test('importing a price list again updates the library, and Undo puts it back', async ({
+  page,
+  server,
+  admin,
+}) => {
+  const prices = async () =>
+    Object.fromEntries((await admin.list('library-items')).map((item) => [item.code, item.default_price]));
+  const importFile = async (name, bytes) => {
     await button(page, 'More actions').click();
     await button(page, 'Import a file').click();
-    await chooseFile(page, 'cjenik.csv', Buffer.from(`Šifra;Naziv;Jedinica;Cijena\n${rows}`));
+    await chooseFile(page, name, bytes);
     await button(page, 'Import').click();
     await button(page, 'Done').waitFor();
   };
+  const importList = (rows) => importFile('cjenik.csv', Buffer.from(`Šifra;Naziv;Jedinica;Cijena\n${rows}`));
   await openApp(page, server, admin, '/library');
   await importList('Z-1;Iskop;m3;12,50\nB-1;Beton;m3;100,00\n');
   await button(page, 'Done').click();
@@ -178,4 +207,13 @@ test('importing a price list again updates the library, and Undo puts it back', 
   await button(page, 'Undo import').click();
   await expect(shown(page, 'The import was undone.')).toBeVisible();
   expect(await prices()).toEqual({ 'Z-1': '12.50', 'B-1': '100.00' });
+
+  await page.goto(`${server.url}/library`);
+  await button(page, 'More actions').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export to Excel').click(),
+  ]);
+  await importFile(download.suggestedFilename(), readFileSync(await download.path()));
+  await expect(page.locator('body')).toContainText('0New0Updated2Unchanged');
 });

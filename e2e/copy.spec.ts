@@ -31,9 +31,15 @@ async function copyFrom(page, project: string) {
 const tick = (page, name: string) => page.getByRole('checkbox', { name }).click();
 const nodesOf = async (user, boq) => (await user.ok('GET', `/boqs/${boq.id}`)).nodes;
 const outline = async (user, boq) =>
-  (await nodesOf(user, boq)).map((node) => `${node.number} ${node.short_text} ${node.quantity} ${node.unit_price}`);
+  (await nodesOf(user, boq)).map(
+    (node) => `${node.number} ${node.short_text} ${node.quantity} ${node.unit_price}`,
+  );
 
-test('acceptance check 4: a section copied without prices has new ids and prices of 0', async ({ page, server, admin }) => {
+test('acceptance check 4: a section copied without prices has new ids and prices of 0', async ({
+  page,
+  server,
+  admin,
+}) => {
   const { earlier, boq } = await twoProjects(admin);
   await openApp(page, server, admin, boqPath(boq));
   await copyFrom(page, 'Vrtić');
@@ -45,7 +51,12 @@ test('acceptance check 4: a section copied without prices has new ids and prices
 
   await expect
     .poll(() => outline(admin, boq))
-    .toEqual(['1. Priprema 0.000 0.00', '2. Zemljani radovi 0.000 0.00', '2.1. Iskop 10.000 0.00', '2.2. Nasip 4.000 0.00']);
+    .toEqual([
+      '1. Priprema 0.000 0.00',
+      '2. Zemljani radovi 0.000 0.00',
+      '2.1. Iskop 10.000 0.00',
+      '2.2. Nasip 4.000 0.00',
+    ]);
   const ids = [...(await nodesOf(admin, boq)), ...earlier.nodes].map(({ id }) => id);
   expect(new Set(ids).size).toBe(9);
   expect(await nodesOf(admin, earlier)).toEqual(earlier.nodes);
@@ -55,7 +66,12 @@ test('acceptance check 4: a section copied without prices has new ids and prices
   await expect.poll(() => outline(admin, boq)).toEqual(['1. Priprema 0.000 0.00']);
 });
 
-test('items of the same project are copied offline, with prices, into a new section', async ({ page, context, server, admin }) => {
+test('items of the same project are copied offline, with prices, into a new section', async ({
+  page,
+  context,
+  server,
+  admin,
+}) => {
   const earlier = await admin.createBoq(earlierRows());
   const boq = await admin.create('boqs', { project_id: earlier.project_id, title: 'Dodatni radovi' });
   await openApp(page, server, admin, boqPath(boq));
@@ -65,7 +81,7 @@ test('items of the same project are copied offline, with prices, into a new sect
   await tick(page, 'Crijep');
   await tick(page, 'Iskop');
   await button(page, /^Insert into/).click();
-  await page.getByRole('searchbox', { name: 'Search, or type a new name' }).fill('Aneks');
+  await page.getByRole('dialog', { name: 'Insert into' }).getByRole('searchbox').fill('Aneks');
   await button(page, 'Create “Aneks”').click();
   await button(page, 'Insert').click();
   await expect(page.getByTestId('grand-total')).toContainText('3,125.00');
@@ -90,5 +106,7 @@ test('a site manager copies no prices, and only from their own projects', async 
   await expect(shown(page, 'Your role cannot copy prices.')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'With prices' })).toBeHidden();
   await button(page, 'Insert').click();
-  await expect.poll(() => outline(admin, boq)).toEqual(['1. Priprema 0.000 0.00', '1.1. Crijep 100.000 0.00']);
+  await expect
+    .poll(() => outline(admin, boq))
+    .toEqual(['1. Priprema 0.000 0.00', '1.1. Crijep 100.000 0.00']);
 });

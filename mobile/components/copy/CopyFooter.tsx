@@ -38,7 +38,7 @@ export function CopyFooter({ boqId, copy, onInsert }: CopyFooterProps): ReactNod
         <Banner message={t('sheets.noCopiedPrices')} />
       )}
       <View style={layout.row}>
-        <TargetBar boqId={boqId} destination={copy.destination} />
+        <TargetBar boqId={boqId} target={copy.target} onChange={copy.setTarget} />
       </View>
       <View style={layout.row}>
         <AppText bold style={layout.fill}>

@@ -33,7 +33,7 @@ function CopyLine({ row, ticked, collapsed, onTick, onFold }: CopyLineProps): Re
   const isSection = node.kind === 'section';
   const name = rowTitle(row);
   return (
-    <View style={[layout.column, styles.line, isSection && styles.section]}>
+    <View style={[layout.column, styles.line, isSection && depth === 0 && styles.section]}>
       <Tappable
         role="checkbox"
         aria-checked={ticked}

@@ -7,6 +7,7 @@ import { useConfirm } from '@/context/ConfirmContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { attempt } from '@/hooks/core/attempt';
 import { useCanWrite, useRows } from '@/hooks/core/useStore';
+import { useLibraryExport } from '@/hooks/sheets/useLibraryExport';
 
 import { MenuButton } from '../dialogs/ActionMenu';
 
@@ -15,6 +16,7 @@ export function LibraryMenu(): ReactNode {
   const workspace = useWorkspace();
   const confirm = useConfirm();
   const mayWrite = useCanWrite('library-items');
+  const exportLibrary = useLibraryExport();
   const items = useRows('library-items');
   const sets = useRows('library-sets');
   const removals = useMemo(() => starterRemovals(items, sets), [items, sets]);
@@ -37,6 +39,7 @@ export function LibraryMenu(): ReactNode {
           icon: 'upload-file',
           onPress: () => router.push('/library/import'),
         },
+        items.length > 0 && { label: t('sheets.exportLibrary'), icon: 'ios-share', onPress: exportLibrary },
         mayWrite && removals.length > 0 && { label, icon: 'delete-sweep', danger: true, onPress: remove },
       ]}
     />

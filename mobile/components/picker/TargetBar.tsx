@@ -20,10 +20,12 @@ interface TargetBarProps {
   onChange: (target: Target) => void;
   /** The rows have categories, so they can be sorted into sections. */
   categorised?: boolean;
+  /** Offers no new section. */
+  existingOnly?: boolean;
 }
 
 /** Says where new rows will land, and lets that be another section or a new one. */
-export function TargetBar({ boqId, target, onChange, categorised }: TargetBarProps): ReactNode {
+export function TargetBar({ boqId, target, onChange, categorised, existingOnly }: TargetBarProps): ReactNode {
   const { t } = useTranslation();
   const outline = useOutline(boqId);
   const [choosing, setChoosing] = useState(false);
@@ -43,6 +45,10 @@ export function TargetBar({ boqId, target, onChange, categorised }: TargetBarPro
       .filter(({ node }) => node.kind === 'section')
       .map((row) => ({ id: row.node.id, label: rowTitle(row), depth: row.depth })),
   ];
+  const create = (newSection: string): undefined => {
+    onChange({ place: { parent_id: null }, newSection });
+    setChoosing(false);
+  };
 
   return (
     <>
@@ -67,18 +73,14 @@ export function TargetBar({ boqId, target, onChange, categorised }: TargetBarPro
       {choosing && (
         <ChoiceSheet
           title={t('picker.insertInto')}
-          searchLabel={t('picker.findOrNameSection')}
+          searchLabel={existingOnly ? undefined : t('picker.findOrNameSection')}
           noneLabel={t('picker.topLevel')}
           value={target.newSection ? undefined : target.byCategory ? BY_CATEGORY : place.parent_id}
           choices={choices()}
           onChoose={(id) =>
             onChange(id === BY_CATEGORY ? { byCategory: true } : { place: { parent_id: id } })
           }
-          onCreate={(newSection) => {
-            onChange({ place: { parent_id: null }, newSection });
-            setChoosing(false);
-            return undefined;
-          }}
+          onCreate={existingOnly ? undefined : create}
           onClose={() => setChoosing(false)}
         />
       )}

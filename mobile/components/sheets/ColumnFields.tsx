@@ -14,14 +14,14 @@ import { AppText } from '../ui/AppText';
 interface ColumnFieldsProps {
   preview: ImportPreviewState;
   sheet: ReadSheet;
-  target: ImportTarget;
+  into: ImportTarget;
 }
 
 /** Each column of the sheet, under its heading or first value, with what it is read as. */
-export function ColumnFields({ preview, sheet, target }: ColumnFieldsProps): ReactNode {
+export function ColumnFields({ preview, sheet, into }: ColumnFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { name, columns, mapping } = sheet;
-  const uses = COLUMN_USES[target];
+  const uses = COLUMN_USES[into];
   const options = [
     { value: '', label: t('sheets.use_none') },
     ...uses.map((value) => ({ value, label: t(`sheets.use_${value}`) })),

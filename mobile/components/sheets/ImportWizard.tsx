@@ -58,7 +58,7 @@ export function ImportWizard({
     return {
       onBack: abandon,
       scroll: true,
-      children: pasting ? <PasteStep source={source} /> : <FileStep target={wizard.target} />,
+      children: pasting ? <PasteStep source={source} /> : <FileStep into={wizard.into} />,
       footer: <SourceFooter wizard={wizard} pasting={pasting} />,
     };
   };

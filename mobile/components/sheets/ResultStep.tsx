@@ -1,5 +1,6 @@
+import { flaggedItems } from '@cbq/domain/bring-in/report';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,7 @@ export function ResultStep({
   const { t } = useTranslation();
   const lists = LISTS.filter((name) => result[name].length > 0);
   const [list, setList] = useState(lists[0] ?? 'items');
+  const rows = useMemo(() => (list === 'flagged' ? flaggedItems(result) : result[list]), [result, list]);
   const { imported, rejected } = result;
   const head = (
     <View style={[layout.column, layout.padded, layout.stack, styles.head]}>
@@ -58,7 +60,7 @@ export function ResultStep({
   );
   return (
     <FlashList<Omit<SheetRowLineProps, 'kind'>>
-      data={result[list]}
+      data={rows}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={head}
       renderItem={({ item }) => (

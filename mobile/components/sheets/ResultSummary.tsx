@@ -1,5 +1,5 @@
+import { totalGap } from '@cbq/domain/bring-in/report';
 import { isZero } from '@cbq/domain/decimal';
-import { toCents } from '@cbq/domain/money';
 import type { BoqImportResult, LibraryImportResult } from '@cbq/domain/sheets/report';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,19 +25,17 @@ export function BillTotals({
   const format = useFormat();
   const { total, stated_total: stated, rounding } = result;
   if (result.without_prices) return <Banner message={t('sheets.noPrices')} />;
-  const difference = stated ? toCents(total) - toCents(stated.amount) : 0n;
+  const { gap, unexplained } = totalGap(result);
   const notes = [
     stated && t(namesSheet ? 'sheets.statedOnSheet' : 'sheets.statedInRow', stated),
     !isZero(rounding) && t('sheets.rounding', { amount: format.euro(rounding) }),
-    difference !== 0n && difference !== toCents(rounding) && t('sheets.differenceHint'),
+    unexplained && t('sheets.differenceHint'),
   ].filter(Boolean);
   return (
     <View testID="import-totals" style={layout.tightStack}>
       <TotalLine label={t('common.total')} value={format.euro(total)} />
       {stated && <TotalLine minor label={t('sheets.statedTotal')} value={format.euro(stated.amount)} />}
-      {difference !== 0n && (
-        <TotalLine minor label={t('sheets.difference')} value={format.euro(difference)} />
-      )}
+      {gap !== 0n && <TotalLine minor label={t('sheets.difference')} value={format.euro(gap)} />}
       {notes.length > 0 && (
         <AppText variant="small" tone="neutral">
           {notes.join(' ')}

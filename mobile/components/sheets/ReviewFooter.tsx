@@ -15,11 +15,7 @@ import { DecimalQuestion } from './DecimalQuestion';
 import { PreviewFailure } from './PreviewFailure';
 import { Progress } from './Progress';
 
-function ImportBar({
-  wizard: { preview, run, target, withPrices },
-}: {
-  wizard: ImportWizardState;
-}): ReactNode {
+function ImportBar({ wizard: { preview, run, into, withPrices } }: { wizard: ImportWizardState }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = preview;
@@ -31,7 +27,7 @@ function ImportBar({
       <View testID="import-summary" style={layout.fill}>
         <AppText bold>
           {t('sheets.items', { count })}
-          {target === 'boq' && withPrices && ` · ${format.euro(total)}`}
+          {into === 'boq' && withPrices && ` · ${format.euro(total)}`}
         </AppText>
         {rejected > 0 && (
           <AppText variant="small" tone="danger">
@@ -59,7 +55,7 @@ export function ReviewFooter({
   boqId: string | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const { preview, run, destination } = wizard;
+  const { preview, run, target, setTarget } = wizard;
   if (run.progress !== undefined) return <Progress share={run.progress} working={t('sheets.importing')} />;
   if (preview.failure) return <PreviewFailure preview={preview} />;
   const isReading = preview.progress !== undefined;
@@ -70,7 +66,7 @@ export function ReviewFooter({
       {run.undone && <Banner tone="success" message={t('sheets.undone')} />}
       {!!boqId && (
         <View style={layout.row}>
-          <TargetBar existingOnly boqId={boqId} destination={destination} />
+          <TargetBar existingOnly boqId={boqId} target={target} onChange={setTarget} />
         </View>
       )}
       {isReading ? (

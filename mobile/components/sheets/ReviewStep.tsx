@@ -17,7 +17,7 @@ import { SheetRowLine } from './SheetRowLine';
 export function ReviewStep({ wizard, pasting }: { wizard: ImportWizardState; pasting: boolean }): ReactNode {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const { preview, target, withPrices } = wizard;
+  const { preview, into, withPrices } = wizard;
   const [shownName, show] = useState<string>();
   const sheet = preview.read.find(({ name }) => name === shownName) ?? preview.read[0];
 
@@ -25,7 +25,11 @@ export function ReviewStep({ wizard, pasting }: { wizard: ImportWizardState; pas
     <>
       {!withPrices && <Banner message={t('sheets.noPrices')} />}
       {preview.sheets.length > 1 && <SheetChoice preview={preview} shown={sheet?.name} onShow={show} />}
-      {sheet && <ColumnFields {...{ preview, sheet, target }} />}
+      {sheet ? (
+        <ColumnFields {...{ preview, sheet, into }} />
+      ) : (
+        preview.progress === undefined && <Banner tone="warning" message={t('sheets.noSheets')} />
+      )}
     </>
   );
   const reading = sheet && <ReadingFields {...{ preview, sheet, pasting }} />;
@@ -34,7 +38,7 @@ export function ReviewStep({ wizard, pasting }: { wizard: ImportWizardState; pas
       {sheet.items === 0 && <Banner tone="warning" message={t('sheets.noItems')} />}
       <View testID="preview" style={preview.progress !== undefined && styles.stale}>
         {sheet.rows.map((row) => (
-          <SheetRowLine key={row.row} {...row} target={target} price={withPrices ? row.price : null} />
+          <SheetRowLine key={row.row} {...row} into={into} price={withPrices ? row.price : null} />
         ))}
       </View>
     </Group>

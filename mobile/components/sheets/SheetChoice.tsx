@@ -1,16 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTicks } from '@/hooks/library/useTicks';
 import type { ImportPreviewState } from '@/hooks/sheets/useImportPreview';
-import { space } from '@/styles/theme';
+import { layout } from '@/styles/theme';
 
 import { ButtonPair } from '../buttons/ButtonPair';
-import { Chip } from '../buttons/Chip';
 import { Sheet } from '../dialogs/Sheet';
 import { OpenerBox } from '../form/OpenerBox';
+import { SelectBox } from '../form/SelectBox';
 import { TickList } from '../library/TickList';
+import { Banner } from '../ui/Banner';
 
 function SheetTicks({ preview, onClose }: { preview: ImportPreviewState; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -61,26 +62,32 @@ export function SheetChoice({ preview, shown, onShow }: SheetChoiceProps): React
   const { read, sheets } = preview;
   const hidden = sheets.filter((sheet) => sheet.hidden && read.some(({ name }) => name === sheet.name));
   return (
-    <View>
-      <OpenerBox
-        label={t('sheets.sheets')}
-        text={t('sheets.sheetsTaken', { taken: read.length, all: sheets.length })}
-        icon="expand-more"
-        hint={
-          hidden.length > 0
-            ? t('sheets.hiddenTaken', { names: hidden.map(({ name }) => name).join(', ') })
-            : undefined
-        }
-        onPress={() => setChoosing(true)}
-      />
-      <ScrollView horizontal contentContainerStyle={styles.chips}>
-        {read.map(({ name }) => (
-          <Chip key={name} label={name} selected={name === shown} onPress={() => onShow(name)} />
-        ))}
-      </ScrollView>
+    <View style={layout.tightStack}>
+      <View style={layout.columns}>
+        <OpenerBox
+          label={t('sheets.sheets')}
+          text={t('sheets.sheetsTaken', { taken: read.length, all: sheets.length })}
+          icon="expand-more"
+          style={layout.fill}
+          onPress={() => setChoosing(true)}
+        />
+        {shown !== undefined && (
+          <SelectBox
+            label={t('sheets.sheetShown')}
+            style={layout.fill}
+            options={read.map(({ name }) => ({ value: name, label: name }))}
+            value={shown}
+            onChange={onShow}
+          />
+        )}
+      </View>
+      {hidden.length > 0 && (
+        <Banner
+          icon="visibility-off"
+          message={t('sheets.hiddenTaken', { names: hidden.map(({ name }) => name).join(', ') })}
+        />
+      )}
       {choosing && <SheetTicks preview={preview} onClose={() => setChoosing(false)} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: space.sm, paddingTop: space.xs } });

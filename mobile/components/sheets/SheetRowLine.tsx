@@ -24,17 +24,17 @@ export interface SheetRowLineProps extends Partial<PreviewRow> {
   text: string;
   /** Given where rows of several sheets are listed together. */
   sheet?: string;
-  /** Names the row's kind, as this target will take it. */
-  target?: ImportTarget;
+  /** Names the row's kind, as the bill or the library will take it. */
+  into?: ImportTarget;
 }
 
 /** One row of a spreadsheet, as it was read. */
 export function SheetRowLine(props: SheetRowLineProps): ReactNode {
-  const { row, kind, number, text, unit, quantity, price, written, reason, sheet, target } = props;
+  const { row, kind, number, text, unit, quantity, price, written, reason, sheet, into } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const asRead = (figure: string, cell: string | undefined): string =>
-    cell && cell !== figure ? t('sheets.readAs', { cell, figure }) : figure;
+    cell && cell !== figure && /\D/.test(cell) ? t('sheets.readAs', { cell, figure }) : figure;
   const measure = [quantity && asRead(format.quantity(quantity), written?.quantity), unit]
     .filter(Boolean)
     .join(' ');
@@ -79,12 +79,10 @@ export function SheetRowLine(props: SheetRowLineProps): ReactNode {
           </AppText>
         )}
       </View>
-      {target && (
+      {into && (
         <Pill
           tone={TONES[kind]}
-          label={t(
-            kind === 'section' && target === 'library' ? 'sheets.use_category' : `sheets.kind_${kind}`,
-          )}
+          label={t(kind === 'section' && into === 'library' ? 'sheets.use_category' : `sheets.kind_${kind}`)}
         />
       )}
     </View>

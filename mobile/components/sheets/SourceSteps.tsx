@@ -1,6 +1,7 @@
 import type { ImportTarget } from '@cbq/domain/sheets/mapping';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import type { ImportSource } from '@/hooks/sheets/useImportSource';
 import type { ImportWizardState } from '@/hooks/sheets/useImportWizard';
@@ -12,10 +13,10 @@ import { EmptyState } from '../ui/EmptyState';
 import { PreviewFailure } from './PreviewFailure';
 import { Progress } from './Progress';
 
-export function FileStep({ target }: { target: ImportTarget }): ReactNode {
+export function FileStep({ into }: { into: ImportTarget }): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="upload-file" title={t(`sheets.file_${target}`)} hint={t(`sheets.fileHint_${target}`)} />
+    <EmptyState icon="upload-file" title={t(`sheets.file_${into}`)} hint={t(`sheets.fileHint_${into}`)} />
   );
 }
 
@@ -24,6 +25,7 @@ export function PasteStep({ source }: { source: ImportSource }): ReactNode {
   return (
     <TextBox
       multiline
+      autoFocus={Platform.OS === 'web'}
       numberOfLines={12}
       autoCorrect={false}
       spellCheck={false}

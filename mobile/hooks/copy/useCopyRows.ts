@@ -1,6 +1,8 @@
+import { copyNodes } from '@cbq/domain/boq/copy';
 import type { Place } from '@cbq/domain/boq/operations';
 import type { OutlineRow } from '@cbq/domain/boq/outline';
-import { copiesOf, toggleTick } from '@cbq/domain/bring-in/copy-rows';
+import { toggleTick } from '@cbq/domain/bring-in/ticks';
+import { insertsAt, type Target } from '@cbq/domain/library/target';
 import type { Cents } from '@cbq/domain/money';
 import { canPrice } from '@cbq/domain/roles';
 import { useState } from 'react';
@@ -9,8 +11,9 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { currentLanguage } from '@/locales';
 import { asFailure } from '@/services/core/api';
 
+import { useOutline } from '../boq/useOutline';
 import { useActor } from '../core/useStore';
-import { type Destination, useDestination } from '../sheets/useDestination';
+import { useTarget } from '../sheets/useTarget';
 
 export interface CopyRows {
   ticked: ReadonlySet<string>;
@@ -20,9 +23,10 @@ export interface CopyRows {
   sum: Cents;
   mayPrice: boolean;
   withPrices: boolean;
-  destination: Destination;
+  target: Target;
   /** Why the last insert was refused. */
   problem: string | undefined;
+  setTarget: (target: Target) => void;
   toggle: (id: string) => void;
   tickAll: (ticked: boolean) => void;
   setWithPrices: (withPrices: boolean) => void;
@@ -30,8 +34,9 @@ export interface CopyRows {
   insert: () => string[] | undefined;
 }
 
-export function useCopyRows(boqId: string, target: Place | undefined, rows: readonly OutlineRow[]): CopyRows {
+export function useCopyRows(boqId: string, place: Place | undefined, rows: readonly OutlineRow[]): CopyRows {
   const { history, newId } = useWorkspace();
+  const outline = useOutline(boqId);
   const mayPrice = canPrice(useActor());
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const [wantsPrices, setWithPrices] = useState(true);
@@ -39,7 +44,7 @@ export function useCopyRows(boqId: string, target: Place | undefined, rows: read
   const withPrices = mayPrice && wantsPrices;
   const chosen = rows.filter(({ node }) => ticked.has(node.id));
   const items = chosen.filter(({ node }) => node.kind === 'item');
-  const destination = useDestination(boqId, target, items.length < chosen.length);
+  const [target, setTarget] = useTarget(place, items.length < chosen.length);
 
   return {
     ticked,
@@ -48,16 +53,21 @@ export function useCopyRows(boqId: string, target: Place | undefined, rows: read
     sum: items.reduce((sum, { amount }) => sum + amount, 0n),
     mayPrice,
     withPrices,
-    destination,
+    target,
     problem,
+    setTarget,
     setWithPrices,
     toggle: (id) => setTicked((now) => toggleTick(rows, now, id)),
     tickAll: (all) => setTicked(new Set(all ? rows.map(({ node }) => node.id) : [])),
     insert() {
-      const nodes = copiesOf(chosen, { newId, withPrices, newSection: destination.newSection });
+      const copies = copyNodes(
+        chosen.map(({ node }) => node),
+        { newId, withPrices, withNumbers: false },
+      );
+      const inserts = insertsAt(outline, target, copies, newId);
       try {
-        history.perform(boqId, [{ type: 'insert', ...destination.landing.place, nodes }]);
-        return nodes.flatMap(({ id, parent_id }) => (parent_id ? [] : id));
+        history.perform(boqId, inserts);
+        return inserts.flatMap(({ nodes }) => nodes).flatMap(({ id, parent_id }) => (parent_id ? [] : id));
       } catch (error) {
         // A notice would be hidden behind this screen.
         setProblem(asFailure(error, currentLanguage()).message);

@@ -1,22 +1,25 @@
 import type { Place } from '@cbq/domain/boq/operations';
+import { landingOf, type Target } from '@cbq/domain/library/target';
 import { canPrice } from '@cbq/domain/roles';
 import type { ImportTarget } from '@cbq/domain/sheets/mapping';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { importPath } from '@/services/entities/sheets';
 
+import { useOutline } from '../boq/useOutline';
 import { useActor } from '../core/useStore';
-import { type Destination, useDestination } from './useDestination';
 import { type ImportPreviewState, useImportPreview } from './useImportPreview';
 import { type ImportRun, useImportRun } from './useImportRun';
 import { type ImportSource, useImportSource } from './useImportSource';
+import { useTarget } from './useTarget';
 
 export interface ImportWizardState {
-  target: ImportTarget;
+  into: ImportTarget;
   withPrices: boolean;
   source: ImportSource;
   preview: ImportPreviewState;
-  destination: Destination;
+  target: Target;
+  setTarget: (target: Target) => void;
   run: ImportRun;
 }
 
@@ -27,14 +30,16 @@ export function useImportWizard(boqId: string | undefined, place: Place | undefi
   const { read } = preview;
   const withSections =
     read.length > 1 || read.some(({ rows }) => rows.some(({ kind }) => kind === 'section'));
-  const destination = useDestination(boqId, place && { parent_id: place.parent_id }, withSections);
-  const bill = boqId ? { id: boqId, parentId: destination.landing.place.parent_id } : undefined;
+  const outline = useOutline(boqId);
+  const [target, setTarget] = useTarget(place && { parent_id: place.parent_id }, withSections);
+  const bill = boqId ? { id: boqId, parentId: landingOf(outline, target.place).place.parent_id } : undefined;
   return {
-    target: bill ? 'boq' : 'library',
+    into: bill ? 'boq' : 'library',
     withPrices: canPrice(useActor()),
     source: useImportSource(preview.start),
     preview,
-    destination,
+    target,
+    setTarget,
     run: useImportRun(path, preview.request, bill),
   };
 }

@@ -20,6 +20,9 @@ type OnProgress = (share: number) => void;
 export const importPath = (companyId: string, boqId: string | undefined): string =>
   boqId ? `/boqs/${boqId}/import` : `/companies/${companyId}/library-items/import`;
 
+export const libraryExportPath = (companyId: string): string =>
+  `/companies/${companyId}/library-items/export.xlsx`;
+
 export const projectBillsPath = (companyId: string, projectId: string): string =>
   `/companies/${companyId}/boqs?project_id=${projectId}`;
 
