@@ -18,27 +18,24 @@ export function ConflictCard({ note }: { note: ConflictNote }): ReactNode {
   const workspace = useWorkspace();
   const putBack = usePutBack();
   const lines = useEditWords().conflictLines(note);
-  const replaced = lines.length > 0;
 
   return (
     <RecordCard title={note.name} status={{ label: t('sync.changedByBoth'), tone: 'warning' }}>
       <WhereAndWhen projectId={note.project_id} at={note.at} />
-      {(replaced ? lines : [t('sync.nothingReplaced')]).map((line) => (
+      {lines.map((line) => (
         <AppText key={line} selectable variant="small" numberOfLines={12}>
           {line}
         </AppText>
       ))}
       <View style={layout.row}>
-        {replaced && (
-          <PushButton
-            label={t('sync.putBack')}
-            variant="quiet"
-            onPress={() => putBack(note)}
-            style={layout.fill}
-          />
-        )}
         <PushButton
-          label={t(replaced ? 'sync.keepMine' : 'common.done')}
+          label={t('sync.putBack')}
+          variant="quiet"
+          onPress={() => putBack(note)}
+          style={layout.fill}
+        />
+        <PushButton
+          label={t('sync.keepMine')}
           variant="tinted"
           onPress={() => workspace.dismissConflicts([note.key])}
           style={layout.fill}

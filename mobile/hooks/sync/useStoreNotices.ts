@@ -30,7 +30,10 @@ export function useStoreNotices(): void {
       showNotice(t(`sync.storage_${store.storageProblem ?? 'edits'}`), { tone: 'danger' });
     } else if (event.type === 'conflict') {
       const lines = [t('sync.conflict', { name: event.note.name }), ...conflictLines(event.note)];
-      showNotice(shortened(lines.join(' ')), { tone: 'warning', action });
+      showNotice(shortened(lines.join(' ')), {
+        tone: 'warning',
+        action: store.conflicts.get(event.note.key) && action,
+      });
     } else if (event.type === 'refused') {
       const { key, label, refusal } = event.edit;
       const message = shortened(t('sync.refused', { name: label, reason: refusal?.message }));

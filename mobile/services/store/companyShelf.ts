@@ -1,6 +1,5 @@
 import type { Shelf } from '../core/shelf';
 import type { Edit } from './editQueue';
-import type { Scope } from './scope';
 import { ScopeCache, type Snapshot } from './scopeCache';
 
 const COMPANY = 'company';
@@ -24,15 +23,13 @@ export class CompanyShelf {
     return new ScopeCache(this.caches.within(projectId ?? COMPANY));
   }
 
-  /** Deletes the least needed copy of the server's data. `open` is what is on screen, which goes last. */
-  async makeRoom(open: Scope[]): Promise<boolean> {
-    const needed = open.map(({ projectId }) => projectId ?? COMPANY);
+  /** Deletes the least needed copy of the server's data. False when there is none. */
+  async makeRoom(activeProjectId: string | null | undefined): Promise<boolean> {
+    const needed = [activeProjectId, COMPANY];
     const [name] = (await this.caches.folders()).sort((a, b) => needed.indexOf(a) - needed.indexOf(b));
     if ((await this.computed.keys()).length > 0) await this.computed.clear();
-    else if (name) {
-      await this.cacheOf(name).clear();
-      open[needed.indexOf(name)]?.uncache();
-    } else return false;
+    else if (name) await this.cacheOf(name).clear();
+    else return false;
     return true;
   }
 

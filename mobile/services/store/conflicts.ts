@@ -5,7 +5,7 @@ import type { Edit } from './editQueue';
 import type { Entry } from './ledger';
 import { stepsOf } from './steps';
 
-/** A row that someone else had changed when the user's edit arrived. It is kept until the user has seen it. */
+/** A row that someone else had changed when the user's edit arrived. */
 export interface ConflictNote extends Entry, Conflict {
   project_id: string | null;
   /** Set for a row of a bill. */

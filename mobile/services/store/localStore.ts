@@ -46,7 +46,7 @@ export class LocalStore {
     this.stored = new CompanyShelf(options.shelf);
     this.company = this.scopeFor(null);
     this.queue = new EditQueue(this.stored.queue, {
-      makeRoom: () => this.stored.makeRoom(this.project ? [this.project, this.company] : [this.company]),
+      makeRoom: () => this.stored.makeRoom(this.project?.projectId),
       onHealth: () => this.checkStorage(),
     });
     this.conflicts = new Ledger(this.stored.conflicts);

@@ -3,14 +3,10 @@ import type { LocalStore } from './localStore';
 import type { Scope } from './scope';
 import type { Snapshot } from './scopeCache';
 
-/** Writing a large cache is costly, so after a failure some saves are left out. */
-const SAVES_SKIPPED = 20;
-
 /** Follows the change feeds, keeps the caches, and lets go of edits once a cache holds their result. */
 export class Puller {
   /** Edits that a scope shows but has not saved, which must stay in storage until it has. */
   private readonly uncached = new WeakMap<Scope, string[]>();
-  private savesToSkip = 0;
   /** The company as it was when the other caches were last checked against it. */
   private checked: Snapshot | undefined;
 
@@ -75,17 +71,14 @@ export class Puller {
 
   private async save(scope: Scope): Promise<void> {
     const { store } = this;
-    try {
-      if (scope === store.company) await this.dropOutdated();
-      // What room there is belongs to the edits.
-      if (store.queue.failing || this.savesToSkip-- > 0) return;
-      await scope.save();
+    // Storage that cannot even delete fails the save too, which reports it.
+    if (scope === store.company) await this.dropOutdated().catch(() => undefined);
+    // What room there is belongs to the edits.
+    if (store.queue.failing) return;
+    await scope.save();
+    if (!scope.cacheFailing) {
       store.queue.remove(this.uncached.get(scope) ?? []);
       this.uncached.delete(scope);
-      scope.cacheFailing = false;
-    } catch {
-      this.savesToSkip = SAVES_SKIPPED;
-      scope.cacheFailing = true;
     }
     store.checkStorage();
   }

@@ -61,7 +61,8 @@ export class Pusher {
     const { queue, conflicts } = this.store;
     if (!(outcome instanceof ApiFailure)) {
       const notes = queue.settle(edit) ? conflictNotes(edit, outcome, conflicts.nextAt()) : [];
-      for (const note of notes) conflicts.put(note);
+      // Where nothing was overwritten there is nothing to decide, and a notice is enough.
+      for (const note of notes) if (Object.keys(note.overwritten).length > 0) conflicts.put(note);
       return notes.map((note) => ({ type: 'conflict', note }));
     }
     const { status, code, message } = outcome;

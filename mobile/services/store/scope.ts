@@ -3,6 +3,9 @@ import type { ChangePage } from '@cbq/domain/sync';
 import type { Position, ScopeCache, Snapshot } from './scopeCache';
 import { isEmpty, TablesDraft } from './tables';
 
+/** Writing a large cache is costly, so after a failure some saves are left out. */
+const SAVES_SKIPPED = 20;
+
 /** Pages that have arrived but do not yet reach the feed's head. */
 interface Download extends Position {
   base: Snapshot | undefined;
@@ -35,6 +38,7 @@ export class Scope {
   /** The cursor of the last save. Empty pages move the snapshot's cursor on without one. */
   private savedCursor = 0;
   private unsaved: ChangePage[] = [];
+  private savesToSkip = 0;
 
   constructor(
     readonly projectId: string | null,
@@ -66,25 +70,26 @@ export class Scope {
     return !base || pages.length > 0;
   }
 
+  /** Call after every pull. Even when nothing changed, the cache may have been deleted to make room. */
   async save(): Promise<void> {
     const { snapshot, savedCursor, unsaved } = this;
-    if (!snapshot || (savedCursor > 0 && unsaved.length === 0)) return;
-    await this.cache.save(snapshot, savedCursor, unsaved, this.newId);
-    // Unless the cache was deleted meanwhile.
-    if (this.savedCursor === savedCursor) this.savedCursor = snapshot.cursor;
-    this.unsaved = [];
-  }
-
-  /** The cache has been deleted, so the next save writes all of it. */
-  uncache(): void {
-    this.savedCursor = 0;
+    if (!snapshot || this.savesToSkip-- > 0) return;
+    try {
+      if (await this.cache.save(snapshot, savedCursor, unsaved, this.newId))
+        this.savedCursor = snapshot.cursor;
+      this.unsaved = [];
+      this.cacheFailing = false;
+    } catch {
+      this.savesToSkip = SAVES_SKIPPED;
+      this.cacheFailing = true;
+    }
   }
 
   /** Stops showing rows that the user may no longer be allowed to see. */
   drop(): void {
     this.snapshot = undefined;
     this.shown = false;
-    this.uncache();
+    this.cacheFailing = false;
   }
 
   async forget(): Promise<void> {

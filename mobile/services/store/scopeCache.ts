@@ -54,13 +54,17 @@ export class ScopeCache {
     });
   }
 
-  /** Stores `snapshot`, which is the state at `since` with `pages` applied. Another tab may have stored it already. */
-  save(snapshot: Snapshot, since: number, pages: ChangeSet[], newId: () => string): Promise<void> {
+  /**
+   * Stores `snapshot`, which is the state at `since` with `pages` applied. Another tab may have stored it
+   * already. False where the stored rows are right as they are, and only their cursor is behind.
+   */
+  save(snapshot: Snapshot, since: number, pages: ChangeSet[], newId: () => string): Promise<boolean> {
     const { tables, cursor, access } = snapshot;
     return this.shelf.exclusively(async () => {
       const found = await this.manifest();
       const stored = found?.access === access && since > 0 ? found : undefined;
-      if (stored && stored.cursor >= cursor) return;
+      if (stored && stored.cursor >= cursor) return true;
+      if (stored && stored.cursor >= since && pages.length === 0) return false;
 
       const earlier =
         stored && stored.cursor >= since && stored.appended < MOST_APPENDED ? stored : undefined;
@@ -81,9 +85,10 @@ export class ScopeCache {
         await this.shelf.remove([...added.keys()]);
         throw error;
       }
-      if (earlier) return;
+      if (earlier) return true;
       const kept = new Set([MANIFEST, ...chunks]);
       await this.shelf.remove((await this.shelf.keys()).filter((key) => !kept.has(key)));
+      return true;
     });
   }
 
