@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { fromCents } from '../money';
 import { lowestPrices, lowestTotals, offerTotal } from './comparison';
-import { priceColumns, priceReader } from './prices';
+import { priceColumns, priceReader, withQuotes } from './prices';
 
 const row = (id: string, quantity: string, kind: 'item' | 'section' = 'item') => ({
   ...{ id, kind, quantity },
@@ -41,7 +41,12 @@ test('whatever was quoted, the last price is read back and exactly the cheapest 
   });
   fc.assert(
     fc.property(fc.array(quote), fc.array(quote), (stored, newer) => {
-      const prices = partners.map(priceReader(priceColumns(stored), newer)).map((priceOf) => priceOf('a'));
+      const prices = partners.map((id) =>
+        withQuotes(
+          priceReader(priceColumns(stored))(id),
+          newer.filter(({ partner_id }) => partner_id === id),
+        )('a'),
+      );
       const quoted = [...stored, ...newer].filter(({ node_id }) => node_id === 'a');
       expect(prices).toEqual(
         partners.map((id) => quoted.findLast(({ partner_id }) => partner_id === id)?.unit_price ?? null),

@@ -4,7 +4,7 @@ import type { Decimal } from '../decimal';
 import type { Row } from '../models';
 import { nodeKind } from '../models/boq';
 
-/** A tender's offers as columns, which is a twentieth of their size as rows. */
+/** A tender's offers as columns, which are far smaller than their rows. */
 export const priceTable = z.object({
   rev: z.int().describe('The latest `rev` of the tender and its bidders'),
   node_ids: z.array(z.string()),
@@ -44,16 +44,19 @@ export function priceColumns(quotes: readonly Quote[]): Pick<PriceTable, 'node_i
   return { node_ids: [...places.keys()], prices };
 }
 
-/** Each partner's prices: those of the table, under `newer` ones that it does not have yet. */
-export function priceReader(
-  { node_ids, prices }: Pick<PriceTable, 'node_ids' | 'prices'>,
-  newer: readonly Quote[] = [],
-): (partnerId: string) => PriceOf {
+export function priceReader({
+  node_ids,
+  prices,
+}: Pick<PriceTable, 'node_ids' | 'prices'>): (partnerId: string) => PriceOf {
   const places = new Map(node_ids.map((id, place) => [id, place]));
   return (partnerId) => {
     const column = prices[partnerId] ?? [];
-    const own = newer.filter((quote) => quote.partner_id === partnerId);
-    const typed = new Map(own.map((quote) => [quote.node_id, quote.unit_price]));
-    return (nodeId) => (typed.has(nodeId) ? typed.get(nodeId) : column[places.get(nodeId) ?? -1]) ?? null;
+    return (nodeId) => column[places.get(nodeId) ?? -1] ?? null;
   };
+}
+
+/** One bidder's prices with their newer quotes, oldest first, laid over them. */
+export function withQuotes(stored: PriceOf | undefined, quotes: readonly Quote[]): PriceOf {
+  const newer = new Map(quotes.map((quote) => [quote.node_id, quote.unit_price]));
+  return (nodeId) => (newer.has(nodeId) ? newer.get(nodeId) : stored?.(nodeId)) ?? null;
 }

@@ -1,6 +1,6 @@
 import type { Row } from '@cbq/domain/models';
 import { lowestTotals, type OfferTotal, offerTotal } from '@cbq/domain/tenders/comparison';
-import { type PriceOf, priceReader } from '@cbq/domain/tenders/prices';
+import { type PriceOf, priceReader, withQuotes } from '@cbq/domain/tenders/prices';
 import { type BriefRow, tenderRowsOf } from '@cbq/domain/tenders/rows';
 import { compareText } from '@cbq/domain/text';
 import { createContext, use, useMemo } from 'react';
@@ -26,6 +26,11 @@ export interface Comparison {
   bids: Bid[];
 }
 
+const totalled = (rows: BriefRow[], priceOf: PriceOf): OfferTotal & Pick<Bid, 'priceOf'> => ({
+  ...offerTotal(rows, priceOf),
+  priceOf,
+});
+
 export function useComparison(tender: Row<'tenders'>): Comparison {
   const bidders = useBidders(tender.id);
   const partners = useTable('partners');
@@ -34,17 +39,26 @@ export function useComparison(tender: Row<'tenders'>): Comparison {
   const frozen = tender.status === 'open' ? null : table.rows;
   const rows = useMemo(() => frozen ?? tenderRowsOf(outline), [frozen, outline]);
 
+  // Apart from the typed prices, so that typing one totals only its own bidder again.
+  const stored = useMemo(() => {
+    const pricesOf = priceReader(table);
+    return new Map(
+      Object.keys(table.prices).map((partnerId) => [partnerId, totalled(rows, pricesOf(partnerId))]),
+    );
+  }, [table, rows]);
+
   const bids = useMemo(() => {
-    const pricesOf = priceReader(table, typed);
     const offers = [...new Set(bidders.map((bidder) => bidder.partner_id))].map((partnerId) => {
-      const priceOf = pricesOf(partnerId);
-      return { partnerId, name: partners.get(partnerId)?.name ?? '', priceOf, ...offerTotal(rows, priceOf) };
+      const known = stored.get(partnerId);
+      const own = typed.filter((quote) => quote.partner_id === partnerId);
+      const offer = known && own.length === 0 ? known : totalled(rows, withQuotes(known?.priceOf, own));
+      return { ...offer, partnerId, name: partners.get(partnerId)?.name ?? '' };
     });
     const lowest = lowestTotals(offers);
     return offers
       .map((offer, at) => ({ ...offer, lowest: lowest[at] === true }))
       .sort((a, b) => compareText(a.name, b.name) || compareText(a.partnerId, b.partnerId));
-  }, [table, typed, bidders, partners, rows]);
+  }, [stored, typed, bidders, partners, rows]);
 
   return useMemo(() => ({ state, tender, rows, bids }), [state, tender, rows, bids]);
 }
