@@ -1,23 +1,8 @@
 import { groupBy, indexById } from '../collections';
-import { roundTo } from '../decimal';
-import { QUANTITY_PLACES } from '../money';
-import { foldText } from '../text';
-import { unifyUnit } from '../units';
 import type { ReturnedRow } from './returned-rows';
+import { traitReader, type Traits } from './row-traits';
 import { itemsIn, type TenderRow, wordingOf } from './rows';
 
-/** What tells one row from another, in the form in which both sides are compared. */
-interface Traits {
-  id: string;
-  section: string;
-  number: string;
-  /** The row's own cells, then with the rows around it, then the title alone. */
-  own: string;
-  whole: string;
-  title: string;
-  unit: string;
-  quantity: string;
-}
 type Trait = keyof Traits;
 
 export interface Match {
@@ -40,24 +25,6 @@ const LIKENESSES: Trait[][] = [
   ['section', 'unit'],
   ['number', 'quantity'],
 ];
-
-/** Less than a cell holds, since a longer text goes on in the rows below. */
-const COMPARED_LENGTH = 10_000;
-
-const squeezed = (text: string): string => text.replace(/\s+/g, '').slice(0, COMPARED_LENGTH).toLowerCase();
-
-function traitsOf(row: Omit<ReturnedRow, 'sheet' | 'row' | 'price' | 'rejected' | 'remarks'>): Traits {
-  return {
-    id: row.id ?? '',
-    section: squeezed(row.section),
-    number: squeezed(row.number).replace(/\.$/, ''),
-    own: squeezed(row.text),
-    whole: squeezed(row.title + row.description),
-    title: squeezed(row.title),
-    unit: foldText(unifyUnit(row.unit)).replace(/[\s.]/g, ''),
-    quantity: roundTo(row.quantity ?? '0', QUANTITY_PLACES),
-  };
-}
 
 const content = ({ own, unit, quantity }: Traits): string => `${unit}\n${quantity}\n${own}`;
 
@@ -88,16 +55,14 @@ export function matchRows(
   returned: readonly ReturnedRow[],
 ): Map<ReturnedRow, Match> {
   const byId = indexById(rows);
-  let ours = itemsIn(rows).map((item) => ({
-    item,
-    ...traitsOf({
-      ...item,
-      section: byId.get(item.parent_id ?? '')?.short_text ?? '',
-      text: wordingOf(item),
-      title: item.short_text,
-    }),
-  }));
-  let theirs = returned.map((row) => ({ row, ...traitsOf(row) }));
+  const traitsOf = traitReader();
+  let ours = itemsIn(rows).map((item) => {
+    const section = byId.get(item.parent_id ?? '')?.short_text ?? '';
+    return Object.assign(traitsOf({ ...item, section, text: wordingOf(item), title: item.short_text }), {
+      item,
+    });
+  });
+  let theirs = returned.map((row) => Object.assign(traitsOf(row), { row }));
   const matches = new Map<ReturnedRow, Match>();
   const sorted = wasSorted(ours, theirs);
   // The heading above a sorted row is there by chance.

@@ -28,7 +28,8 @@ const boq = await admin.createBoq([
   { id: upper, kind: 'section', number: 'B.', short_text: 'Kat' },
   item(upper, 'a)', 'beton', 'm³', '4'),
   item(upper, '2.', 'Čišćenje', 'paušal', '1', { description: 'Dugi opis. '.repeat(100) }),
-  item(upper, '3.', 'Dizalica', 'dan', '3'),
+  // Text pasted from a PDF has decomposed letters and invisible marks.
+  item(upper, '3.', 'Dizalica \u200bs vozac\u030cem', 'dan', '3'),
 ]);
 const ids = boq.nodes.filter(({ kind }) => kind === 'item').map(({ id }) => id);
 const PRICES = ['1250.50', '110.00', '105.25', '0.00', '120.00', '2000.00', null];
