@@ -8,8 +8,7 @@ import { boqs } from './boqs/routes';
 import { certificates } from './certificates/routes';
 import { changes } from './changes/routes';
 import { companies } from './companies/routes';
-import { connect } from './db/connect';
-import { migrate } from './db/migrate';
+import { openDatabase } from './db/open';
 import { diary } from './diary/routes';
 import { documents } from './documents/routes';
 import { exporting } from './exports/routes';
@@ -64,8 +63,7 @@ function addRoutes(api: Api): void {
 
 export async function buildApp(settings: Settings, webRoot?: string): Promise<FastifyInstance> {
   const app = Fastify({ logger: { level: settings.LOG_LEVEL }, trustProxy: settings.TRUST_PROXY });
-  const db = connect(settings);
-  await migrate(db);
+  const db = await openDatabase(settings);
   app.decorate('db', db).decorate('settings', settings).decorate('mailer', createMailer(settings, app.log));
   app.addHook('onClose', () => db.destroy());
   installGuards(FEATURES);

@@ -79,6 +79,11 @@ export const generalRefusals = {
     hr: 'Ovaj Idempotency-Key već je upotrijebljen za drugi zahtjev.',
   },
   connection_required: { status: 503, en: 'Connection required', hr: 'Potrebna je veza' },
+  disk_full: {
+    status: 507,
+    en: "The server's disk is full, so nothing was saved there. Tell whoever runs the server.",
+    hr: 'Disk poslužitelja je pun pa ondje ništa nije spremljeno. Javite to osobi koja održava poslužitelj.',
+  },
   server_error: {
     status: 500,
     en: 'The server could not finish this. Try again.',

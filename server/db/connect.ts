@@ -1,14 +1,12 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 import { type Dialect, Kysely, PostgresAdapter, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
 
+import { sqliteFile } from '../data-folder';
 import type { Settings } from '../settings';
 import type { Database } from './tables';
-
-export const sqliteFile = (dataDir: string): string => join(dataDir, 'data.sqlite');
 
 function sqliteDialect(dataDir: string): Dialect {
   const database = new Sqlite(sqliteFile(dataDir));
@@ -16,13 +14,17 @@ function sqliteDialect(dataDir: string): Dialect {
   // An acknowledged write must survive a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('cache_size = -65536');
-  return new SqliteDialect({ database });
+  // SQLite rolls back by itself on a full disk, and a second rollback's error would hide the cause.
+  const prepare = (text: string): Sqlite.Statement =>
+    database.prepare(text === 'rollback' && !database.inTransaction ? 'select 1' : text);
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
 function postgresDialect(connectionString: string): Dialect {
-  const pool = new pg.Pool({ connectionString });
-  // The pool replaces an idle connection that breaks; unheard, the event would end the process.
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 30_000 });
+  // The pool replaces a connection that breaks, idle or in use; unheard, the event would end the process.
   pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return new PostgresDialect({ pool });
 }
 

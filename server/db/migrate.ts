@@ -26,5 +26,7 @@ const MIGRATIONS = {
 export async function migrate(db: Database): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error)))
+    throw new Error('it was written by a newer version of this program. Install that version.');
   if (error) throw error;
 }

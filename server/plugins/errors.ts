@@ -7,8 +7,12 @@ export function languageOf(request: FastifyRequest): Language {
   return (new Negotiator(request).language([...LANGUAGES]) ?? 'en') as Language;
 }
 
+/** As the file system, SQLite and PostgreSQL say it. */
+const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
+
 function refusalFor(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
+  if (DISK_FULL.has(error.code)) return new Refusal('disk_full');
   const status = error.statusCode ?? 500;
   if (status === 413) return new Refusal('too_large');
   if (status === 429) return new Refusal('too_many_requests');
@@ -21,7 +25,7 @@ export function answerError(
   reply: FastifyReply,
 ): void {
   const refusal = refusalFor(error);
-  if (refusal.code === 'server_error') request.log.error(error);
+  if (refusal.code === 'server_error' || refusal.code === 'disk_full') request.log.error(error);
   const language = languageOf(request);
   void reply
     .status(refusal.status)

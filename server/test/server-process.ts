@@ -8,12 +8,19 @@ import { People } from './api-user';
 const BUILT = ['dist/server/cli.mjs'];
 export const FROM_SOURCE = ['--import', 'tsx', 'server/cli.ts'];
 
-export type ServerProcess = People & { pid: number; stop: (signal?: NodeJS.Signals) => Promise<void> };
+export type ServerProcess = People & {
+  pid: number;
+  log: string[];
+  /** Resolves to the exit code. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | null>;
+};
 
 /** The server as users run it: its own process, with sign-in codes on standard output. */
 export async function startServerProcess(
   settings: Record<string, string>,
   command = BUILT,
+  /** Takes the log's lines, which are otherwise shown. */
+  log?: string[],
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, command, {
     env: {
@@ -26,7 +33,7 @@ export async function startServerProcess(
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   const codes = new Map<string, string>();
   const url = await new Promise<string>((resolve, reject) => {
     void exited.then(() => reject(new Error('The server did not start')));
@@ -35,6 +42,7 @@ export async function startServerProcess(
       const [, address] = / is at (http\S+)$/.exec(line) ?? [];
       if (email) codes.set(email, code);
       else if (address) resolve(address);
+      else if (log) log.push(line);
       else if (!line.startsWith('Invitation for ')) console.error(line);
     });
   });
@@ -47,7 +55,7 @@ export async function startServerProcess(
   }
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
-    await exited;
+    return (await exited)[0];
   }
-  return Object.assign(new People(url, codeFor), { pid: child.pid!, stop });
+  return Object.assign(new People(url, codeFor), { pid: child.pid!, log: log ?? [], stop });
 }
