@@ -9,7 +9,7 @@ import { Refusal } from '../refusal';
 import { applyOperations } from './apply';
 import { BoqDraft } from './draft';
 import { operations } from './operations';
-import { outlineOf } from './outline';
+import { outlineOf, revisedOutline } from './outline';
 
 type Nodes = Map<string, BoqNode>;
 
@@ -97,6 +97,13 @@ test('any run of edits leaves a correctly totalled tree, and undo and redo retra
           throw error;
         }
         history.push({ before: reading(nodes), after: reading(result.nodes), undo: result.undo });
+        if (next.type === 'update' && nodes.size > 0) {
+          const changed = new Map([...result.written].map((id) => [nodes.get(id)!, result.nodes.get(id)!]));
+          const renumbered = [...changed].some(([before, after]) => before.number !== after.number);
+          expect(revisedOutline(outlineOf(nodes.values()), changed)).toEqual(
+            renumbered ? undefined : outlineOf(result.nodes.values()),
+          );
+        }
         nodes = result.nodes;
         const { rows, total } = outlineOf(nodes.values());
         expect(rows).toHaveLength(nodes.size);

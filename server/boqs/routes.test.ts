@@ -115,3 +115,19 @@ test('a version is a copy until the bill has log entries, which also keep their 
     'log book entries',
   );
 });
+
+test('a long bill reads back as it was stored, whatever its text holds', async () => {
+  const texts = ['"Žbuka" \\ m²\n\t😀', '{"number":"x"}', '</script>\u2028'];
+  const boq = await admin.createBoq(
+    Array.from({ length: 300 }, (_, at) => ({
+      number: `"${at}\\`,
+      description: texts[at % 3],
+      quantity: '2',
+      unit_price: '0.5',
+    })),
+  );
+  const stored = (await admin.list('boq-nodes', `boq_id=${boq.id}`)).sort((a, b) => a.position - b.position);
+  expect(boq.total).toBe('300.00');
+  expect(boq.nodes).toEqual(stored.map((node) => ({ ...node, amount: '1.00' })));
+  expect((await admin.createBoq()).nodes).toEqual([]);
+});

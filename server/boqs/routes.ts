@@ -4,7 +4,6 @@ import { newNode, operations } from '@cbq/domain/boq/operations';
 import { LIMITS } from '@cbq/domain/limits';
 import { ENTITIES } from '@cbq/domain/models';
 import * as field from '@cbq/domain/models/fields';
-import { fromCents } from '@cbq/domain/money';
 import { Refusal } from '@cbq/domain/refusal';
 import { conflict } from '@cbq/domain/sync';
 import { z } from 'zod';
@@ -13,7 +12,7 @@ import { type Feature, idParams } from '../feature';
 import { readRow, writeRow } from '../plugins/company-access';
 import { editBoq } from './edit';
 import { freezeNumbers } from './lock';
-import { readOutline } from './outline';
+import { totalledJson } from './totalled';
 import { createVersion } from './versions';
 
 const nodeRow = ENTITIES['boq-nodes'].row;
@@ -54,13 +53,9 @@ export const boqs: Feature = {
           response: { 200: totalledBoq },
         },
       },
-      async (request) => {
+      async (request, reply) => {
         const { reader, row: boq } = await readRow(request, 'boqs', request.params.id);
-        const { rows, total } = await readOutline(reader, boq.id);
-        const nodes = rows.map(({ node, number, amount }) =>
-          Object.assign(node, { number, amount: fromCents(amount) }),
-        );
-        return { ...boq, total: fromCents(total), nodes };
+        return reply.type('application/json; charset=utf-8').send(await totalledJson(reader, boq));
       },
     );
 

@@ -33,10 +33,11 @@ export function connect({ DATA_DIR, DATABASE_URL }: Settings): Database {
   return new Kysely({ dialect: DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(DATA_DIR) });
 }
 
+export const onPostgres = (db: Database): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+
 /** Runs several reads against one moment. */
 export function readConsistently<T>(db: Database, read: (db: Database) => Promise<T>): Promise<T> {
-  const onPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
-  return (onPostgres ? db.transaction().setIsolationLevel('repeatable read') : db.transaction()).execute(
+  return (onPostgres(db) ? db.transaction().setIsolationLevel('repeatable read') : db.transaction()).execute(
     read,
   );
 }
