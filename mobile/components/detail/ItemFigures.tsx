@@ -7,6 +7,7 @@ import { useFormat } from '@/hooks/core/useFormat';
 import { layout } from '@/styles/theme';
 
 import { TotalLine } from '../data/TotalLine';
+import { AppText } from '../ui/AppText';
 
 export function ItemFigures({ row: { node, amount } }: { row: OutlineRow }): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,11 @@ export function ItemFigures({ row: { node, amount } }: { row: OutlineRow }): Rea
             label={t('common.quantity')}
             value={`${format.quantity(node.quantity)} ${node.unit}`}
           />
+          {!!node.formula && (
+            <AppText variant="small" tone="neutral" figure>
+              {node.formula}
+            </AppText>
+          )}
           <TotalLine minor label={t('common.unitPrice')} value={format.euro(node.unit_price)} />
         </>
       )}

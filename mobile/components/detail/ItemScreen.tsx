@@ -2,6 +2,7 @@ import type { BoqNode } from '@cbq/domain/models';
 import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useOutline } from '@/hooks/boq/useOutline';
 import { useCanWrite, useRow } from '@/hooks/core/useStore';
@@ -35,6 +36,9 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
   const editable = (useCanWrite('boq-nodes') && !bill?.locked) || isDirty;
   const canSaveToLibrary = useCanWrite('library-items');
   const [saving, setSaving] = useState(false);
+  // A phone's field grows with its text, and a browser's must be told.
+  const descriptionLines =
+    Platform.OS === 'web' ? Math.min(20, Math.ceil(node.description.length / 45)) : undefined;
   const saveToLibrary = (): void =>
     isDirty ? showNotice(t('detail.saveFirst'), { tone: 'warning' }) : setSaving(true);
 
@@ -58,7 +62,13 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
     <FormScreen {...frame} form={form}>
       {summary}
       <TextField control={control} name="short_text" label={t('common.shortText')} />
-      <TextField control={control} name="description" label={t('common.description')} multiline />
+      <TextField
+        control={control}
+        name="description"
+        label={t('common.description')}
+        multiline
+        numberOfLines={descriptionLines}
+      />
       <KpdField control={control} name="classification_code" label={t('common.kpd')} />
       <RichTextField control={control} name="spec" label={t('detail.spec')} />
       {documents}

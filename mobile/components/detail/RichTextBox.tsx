@@ -1,7 +1,7 @@
-import { applyMark, type TextRange } from '@cbq/domain/rich-text';
-import { type ReactNode, useState } from 'react';
+import { type Mark, type TextRange, toggleMark } from '@cbq/domain/rich-text-marks';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { layout } from '@/styles/theme';
 
@@ -20,17 +20,33 @@ const TOOLS = [
 export function RichTextBox(box: TextBoxProps): ReactNode {
   const { t } = useTranslation();
   const source = box.value ?? '';
-  const [selection, setSelection] = useState<TextRange>({ start: 0, end: 0 });
+  const input = useRef<TextInput>(null);
+  const selection = useRef<TextRange>({ start: 0, end: 0 });
+  // Only a tool places the selection, since a field that always does loses keys on Android.
+  const [placed, setPlaced] = useState<TextRange>();
+
+  const toggle = (mark: Mark): void => {
+    const next = toggleMark({ source, selection: selection.current }, mark);
+    selection.current = next.selection;
+    box.onChange(next.source);
+    setPlaced(next.selection);
+    input.current?.focus();
+  };
+
   return (
-    <TextBox {...box} multiline onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}>
+    <TextBox
+      {...box}
+      multiline
+      ref={input}
+      selection={placed}
+      onSelectionChange={({ nativeEvent }) => {
+        selection.current = nativeEvent.selection;
+        setPlaced(undefined);
+      }}
+    >
       <View style={layout.row}>
         {TOOLS.map(({ mark, icon }) => (
-          <IconButton
-            key={mark}
-            icon={icon}
-            label={t(`detail.${mark}`)}
-            onPress={() => box.onChange(applyMark(source, selection, mark))}
-          />
+          <IconButton key={mark} icon={icon} label={t(`detail.${mark}`)} onPress={() => toggle(mark)} />
         ))}
       </View>
       {source.trim() !== '' && (
