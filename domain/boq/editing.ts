@@ -7,6 +7,10 @@ type Rows = readonly OutlineRow[];
 
 export const placeBelow = (node: BoqNode): Place => ({ parent_id: node.parent_id, after_id: node.id });
 
+/** Where a row's own menu adds rows: below an item, or last in a section. */
+export const placeAt = (node: BoqNode): Place =>
+  node.kind === 'item' ? placeBelow(node) : { parent_id: node.id };
+
 /** The end of the bill's last section, or of the bill if it ends with an item. */
 export function lastPlace(rows: Rows): Place {
   const last = rows.at(-1)?.node;
@@ -26,21 +30,13 @@ export function visibleRows(rows: Rows, collapsed: ReadonlySet<string>): Outline
 export const outermost = (rows: Rows, chosen: ReadonlySet<string>): BoqNode[] =>
   visibleRows(rows, chosen).flatMap(({ node }) => (chosen.has(node.id) ? [node] : []));
 
-/** The sections that the rows are inside, at any depth. */
-export function sectionsAround(rows: Rows, ids: ReadonlySet<string>): Set<string> {
-  const around = new Set<string>();
-  for (const { node } of [...rows].reverse())
-    if (node.parent_id && (ids.has(node.id) || around.has(node.id))) around.add(node.parent_id);
-  return around;
-}
-
-/** Swaps a row with its neighbour. Nothing at the end of its section. */
-export function shiftRow(rows: Rows, node: BoqNode, by: -1 | 1): OperationInput | undefined {
+/** The place on the other side of a row's neighbour. None at the end of its section. */
+export function placePast(rows: Rows, node: BoqNode, by: -1 | 1): Place | undefined {
   const { id, parent_id } = node;
   const siblings = rows.filter((row) => row.node.parent_id === parent_id).map((row) => row.node.id);
   const to = siblings.indexOf(id) + by;
   if (!siblings[to]) return undefined;
-  return { type: 'move', ids: [id], parent_id, after_id: siblings[by > 0 ? to : to - 1] ?? null };
+  return { parent_id, after_id: siblings[by > 0 ? to : to - 1] ?? null };
 }
 
 /** Copies land below the last chosen row. */
@@ -63,14 +59,10 @@ export const renumberRows = (rows: Rows): OperationInput[] =>
     node.number ? [{ type: 'update' as const, id: node.id, fields: { number: '' } }] : [],
   );
 
-/** The first row after `afterId` that passes, going round to the start. */
-export function nextRow(
-  rows: Rows,
-  afterId: string | undefined,
-  passes: (node: BoqNode) => boolean,
-): OutlineRow | undefined {
-  const from = rows.findIndex(({ node }) => node.id === afterId);
-  return (
-    rows.find(({ node }, index) => index > from && passes(node)) ?? rows.find(({ node }) => passes(node))
-  );
-}
+/** The rows that a batch leaves changed and in the bill. */
+export const touchedIds = (batch: readonly OperationInput[]): string[] =>
+  batch.flatMap((operation) => {
+    if (operation.type === 'delete') return [];
+    if (operation.type === 'update') return [operation.id];
+    return operation.type === 'move' ? operation.ids : operation.nodes.map(({ id }) => id);
+  });

@@ -1,4 +1,4 @@
-import { sectionsAround } from '../boq/editing';
+import { sectionsAround } from '../boq/finding';
 import { type OutlineRow, withDescendants } from '../boq/outline';
 
 type Ids = ReadonlySet<string>;

@@ -1,4 +1,4 @@
-import { nextRow } from '@cbq/domain/boq/editing';
+import { nextRow } from '@cbq/domain/boq/finding';
 import { isUnpriced, lacksQuantity, type Outline } from '@cbq/domain/boq/outline';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BillEdits } from '@/hooks/boq/useBillEdits';
 import type { BillView } from '@/hooks/boq/useBillView';
+import type { Selection } from '@/hooks/boq/useSelection';
 import { useFormat } from '@/hooks/core/useFormat';
 import { layout, palette, space } from '@/styles/theme';
 
-import { ButtonPair } from '../buttons/ButtonPair';
 import { Chip } from '../buttons/Chip';
 import { IconButton } from '../buttons/IconButton';
 import { PushButton } from '../buttons/PushButton';
@@ -19,6 +19,7 @@ interface BillBarProps {
   outline: Outline;
   view: BillView;
   edits: BillEdits;
+  selection: Selection;
   inOneLine: boolean;
   onAdd: () => void;
   onLibrary: () => void;
@@ -35,6 +36,7 @@ export function BillBar({
   outline: { rows, total },
   view,
   edits,
+  selection,
   inOneLine,
   onAdd,
   onLibrary,
@@ -57,7 +59,7 @@ export function BillBar({
                 key={label}
                 label={t(label, { count })}
                 onPress={() => {
-                  const next = nextRow(rows, [...view.marked][0], passes);
+                  const next = nextRow(rows, [...view.revealed][0], passes);
                   if (next) view.reveal([next.node.id]);
                 }}
               />
@@ -70,16 +72,10 @@ export function BillBar({
           </AppText>
         </View>
       </View>
-      <View style={inOneLine && styles.actions}>
-        {view.selected.size > 0 ? (
-          <ButtonPair
-            label={`${t('boq.actions')} (${view.selected.size})`}
-            onPress={onSelectionMenu}
-            onCancel={view.clearSelection}
-          />
-        ) : (
-          edits.editable && (
-            <View style={[layout.row, styles.tight]}>
+      {(edits.editable || selection.active) && (
+        <View style={[layout.row, styles.tight, inOneLine && styles.actions]}>
+          {edits.editable && (
+            <>
               <IconButton
                 icon="undo"
                 label={t('common.undo')}
@@ -92,6 +88,20 @@ export function BillBar({
                 disabled={!edits.canRedo}
                 onPress={() => edits.step('redo')}
               />
+            </>
+          )}
+          {selection.active ? (
+            <>
+              <PushButton label={t('boq.done')} variant="quiet" onPress={selection.end} />
+              <PushButton
+                label={`${t('boq.actions')} (${selection.ids.size})`}
+                disabled={selection.ids.size === 0}
+                onPress={onSelectionMenu}
+                style={layout.fill}
+              />
+            </>
+          ) : (
+            <>
               <IconButton icon="add" label={t('common.add')} onPress={onAdd} />
               <PushButton
                 variant="add"
@@ -99,10 +109,10 @@ export function BillBar({
                 onPress={onLibrary}
                 style={layout.fill}
               />
-            </View>
-          )
-        )}
-      </View>
+            </>
+          )}
+        </View>
+      )}
     </View>
   );
 }

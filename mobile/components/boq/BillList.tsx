@@ -1,97 +1,140 @@
-import type { BillColumn } from '@cbq/domain/boq/cells';
-import type { NodePatch } from '@cbq/domain/boq/operations';
-import type { OutlineRow } from '@cbq/domain/boq/outline';
+import { COLUMNS } from '@cbq/domain/boq/cells';
+import type { Place } from '@cbq/domain/boq/operations';
+import { type OutlineRow, withDescendants } from '@cbq/domain/boq/outline';
 import type { BoqNode } from '@cbq/domain/models';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { type Ids, NO_IDS } from '@/hooks/boq/id-sets';
 import type { BillEdits } from '@/hooks/boq/useBillEdits';
 import type { BillView } from '@/hooks/boq/useBillView';
+import { useScrollToRows } from '@/hooks/boq/useScrollToRows';
+import type { Selection } from '@/hooks/boq/useSelection';
+import { useTableCursor } from '@/hooks/boq/useTableCursor';
 import { useStableCallback } from '@/hooks/core/useStableCallback';
-import { layout } from '@/styles/theme';
+import { useCanWrite } from '@/hooks/core/useStore';
+import { layout, space } from '@/styles/theme';
 
 import { EmptyState } from '../ui/EmptyState';
 import { BillRow } from './BillRow';
-import type { RowEvent } from './row-props';
+import { CellProblem } from './CellProblem';
+import { DragLayer } from './DragLayer';
+import { COMMANDS, HANDLE_WIDTH, type RowCommand, type RowEvent } from './row-props';
 import { TableHeading } from './TableCells';
 
 interface BillListProps {
+  rows: readonly OutlineRow[];
   view: BillView;
+  selection: Selection;
   edits: BillEdits;
   table: boolean;
-  onOpen: (node: BoqNode) => void;
-  onEdit: (node: BoqNode) => void;
-  onMenu: (node: BoqNode) => void;
+  onCommand: (node: BoqNode, command: RowCommand) => void;
+  onMove: (ids: Ids, place: Place) => void;
 }
 
-export function BillList({ view, edits, table, onOpen, onEdit, onMenu }: BillListProps): ReactNode {
+const keyOf = ({ node }: OutlineRow): string => node.id;
+const kindOf = ({ node }: OutlineRow): string => node.kind;
+const STAY_PUT = { disabled: true };
+
+export function BillList({
+  rows,
+  view,
+  selection,
+  edits,
+  table,
+  onCommand,
+  onMove,
+}: BillListProps): ReactNode {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<OutlineRow>>(null);
-  const [cell, setCell] = useState<{ id: string; column: BillColumn }>();
-  const { shown, marked, selected } = view;
-  const selecting = selected.size > 0;
+  const { shown } = view;
+  const { editable, mayPrice } = edits;
+  const selectable = useCanWrite('library-items') || editable;
+  const finding = !!view.matches;
+  const draggable = editable && !finding && shown.length > 0 && (table || selection.active);
+  const typable = COLUMNS.filter((column) => editable && (mayPrice || column !== 'unit_price'));
+  const [cursor, cells] = useTableCursor(shown, typable, edits);
+  const [lifted, setLifted] = useState(NO_IDS);
 
-  const scrollTo = useStableCallback((ids: ReadonlySet<string>) => {
-    const index = shown.findIndex(({ node }) => ids.has(node.id));
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
-  });
+  useScrollToRows(list, shown, view.revealed);
+  // A search starts at its first match.
   useEffect(() => {
-    const frame = requestAnimationFrame(() => scrollTo(marked));
-    return () => cancelAnimationFrame(frame);
-  }, [marked, scrollTo]);
-
-  const onEvent = useStableCallback((node: BoqNode, event: RowEvent) => {
-    if (event.type === 'leave') {
-      const items = shown.filter((row) => row.node.kind === 'item');
-      const next = event.by ? items[items.findIndex((row) => row.node.id === node.id) + event.by] : undefined;
-      setCell(next && { id: next.node.id, column: event.column });
-    } else if (selecting || event.type === 'select') view.toggleSelected(node.id);
-    else if (event.type === 'cell') setCell({ id: node.id, column: event.column });
-    else if (event.type === 'menu') onMenu(node);
-    else if (node.kind === 'section') view.toggleCollapsed(node.id);
-    else if (event.type === 'edit' && edits.editable) onEdit(node);
-    else onOpen(node);
-  });
-  const onSave = useStableCallback(({ id }: BoqNode, fields: NodePatch) =>
-    edits.perform([{ type: 'update', id, fields }]),
+    if (view.query) list.current?.scrollToTop();
+  }, [view.query]);
+  const cursorId = cursor?.id;
+  useScrollToRows(
+    list,
+    shown,
+    useMemo(() => (cursorId ? new Set([cursorId]) : NO_IDS), [cursorId]),
   );
 
+  const onEvent = useStableCallback((node: BoqNode, event: RowEvent) => {
+    const column = typable.find((name) => name === event);
+    const command = COMMANDS.find((name) => name === event) ?? 'open';
+    if (selection.active || event === 'select') {
+      if (selectable) selection.toggle(node.id);
+    } else if (column) cells.open({ id: node.id, column });
+    else if (command !== 'open' || node.kind === 'item') onCommand(node, command);
+    else if (finding) view.reveal([node.id]);
+    else view.toggleCollapsed(node.id);
+  });
+  const lift = ({ node }: OutlineRow): Ids => {
+    const chosen = selection.ids.has(node.id) ? selection.ids : new Set([node.id]);
+    const moving = new Set(withDescendants(rows, chosen).map(keyOf));
+    setLifted(moving);
+    return moving;
+  };
+
+  const empty = finding ? (
+    <EmptyState icon="search-off" title={t('common.noMatches')} />
+  ) : (
+    <EmptyState icon="playlist-add" title={t('boq.empty')} hint={editable ? t('boq.emptyHint') : undefined} />
+  );
   return (
     <View style={layout.fill}>
-      {table && shown.length > 0 && <TableHeading />}
-      <FlashList
-        ref={list}
-        data={shown}
-        keyExtractor={({ node }) => node.id}
-        getItemType={({ node }) => node.kind}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          view.query ? (
-            <EmptyState icon="search-off" title={t('common.noMatches')} />
-          ) : (
-            <EmptyState
-              icon="playlist-add"
-              title={t('boq.empty')}
-              hint={edits.editable ? t('boq.emptyHint') : undefined}
+      {table && shown.length > 0 && <TableHeading inset={draggable ? HANDLE_WIDTH : space.sm} />}
+      <View style={styles.window}>
+        <FlashList
+          ref={list}
+          data={shown}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={STAY_PUT}
+          ListEmptyComponent={empty}
+          renderItem={({ item }) => (
+            <BillRow
+              {...item}
+              {...{ table, draggable, cells, onEvent }}
+              swipeable={editable && !table && !selection.active}
+              control={selection.active ? 'tick' : selectable || finding ? 'menu' : undefined}
+              collapsed={view.collapsed.has(item.node.id)}
+              marked={view.marked.has(item.node.id)}
+              selected={selection.ids.has(item.node.id)}
+              lifted={lifted.has(item.node.id)}
+              cursor={cursorId === item.node.id ? cursor : undefined}
             />
-          )
-        }
-        renderItem={({ item }) => (
-          <BillRow
-            {...item}
-            {...{ table, selecting, onEvent, onSave }}
-            editable={edits.editable}
-            mayPrice={edits.mayPrice}
-            collapsed={view.collapsed.has(item.node.id)}
-            marked={marked.has(item.node.id)}
-            selected={selected.has(item.node.id)}
-            editing={cell?.id === item.node.id ? cell.column : undefined}
+          )}
+        />
+        {draggable && (
+          <DragLayer
+            list={list}
+            shown={shown}
+            onLift={lift}
+            onRelease={(moving, place) => {
+              setLifted(NO_IDS);
+              if (place) onMove(moving, place);
+            }}
           />
         )}
-      />
+      </View>
+      {cursor?.refusedText !== undefined && (
+        <CellProblem text={cursor.refusedText} column={cursor.column} cells={cells} />
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ window: { flex: 1, overflow: 'hidden' } });

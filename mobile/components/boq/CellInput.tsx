@@ -1,44 +1,48 @@
-import { cellText, type BillColumn, readCell } from '@cbq/domain/boq/cells';
-import type { NodePatch } from '@cbq/domain/boq/operations';
+import { type BillColumn, type CellStep, cellText } from '@cbq/domain/boq/cells';
 import type { BoqNode } from '@cbq/domain/models';
-import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, TextInput, type TextStyle } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputKeyPressEvent,
+  type TextStyle,
+} from 'react-native';
 
+import type { CellActions } from '@/hooks/boq/useTableCursor';
 import { useFormat } from '@/hooks/core/useFormat';
-import { layout, palette, space, textStyles } from '@/styles/theme';
-import { showNotice } from '@/utils/notices';
+import { palette, space, textStyles } from '@/styles/theme';
 
 interface CellInputProps {
   node: BoqNode;
   column: BillColumn;
   label: string;
+  /** Typed earlier, and not saved. */
+  refusedText: string | undefined;
+  cells: CellActions;
   style: StyleProp<TextStyle>;
-  onSave: (fields: NodePatch) => boolean;
-  /** Goes this many rows down; 0 stops editing. */
-  onLeave: (by: number) => void;
 }
 
-const KEY_STEPS: Partial<Record<string, number>> = { ArrowUp: -1, ArrowDown: 1 };
+/** Left and right move the caret while it is inside the text, and otherwise go to the next cell. */
+function stepOf(event: TextInputKeyPressEvent): CellStep | undefined {
+  if (Platform.OS !== 'web') return undefined;
+  const { key, shiftKey, target } = event.nativeEvent as unknown as KeyboardEvent;
+  const { selectionStart, selectionEnd, value } = target as HTMLInputElement;
+  if (key === 'Tab') return shiftKey ? 'left' : 'right';
+  if (shiftKey) return key === 'Enter' ? 'up' : undefined;
+  if (key === 'ArrowLeft' && selectionStart === 0) return 'left';
+  if (key === 'ArrowRight' && selectionEnd === value.length) return 'right';
+  return ({ ArrowUp: 'up', ArrowDown: 'down' } as const)[key];
+}
 
-/** The table's one cell that is being typed in. Text that cannot be saved stays in it. */
-export function CellInput({ node, column, label, style, onSave, onLeave }: CellInputProps): ReactNode {
-  const { t } = useTranslation();
+/** The table's one cell that is being typed in. */
+export function CellInput({ node, column, label, refusedText, cells, style }: CellInputProps): ReactNode {
   const { language } = useFormat();
-  const [initial] = useState(() => cellText(node, column, language));
-  const [text, setText] = useState(initial);
-  const left = useRef(false);
-
-  const leave = (by: number): void => {
-    if (left.current) return;
-    if (text !== initial) {
-      const fields = readCell(text, column, language);
-      if (!fields) showNotice(t('boq.unreadable', { text }), { tone: 'danger' });
-      if (!fields || !onSave(fields)) return;
-    }
-    left.current = true;
-    onLeave(by);
-  };
+  const [text, setText] = useState(() => refusedText ?? cellText(node, column, language));
+  const { id } = node;
+  // A row that scrolls away is recycled without a blur.
+  useEffect(() => () => cells.leave({ id, column }), [cells, id, column]);
 
   return (
     <TextInput
@@ -46,21 +50,22 @@ export function CellInput({ node, column, label, style, onSave, onLeave }: CellI
       selectTextOnFocus
       blurOnSubmit={false}
       aria-label={label}
+      aria-invalid={refusedText !== undefined}
       value={text}
-      onChangeText={setText}
-      onSubmitEditing={() => leave(1)}
-      onBlur={() => leave(0)}
-      onKeyPress={(event) => {
-        const by = KEY_STEPS[event.nativeEvent.key];
-        if (by) {
-          event.preventDefault();
-          leave(by);
-        } else if (event.nativeEvent.key === 'Escape') {
-          left.current = true;
-          onLeave(0);
-        }
+      onChangeText={(next) => {
+        setText(next);
+        cells.type(next);
       }}
-      style={[styles.input, layout.focused, style]}
+      onSubmitEditing={() => cells.step('down')}
+      onBlur={() => cells.leave({ id, column })}
+      onKeyPress={(event) => {
+        if (event.nativeEvent.key === 'Escape') return cells.cancel();
+        const step = stepOf(event);
+        if (!step) return;
+        event.preventDefault();
+        cells.step(step);
+      }}
+      style={[styles.input, refusedText !== undefined && styles.refused, style]}
     />
   );
 }
@@ -72,5 +77,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     color: palette.text,
     backgroundColor: palette.ground,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineColor: palette.primary,
   },
+  refused: { outlineColor: palette.dangerDark },
 });

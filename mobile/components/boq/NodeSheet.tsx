@@ -10,6 +10,7 @@ import { layout } from '@/styles/theme';
 
 import { DecimalField, TextField, UnitField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { TextBox } from '../form/TextBox';
 import { WhichNumber } from '../form/WhichNumber';
 
 interface NodeSheetProps {
@@ -23,8 +24,12 @@ interface NodeSheetProps {
 export function NodeSheet({ boqId, subject, mayPrice, onAdded, onClose }: NodeSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const form = useNodeForm(boqId, subject, onAdded);
-  const { field: quantity } = useController({ control: form.control, name: 'quantity' });
+  // Closed with the save, so that one render shows the new totals.
+  const form = useNodeForm(boqId, subject, (ids) => {
+    onAdded(ids);
+    onClose();
+  });
+  const { field: quantity, fieldState } = useController({ control: form.control, name: 'quantity' });
   const reading = readTypedQuantity(quantity.value, format.language);
   const isNew = 'place' in subject;
   const { kind } = isNew ? subject : subject.node;
@@ -35,16 +40,20 @@ export function NodeSheet({ boqId, subject, mayPrice, onAdded, onClose }: NodeSh
       <TextField {...common} name="short_text" label={t('common.shortText')} autoFocus={isNew} />
       {kind === 'item' && (
         <>
-          <TextField
-            {...common}
-            name="quantity"
+          <TextBox
+            ref={quantity.ref}
+            value={quantity.value}
+            onChange={quantity.onChange}
+            onSubmitEditing={form.submit}
+            error={reading.kind === 'ambiguous' ? undefined : fieldState.error?.message}
+            autoFocus={!isNew}
             label={t('common.quantity')}
             keyboardType="numbers-and-punctuation"
             selectTextOnFocus
             hint={reading.kind === 'formula' ? `= ${format.quantity(reading.value)}` : t('boq.quantityHint')}
           >
             {reading.kind === 'ambiguous' && <WhichNumber reading={reading} onChoose={quantity.onChange} />}
-          </TextField>
+          </TextBox>
           <View style={layout.columns}>
             <UnitField control={form.control} name="unit" label={t('common.unit')} style={layout.fill} />
             {mayPrice && (

@@ -20,11 +20,13 @@ const LABELS = {
 } as const;
 const isFigure = (column: BillColumn): boolean => column === 'quantity' || column === 'unit_price';
 
-export function TableHeading(): ReactNode {
+const takeFocus = (cell: View | null): void => cell?.focus();
+
+export function TableHeading({ inset }: { inset: number }): ReactNode {
   const { t } = useTranslation();
   const heading = { variant: 'caption', tone: 'neutral', bold: true } as const;
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, { paddingLeft: inset }]}>
       <AppText {...heading} style={[styles.cell, styles.number]}>
         {t('boq.numberShort')}
       </AppText>
@@ -40,74 +42,66 @@ export function TableHeading(): ReactNode {
   );
 }
 
-/** An item on a wide window. */
-export function TableCells({
-  node,
-  number,
-  amount,
-  editing,
-  editable,
-  mayPrice,
-  selecting,
-  onEvent,
-  onSave,
-}: BillRowProps): ReactNode {
+function TableCell({ row, column }: { row: BillRowProps; column: BillColumn }): ReactNode {
+  const { node, number, cursor, cells, onEvent } = row;
   const { t } = useTranslation();
   const format = useFormat();
-  const texts = {
-    short_text: node.short_text,
-    unit: node.unit,
-    quantity: format.quantity(node.quantity),
-    unit_price: format.money(node.unit_price),
-  };
+  const label = `${t(LABELS[column])} ${number}`;
+  const state = cursor?.column === column ? cursor.state : undefined;
+  if (state === 'typing' || state === 'refused')
+    return (
+      <CellInput
+        {...{ node, column, label, cells }}
+        key={node.id}
+        refusedText={cursor?.refusedText}
+        style={[styles[column], isFigure(column) && styles.right]}
+      />
+    );
+
+  const show = column === 'quantity' ? format.quantity : format.money;
+  const text = isFigure(column) ? show(node[column]) : node[column];
+  return (
+    <Tappable
+      ref={state === 'resting' ? takeFocus : undefined}
+      aria-label={`${label}: ${text}`}
+      style={[styles.cell, styles.target, styles[column]]}
+      onPress={() => onEvent(node, column)}
+    >
+      <AppText
+        variant="small"
+        numberOfLines={2}
+        figure={isFigure(column)}
+        tone={isFigure(column) && isZero(node[column]) ? 'warning' : undefined}
+      >
+        {text}
+      </AppText>
+      {column === 'quantity' && !!node.formula && (
+        <AppText variant="caption" tone="neutral" figure numberOfLines={1}>
+          {node.formula}
+        </AppText>
+      )}
+    </Tappable>
+  );
+}
+
+/** An item on a wide window. */
+export function TableCells(row: BillRowProps): ReactNode {
+  const format = useFormat();
   return (
     <>
       <Tappable
-        onPress={() => onEvent(node, { type: 'open' })}
+        onPress={() => row.onEvent(row.node, 'open')}
         style={[styles.cell, styles.target, styles.number]}
       >
-        <AppText variant="small" tone="primary">
-          {number}
+        <AppText variant="small" tone="primary" style={styles.link}>
+          {row.number}
         </AppText>
       </Tappable>
-      {COLUMNS.map((column) => {
-        const label = `${t(LABELS[column])} ${number}`;
-        const typable = editable && !selecting && (mayPrice || column !== 'unit_price');
-        return editing === column ? (
-          <CellInput
-            key={`${node.id} ${column}`}
-            node={node}
-            column={column}
-            label={label}
-            style={[styles[column], isFigure(column) && styles.right]}
-            onSave={(fields) => onSave(node, fields)}
-            onLeave={(by) => onEvent(node, { type: 'leave', column, by })}
-          />
-        ) : (
-          <Tappable
-            key={column}
-            aria-label={`${label}: ${texts[column]}`}
-            style={[styles.cell, styles.target, styles[column]]}
-            onPress={() => onEvent(node, typable ? { type: 'cell', column } : { type: 'open' })}
-          >
-            <AppText
-              variant="small"
-              numberOfLines={2}
-              figure={isFigure(column)}
-              tone={isFigure(column) && isZero(node[column]) ? 'warning' : undefined}
-            >
-              {texts[column]}
-            </AppText>
-            {column === 'quantity' && !!node.formula && (
-              <AppText variant="caption" tone="neutral" figure numberOfLines={1}>
-                {node.formula}
-              </AppText>
-            )}
-          </Tappable>
-        );
-      })}
+      {COLUMNS.map((column) => (
+        <TableCell key={column} row={row} column={column} />
+      ))}
       <AppText variant="small" bold figure style={[styles.cell, styles.amount]}>
-        {format.money(amount)}
+        {format.money(row.amount)}
       </AppText>
     </>
   );
@@ -118,17 +112,17 @@ const styles = StyleSheet.create({
     ...layout.row,
     gap: 0,
     paddingVertical: space.sm,
-    paddingLeft: space.sm,
     paddingRight: TOUCH_SIZE,
     backgroundColor: palette.panel,
   },
   cell: { paddingHorizontal: space.sm },
   target: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
   right: { textAlign: 'right' },
-  number: { width: 76 },
+  number: { width: 84 },
   short_text: { flex: 1, minWidth: 0 },
   unit: { width: 72 },
-  quantity: { width: 104 },
-  unit_price: { width: 112 },
+  quantity: { width: 132 },
+  unit_price: { width: 120 },
   amount: { width: 120 },
 });

@@ -1,12 +1,16 @@
 import type { BillColumn } from '@cbq/domain/boq/cells';
-import type { NodePatch } from '@cbq/domain/boq/operations';
 import type { OutlineRow } from '@cbq/domain/boq/outline';
 import type { BoqNode } from '@cbq/domain/models';
 
-export type RowEvent =
-  | { type: 'open' | 'edit' | 'menu' | 'select' }
-  | { type: 'cell'; column: BillColumn }
-  | { type: 'leave'; column: BillColumn; by: number };
+import type { CellActions, Cursor } from '@/hooks/boq/useTableCursor';
+
+/** What the editor does about a row. */
+export const COMMANDS = ['open', 'edit', 'menu', 'insert', 'duplicate', 'delete'] as const;
+export type RowCommand = (typeof COMMANDS)[number];
+/** A column stands for a press on that cell. */
+export type RowEvent = RowCommand | 'select' | BillColumn;
+
+export const HANDLE_WIDTH = 44;
 
 /** Flat, so that an edit renders only the rows whose figures changed. */
 export interface BillRowProps extends OutlineRow {
@@ -14,10 +18,12 @@ export interface BillRowProps extends OutlineRow {
   collapsed: boolean;
   marked: boolean;
   selected: boolean;
-  selecting: boolean;
-  editable: boolean;
-  mayPrice: boolean;
-  editing: BillColumn | undefined;
+  lifted: boolean;
+  draggable: boolean;
+  swipeable: boolean;
+  /** What stands at the row's end. */
+  control: 'tick' | 'menu' | undefined;
+  cursor: Cursor | undefined;
+  cells: CellActions;
   onEvent: (node: BoqNode, event: RowEvent) => void;
-  onSave: (node: BoqNode, fields: NodePatch) => boolean;
 }

@@ -26,10 +26,11 @@ interface NodeValues {
   unit_price?: string | null;
 }
 
+/** `onSaved` gets the added row, if any. */
 export function useNodeForm(
   boqId: string,
   subject: NodeSubject,
-  onAdded: (ids: string[]) => void,
+  onSaved: (ids: string[]) => void,
 ): SchemaForm<NodeValues> {
   const { history } = useWorkspace();
   const { language } = useFormat();
@@ -61,12 +62,12 @@ export function useNodeForm(
     };
     if ('place' in subject) {
       history.perform(boqId, [{ type: 'insert', ...subject.place, nodes: [{ ...row, ...typed }] }]);
-      onAdded([row.id]);
-      return;
+      return onSaved([row.id]);
     }
     // Only what changed is sent, so a colleague's edit of another field stays.
     const changed = Object.entries(typed).filter(([name, value]) => row[name as keyof NodePatch] !== value);
     if (changed.length > 0)
       history.perform(boqId, [{ type: 'update', id: row.id, fields: Object.fromEntries(changed) }]);
+    onSaved([]);
   });
 }

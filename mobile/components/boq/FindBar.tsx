@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { BillView } from '@/hooks/boq/useBillView';
+import { layout, space } from '@/styles/theme';
+
+import { PushButton } from '../buttons/PushButton';
+import { SearchBox } from '../data/SearchBox';
+import { AppText } from '../ui/AppText';
+
+export function FindBar({ view: { query = '', matches, setQuery } }: { view: BillView }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <SearchBox autoFocus label={t('boq.find')} value={query} onChangeText={setQuery} />
+        </View>
+        <PushButton variant="text" label={t('common.close')} onPress={() => setQuery(undefined)} />
+      </View>
+      {matches && (
+        <AppText role="status" variant="caption" tone="neutral" style={styles.count}>
+          {t('boq.found', { count: matches.size })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.xs, padding: space.sm },
+  count: { paddingLeft: space.sm },
+});
