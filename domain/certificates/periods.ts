@@ -28,7 +28,7 @@ export function seriesOf<P extends Period>(certificates: Iterable<P>, boqId: str
     .map((row, index) => (row.number === 0 ? { ...row, number: index + 1 } : row));
 }
 
-export const lastApproved = <P extends Period>(series: readonly P[]): P | undefined =>
+const lastApproved = <P extends Period>(series: readonly P[]): P | undefined =>
   series.filter(({ status }) => status !== 'draft').at(-1);
 
 /** From the day after the last period, or from the start of the month of `firstWork`, to the month's end. */

@@ -1,8 +1,7 @@
+import { changesTerms, checkNoneApproved, checkTermsOpen } from '@cbq/domain/certificates/certified';
 import { quantityOf } from '@cbq/domain/certificates/log-book';
-import { checkDeletedFromEnd, checkSpan, lastApproved } from '@cbq/domain/certificates/periods';
+import { checkDeletedFromEnd, checkSpan } from '@cbq/domain/certificates/periods';
 import { indexById } from '@cbq/domain/collections';
-import { ENTITIES } from '@cbq/domain/models';
-import { Refusal } from '@cbq/domain/refusal';
 
 import type { Feature } from '../feature';
 import { readLogBook, readSeries } from './reading';
@@ -52,22 +51,15 @@ export const guards: Feature['guards'] = {
 
   'boq-nodes': {
     async beforeSave(writer, node, before) {
-      if (!before || (node.unit === before.unit && node.unit_price === before.unit_price)) return;
-      const closed = lastApproved(await readSeries(writer, node.boq_id))?.period_to;
-      if (!closed) return;
+      if (!changesTerms(node, before)) return;
       const entries = await writer.list('log-entries', { node_id: node.id });
-      if (entries.some(({ date }) => date <= closed))
-        throw new Refusal('item_certified', { name: ENTITIES['boq-nodes'].label(before) });
+      checkTermsOpen([node], await readSeries(writer, node.boq_id), entries);
     },
   },
 
   projects: {
     async beforeDelete(writer, projects) {
-      for (const { id } of projects) {
-        const all = await writer.count('certificates', { project_id: id });
-        const drafts = await writer.count('certificates', { project_id: id, status: 'draft' });
-        if (all > drafts) throw new Refusal('project_certified');
-      }
+      for (const { id } of projects) checkNoneApproved(await writer.list('certificates', { project_id: id }));
     },
   },
 };

@@ -1,6 +1,7 @@
 import { applyOperations } from '@cbq/domain/boq/apply';
 import { BoqDraft } from '@cbq/domain/boq/draft';
 import type { Operation } from '@cbq/domain/boq/operations';
+import { changesTerms, checkTermsOpen } from '@cbq/domain/certificates/certified';
 import {
   type AnyRow,
   type Boq,
@@ -10,6 +11,7 @@ import {
   linksTo,
   type Resource,
 } from '@cbq/domain/models';
+import type { Certificate, LogEntry } from '@cbq/domain/models/certificate';
 import { Refusal } from '@cbq/domain/refusal';
 import type { Actor } from '@cbq/domain/roles';
 import { checkDeletable, inUse, savedRow } from '@cbq/domain/row-rules';
@@ -89,6 +91,14 @@ export class Overlay extends TablesDraft {
     const table = this.writable('boq-nodes');
     if (bill.removed.size > 0)
       this.checkUnused('boq-nodes', (id) => (bill.removed.has(id) ? table.get(id) : undefined));
+    const repriced = Array.from(bill.written, (id) => bill.get(id)).filter((node) =>
+      changesTerms(node, table.get(node.id) as BoqNode | undefined),
+    );
+    checkTermsOpen(
+      repriced,
+      this.read('certificates').values() as Iterable<Certificate>,
+      this.read('log-entries').values() as Iterable<LogEntry>,
+    );
     for (const id of bill.removed) table.delete(id);
     for (const id of bill.written) table.set(id, bill.get(id));
     bill.removed.clear();
