@@ -217,3 +217,13 @@ test('a second item takes the same proof sheet, which goes with its last entry',
   }
   await expect(shown(page, 'No entries yet')).toBeVisible();
 });
+
+test('an accountant starts an invoice from an approved certificate', async ({ page, server, admin }) => {
+  const site = await openSite(admin);
+  await site.log('2025-01-10', '10');
+  const { id } = await site.approve(await site.draft(JANUARY));
+  const accountant = await server.colleague(admin, 'accountant', [site.boq.project_id]);
+  await openApp(page, server, accountant, tabPath(site, `certificates/${id}`));
+  await button(page, 'Create invoice').click();
+  await expect(page).toHaveURL(`${server.url}/invoices/create?certificate=${id}`);
+});

@@ -70,7 +70,12 @@ export function entryWrites(
   if (method === 'plain')
     return writesFor('log-entries', entry, { ...place, quantity, proof_sheet_id: null });
   const ofEntry = writesFor('log-entries', entry, { ...place, proof_sheet_id: sheet.id });
-  const ofSheet = writesFor('proof-sheets', sheet, { project_id, title, lines: filledLines(lines) });
+  const opened = sheet.opened && { ...sheet.opened, lines: filledLines(sheet.opened.lines) };
+  const ofSheet = writesFor(
+    'proof-sheets',
+    { ...sheet, opened },
+    { project_id, title, lines: filledLines(lines) },
+  );
   // A changed sheet rewrites its entries, which would make a later write to one look like a conflict.
-  return sheet.opened ? [...ofEntry, ...ofSheet] : [...ofSheet, ...ofEntry];
+  return opened ? [...ofEntry, ...ofSheet] : [...ofSheet, ...ofEntry];
 }

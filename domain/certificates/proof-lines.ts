@@ -15,5 +15,6 @@ export const countedResult = (line: Measure): Decimal => resultOf(line) ?? NO_QU
 export const sheetTotal = (lines: readonly Measure[]): Decimal =>
   sumDecimals(lines.map(countedResult), QUANTITY_PLACES);
 
-export const hasInvalidFormula = (lines: readonly Measure[]): boolean =>
-  lines.some((line) => resultOf(line) === null);
+/** For a saved sheet, where only a line that counted 0 needs reading again. */
+export const hasInvalidFormula = (lines: readonly (Measure & { result: Decimal })[]): boolean =>
+  lines.some((line) => line.result === NO_QUANTITY && resultOf(line) === null);

@@ -1,4 +1,4 @@
-import type { Outline } from '../boq/outline';
+import { type Outline, type OutlineRow, rowTitle } from '../boq/outline';
 import { fromScaled, toScaled } from '../decimal';
 import type { CertificateLine, LogEntry, ProofSheet } from '../models/certificate';
 import { type Cents, fromCents, lineAmount, QUANTITY_PLACES, toCents } from '../money';
@@ -30,10 +30,7 @@ export interface Statement {
 const NOTHING = { previous: 0n, period: 0n };
 const quantityFrom = (scaled: bigint): string => fromScaled(scaled, QUANTITY_PLACES);
 
-export function lineFor(
-  { node, number }: Outline['rows'][number],
-  { previous, period } = NOTHING,
-): CertificateLine {
+export function lineFor({ node, number }: OutlineRow, { previous, period } = NOTHING): CertificateLine {
   const period_qty = quantityFrom(period);
   return {
     node_id: node.id,
@@ -50,10 +47,16 @@ export function lineFor(
   };
 }
 
-function obstacleAt(code: 'entries_unbilled' | 'formula_blocks_approval', entries: LogEntry[]): Obstacle[] {
+/** Names the earliest of the entries, since they are put right one at a time. */
+function obstacleAt(
+  code: 'entry_unbilled' | 'formula_blocks_approval',
+  entries: LogEntry[],
+  { rows }: Outline,
+): Obstacle[] {
   const [entry] = entries.sort((a, b) => a.date.localeCompare(b.date));
-  if (!entry) return [];
-  return [{ refusal: new Refusal(code, { count: entries.length, day: dayInMessage(entry.date) }), entry }];
+  const item = entry && rows.find(({ node }) => node.id === entry.node_id);
+  if (!item) return [];
+  return [{ refusal: new Refusal(code, { name: rowTitle(item), day: dayInMessage(entry.date) }), entry }];
 }
 
 /** A draft as the log book now has it. */
@@ -85,8 +88,8 @@ export function statementOf(draft: Period, { outline, series, entries, sheets }:
       .map((row) => lineFor(row, sums.get(row.node.id))),
     obstacles: [
       ...(waiting ? [{ refusal: new Refusal('approve_in_order', { number: waiting.number }) }] : []),
-      ...obstacleAt('entries_unbilled', unbilled),
-      ...obstacleAt('formula_blocks_approval', invalid),
+      ...obstacleAt('entry_unbilled', unbilled, outline),
+      ...obstacleAt('formula_blocks_approval', invalid, outline),
     ],
   };
 }

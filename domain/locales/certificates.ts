@@ -49,15 +49,15 @@ export const certificatesRefusals = {
     en: 'Approve certificate {number} first.',
     hr: 'Najprije ovjerite {number}. situaciju.',
   },
-  entries_unbilled: {
+  entry_unbilled: {
     status: 409,
-    en: 'Earlier log entries are in no certificate ({count}, the first on {day}). Start this period earlier, or change their dates.',
-    hr: 'Raniji upisi nisu ni u jednoj situaciji ({count}, prvi od {day}). Pomaknite početak razdoblja ili im promijenite datum.',
+    en: 'The entry of {day} for “{name}” is in no certificate. Start this period earlier, or change the date of the entry.',
+    hr: 'Upis od {day} za stavku „{name}” nije ni u jednoj situaciji. Pomaknite početak razdoblja ili promijenite datum upisa.',
   },
   formula_blocks_approval: {
     status: 422,
-    en: 'Invalid formula on the proof sheets of entries in this period ({count}, the first on {day}). Correct it before approving.',
-    hr: 'Neispravna formula u dokaznicama upisa ovog razdoblja ({count}, prvi od {day}). Ispravite je prije ovjere.',
+    en: 'Invalid formula in the entry of {day} for “{name}”. Correct it before approving.',
+    hr: 'Neispravna formula u upisu od {day} za stavku „{name}”. Ispravite je prije ovjere.',
   },
   certificate_changed: {
     status: 409,

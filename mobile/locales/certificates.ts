@@ -79,6 +79,7 @@ export const certificates = defineTexts({
     reopenMessage: 'It becomes a draft again, and the entries of its period can be changed.',
     deleteDraftMessage: 'Its log book entries stay.',
     createInvoice: 'Create invoice',
+    openInvoice: 'Open invoice',
   },
   hr: {
     item: 'Stavka',
@@ -160,5 +161,6 @@ export const certificates = defineTexts({
     reopenMessage: 'Situacija ponovno postaje nacrt, a upisi iz njezina razdoblja mogu se mijenjati.',
     deleteDraftMessage: 'Upisi u građevinskoj knjizi ostaju.',
     createInvoice: 'Izradi račun',
+    openInvoice: 'Otvori račun',
   },
 });

@@ -112,7 +112,7 @@ test('approval refuses an entry that falls in no period, and an invalid formula'
   const proof = await sheet('2', '1/0');
   await log('2025-03-03', '0', { proof_sheet_id: proof.id });
 
-  expect(await act('approve', march)).toBe('entries_unbilled');
+  expect(await act('approve', march)).toBe('entry_unbilled');
   await admin.ok('PATCH', `~/certificates/${march.id}`, { period_from: '2025-02-01' });
   expect(await act('approve', march)).toBe('formula_blocks_approval');
   await admin.ok('PATCH', `~/proof-sheets/${proof.id}`, { lines: [{ formula: '2' }, { text: 'Napomena' }] });

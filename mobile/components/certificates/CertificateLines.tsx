@@ -1,6 +1,6 @@
 import { isExtraWork } from '@cbq/domain/certificates/statement';
 import type { CertificateLine } from '@cbq/domain/models/certificate';
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,11 +17,11 @@ import { Pill } from '../ui/Pill';
 
 const QUANTITIES = ['contracted', 'previous', 'period', 'cumulative'] as const;
 
-function LineTitle({ line, style }: { line: CertificateLine; style?: typeof styles.cell }): ReactNode {
+function LineTitle({ line, variant }: { line: CertificateLine; variant?: 'small' }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={[layout.row, style]}>
-      <AppText bold variant={style ? 'small' : 'body'} numberOfLines={3} style={layout.fill}>
+    <View style={[layout.row, styles.title]}>
+      <AppText bold variant={variant} numberOfLines={3} style={layout.fill}>
         {line.number} {line.short_text}
       </AppText>
       {isExtraWork(line) && <Pill label={t('certificates.extraWork')} tone="warning" />}
@@ -77,7 +77,7 @@ function LineTable({ lines }: { lines: readonly CertificateLine[] }): ReactNode 
           title: t('certificates.item'),
           width: 240,
           grow: true,
-          cell: (line) => <LineTitle line={line} style={styles.cell} />,
+          cell: (line) => <LineTitle line={line} variant="small" />,
         },
         { title: t('common.unit'), width: 56, cell: ({ unit }) => unit },
         ...QUANTITIES.map((name) =>
@@ -110,7 +110,7 @@ export function CertificateLines({ lines, header, empty }: CertificateLinesProps
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  cell: { alignSelf: 'stretch' },
+  title: { alignSelf: 'stretch' },
   card: { padding: space.md },
   quantities: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   quantity: { flexGrow: 1, minWidth: '23%' },

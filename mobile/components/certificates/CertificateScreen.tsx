@@ -8,6 +8,7 @@ import { useHeading } from '@/hooks/certificates/useHeading';
 import { useLineFilter } from '@/hooks/certificates/useLineFilter';
 import { useSeries, useStatement } from '@/hooks/certificates/useStatement';
 import { useFormat } from '@/hooks/core/useFormat';
+import { useInvoiceFromCertificate } from '@/hooks/invoices/useInvoiceFromCertificate';
 import { useOpenEntry } from '@/hooks/logbook/useLogBook';
 import { layout } from '@/styles/theme';
 
@@ -32,6 +33,7 @@ export function CertificateScreen({ row }: { row: Certificate }): ReactNode {
   const { lines, obstacles, total } = useStatement(certificate);
   const { query, setQuery, views, view, setView, shown } = useLineFilter(certificate, lines);
   const { busy, editable, approve, reopen, remove } = useCertificateActions(certificate, total);
+  const invoicing = useInvoiceFromCertificate(certificate);
   const openEntry = useOpenEntry();
   const [editing, setEditing] = useState(false);
 
@@ -72,6 +74,17 @@ export function CertificateScreen({ row }: { row: Certificate }): ReactNode {
           busy={busy}
           disabled={obstacles.length > 0}
           onPress={approve}
+        />
+      )}
+      {invoicing.canCreate && (
+        <PushButton label={t('certificates.createInvoice')} icon="receipt-long" onPress={invoicing.open} />
+      )}
+      {invoicing.invoice && (
+        <PushButton
+          label={t('certificates.openInvoice')}
+          icon="receipt-long"
+          variant="tinted"
+          onPress={invoicing.open}
         />
       )}
     </>

@@ -7,14 +7,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStableCallback } from '@/hooks/core/useStableCallback';
 import { BLANK_LINE } from '@/hooks/logbook/useEntryForm';
-import { layout, palette, space } from '@/styles/theme';
+import { layout, palette, space, TOUCH_SIZE } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
 import { PushButton } from '../buttons/PushButton';
 import { TextBox } from '../form/TextBox';
 import { FormulaBox } from './FormulaBox';
 import type { KeyTarget } from './FormulaKeys';
-import { LineResult } from './LineResult';
+import { LineResult, RESULT_WIDTH } from './LineResult';
 
 /** Told which formula has the keyboard, or that none has. */
 type OnTarget = (target: KeyTarget | undefined) => void;
@@ -59,6 +59,7 @@ const Line = memo(function Line({ control, index, onTarget, onEnter, onRemove }:
           label={t('certificates.removeLine', { number })}
           color={palette.textSecondary}
           onPress={() => onRemove(index)}
+          style={styles.remove}
         />
       </View>
       <View style={layout.row}>
@@ -117,5 +118,6 @@ export function ProofLines({
 }
 
 const styles = StyleSheet.create({
+  remove: { marginLeft: RESULT_WIDTH - TOUCH_SIZE },
   line: { gap: space.xs, paddingLeft: space.sm, borderLeftWidth: 3, borderColor: palette.primaryLight },
 });

@@ -1,6 +1,7 @@
 import type { ProofSheet } from '@cbq/domain/models/certificate';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DataTable } from '../data/DataTable';
 import { AppText } from '../ui/AppText';
@@ -26,7 +27,7 @@ export function ProofTable({ sheet }: { sheet: ProofSheet }): ReactNode {
                   {text}
                 </AppText>
               )}
-              {!!formula && <AppText style={{ maxWidth: '100%' }}>{formula}</AppText>}
+              {!!formula && <AppText style={styles.formula}>{formula}</AppText>}
             </>
           ),
         },
@@ -40,3 +41,6 @@ export function ProofTable({ sheet }: { sheet: ProofSheet }): ReactNode {
     />
   );
 }
+
+// A formula has no spaces to break at.
+const styles = StyleSheet.create({ formula: { maxWidth: '100%' } });

@@ -1,4 +1,5 @@
 import { canRead } from '@cbq/domain/access';
+import { checkNoneApproved } from '@cbq/domain/certificates/certified';
 import { checkNoIssuedInvoices } from '@cbq/domain/invoices/project-deletion';
 import { router, Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -30,6 +31,7 @@ export default function ProjectHome(): ReactNode {
   const client = useRow('partners', project?.client_id);
   const editable = useCanWrite('projects');
   const deleteProject = useDeleteRow('projects');
+  const certificates = useRows('certificates');
   const invoices = useRows('invoices');
   if (!project) return <Screen title="" state="missing" />;
 
@@ -39,6 +41,7 @@ export default function ProjectHome(): ReactNode {
   }));
   const remove = async (): Promise<void> => {
     if (!attempt(() => checkNoIssuedInvoices(project, invoices))) return;
+    if (!attempt(() => checkNoneApproved(certificates))) return;
     if (await deleteProject(project, t('projects.deleteMessage'))) restartAt('/');
   };
   const menu = editable && (
