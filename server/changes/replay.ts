@@ -6,22 +6,24 @@ interface Answer {
   body: unknown;
 }
 
+/** Who calls, in which language, and by which address, which an invitation names. */
+const CALLER_HEADERS = /^(authorization|accept-language|host|x-forwarded-.+)$/;
+
 /**
  * Spares a long queue one round trip an edit. Each call passes through its own route, with its own
  * checks, transaction and receipt. The answers end at the first call that must be tried again.
  */
 export async function replay(request: FastifyRequest, prefix: string, calls: EditCall[]): Promise<Answer[]> {
-  const { authorization, 'accept-language': language = '*' } = request.headers;
+  const passedOn = Object.entries(request.headers).filter(([name]) => CALLER_HEADERS.test(name));
   const answers: Answer[] = [];
   for (const { method, path, key, body } of calls) {
     const response = await request.server.inject({
       method,
       url: prefix + path,
       payload: body,
-      remoteAddress: request.ip,
+      remoteAddress: request.socket.remoteAddress,
       headers: {
-        authorization,
-        'accept-language': language,
+        ...Object.fromEntries(passedOn),
         'content-type': 'application/json',
         'idempotency-key': key,
       },
