@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { VALID_OIB } from '../test/api-user';
 import { startTestServer } from '../test/test-server';
 
-const server = await startTestServer({ LOG_LEVEL: 'silent' });
+const server = await startTestServer({ LOG_LEVEL: 'silent', TRUST_PROXY: '127.0.0.1' });
 
 const newAddress = () => `${randomUUID()}@example.com`;
 const ownRow = async (user) => (await user.list('members', `email=${user.email}`))[0];
@@ -46,6 +46,18 @@ describe('invitations', () => {
     const [headers] = server.inbox.get(email)!.split('\r\n\r\n');
     expect(headers).toContain('Subject: Poziv u tvrtku Zid');
     expect(headers).not.toMatch(/^Bcc:/m);
+  });
+
+  test('an invitation from a replayed queue names the server as the admin reached it', async () => {
+    const admin = await server.founder();
+    const email = newAddress();
+    const writes = [
+      { method: 'put', resource: 'members', id: randomUUID(), values: { email, role: 'site' } },
+    ];
+    const path = `/companies/${admin.company}/writes`;
+    const calls = [{ method: 'POST', path, key: email, body: JSON.stringify({ writes }) }];
+    await admin.call('POST', '/replay', { calls }, { 'x-forwarded-proto': 'https' });
+    expect(server.inbox.get(email)).toContain(server.url.replace('http:', 'https:'));
   });
 
   test('a batch that is refused mails nobody', async () => {
@@ -176,4 +188,26 @@ describe('lists', () => {
     await expect(admin.create('invoice-series', { name: 'zg1' })).rejects.toThrow('name_taken');
     await admin.ok('DELETE', `~/invoice-series/${first.id}`);
   });
+
+  test('drafts follow a renamed series, and leave a deleted one', async () => {
+    const admin = await server.founder();
+    const [first] = await admin.list('invoice-series');
+    const draft = await admin.create('invoices', {});
+    await admin.ok('PATCH', `~/invoice-series/${first.id}`, { name: 'ST' });
+    expect((await admin.ok('GET', `~/invoices/${draft.id}`)).series).toBe('ST');
+    await admin.create('invoice-series', { name: 'ZG' });
+    await admin.ok('DELETE', `~/invoice-series/${first.id}`);
+    expect((await admin.ok('GET', `~/invoices/${draft.id}`)).series).toBe('ZG');
+  });
+});
+
+test("a partner's only use, as a bidder or a buyer, blocks its deletion", async () => {
+  const admin = await server.founder();
+  const tender = await admin.create('tenders', { boq_id: (await admin.createBoq()).id, title: 'Krov' });
+  const bidder = await admin.create('partners', { name: 'Ponuditelj' });
+  const buyer = await admin.create('partners', { name: 'Kupac' });
+  await admin.create('tender-bidders', { tender_id: tender.id, partner_id: bidder.id });
+  await admin.create('invoices', { buyer_id: buyer.id });
+  for (const { id } of [bidder, buyer])
+    expect((await admin.call('DELETE', `~/partners/${id}`)).body.code).toBe('in_use');
 });

@@ -9,6 +9,7 @@ import type { CompanyWriter } from '../db/writer';
 import { type Feature, idParams } from '../feature';
 import { readRow, writeRow } from '../plugins/company-access';
 import { invite } from './invitation';
+import { seriesGuards } from './series';
 
 type Member = Row<'members'>;
 
@@ -59,11 +60,6 @@ export const team: Feature = {
       beforeDelete: async (writer, leaving) => checkAnAdminStays(await writer.list('members'), leaving),
     },
     units: { beforeSave: async (writer, unit) => checkNameFree(await writer.list('units'), unit) },
-    'invoice-series': {
-      beforeSave: async (writer, series) => checkNameFree(await writer.list('invoice-series'), series),
-      async beforeDelete(writer, leaving) {
-        if ((await writer.count('invoice-series')) <= leaving.length) throw new Refusal('last_series');
-      },
-    },
+    'invoice-series': seriesGuards,
   },
 };
