@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { BoqNode } from '../../models';
 import { applyOperations } from '../apply';
 import { BoqDraft } from '../draft';
@@ -11,6 +9,8 @@ const CONTEXT = {
   actor: { role: 'estimator' as const },
   libraryPrice: () => null,
 };
+
+const idAt = (index: number): string => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 
 /** A bill for tests, written as `A(a b B(c)) d`: capitals are sections, with their rows in brackets. */
 export class TestBill {
@@ -25,7 +25,7 @@ export class TestBill {
       else if (token === ')') parents.pop();
       else
         nodes.push({
-          id: randomUUID(),
+          id: idAt(nodes.length),
           parent_id: parents.at(-1),
           kind,
           short_text: token,
