@@ -6,6 +6,7 @@ import pg from 'pg';
 
 import { sqliteFile } from '../data-folder';
 import type { Settings } from '../settings';
+import { ReadAsideDriver } from './sqlite-driver';
 import type { Database } from './tables';
 
 function sqliteDialect(dataDir: string): Dialect {
@@ -17,7 +18,9 @@ function sqliteDialect(dataDir: string): Dialect {
   // SQLite rolls back by itself on a full disk, and a second rollback's error would hide the cause.
   const prepare = (text: string): Sqlite.Statement =>
     database.prepare(text === 'rollback' && !database.inTransaction ? 'select 1' : text);
-  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
+  const main = { prepare, close: () => database.close() };
+  const driver = new ReadAsideDriver(main, new Sqlite(sqliteFile(dataDir), { readonly: true }));
+  return Object.assign(new SqliteDialect({ database: main }), { createDriver: () => driver });
 }
 
 function postgresDialect(connectionString: string): Dialect {

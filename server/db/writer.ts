@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import { inChunks } from '@cbq/domain/collections';
 import type { AnyRow, Resource, Row } from '@cbq/domain/models';
@@ -63,6 +64,8 @@ export class CompanyWriter extends CompanyReader {
     );
 
     for (const chunk of inChunks(rows as readonly AnyRow[], ROWS_A_STATEMENT)) {
+      // SQLite works on this thread, so a long save lets other requests in between its statements.
+      if (rows.length > ROWS_A_STATEMENT) await setImmediate();
       const rev = ++this.rev;
       const values = chunk.map((row) => {
         row.rev = rev;
