@@ -24,10 +24,17 @@ async function download(page: Page) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Export').click()]);
   const sheet = XLSX.read(readFileSync(await file.path())).Sheets['Bill of quantities'];
   const cells = XLSX.utils.sheet_to_json<unknown[]>(sheet, { header: 1, defval: '', range: 'A6:F11' });
-  return { name: file.suggestedFilename(), lines: cells.map((row) => row.join('|')).filter((line) => /\w/.test(line)) };
+  return {
+    name: file.suggestedFilename(),
+    lines: cells.map((row) => row.join('|')).filter((line) => /\w/.test(line)),
+  };
 }
 
-test('acceptance check 11: the export has the same numbers, quantities and totals', async ({ page, server, admin }) => {
+test('acceptance check 11: the export has the same numbers, quantities and totals', async ({
+  page,
+  server,
+  admin,
+}) => {
   await page.setViewportSize(DESK);
   await openApp(page, server, admin, boqPath(await admin.createBoq(rows())));
   await button(page, /^Unit price 1\.2\./).click();
@@ -62,5 +69,8 @@ test('an export needs a connection, and may leave the prices out', async ({ page
 
   await page.context().setOffline(false);
   const { name, lines } = await download(page);
-  expect([name, lines[1]]).toEqual(['Obiteljska kuća - Troškovnik (no prices).xlsx', '1.1.|Iskop temelja|m³|15.4||0']);
+  expect([name, lines[1]]).toEqual([
+    'Obiteljska kuća - Troškovnik (no prices).xlsx',
+    '1.1.|Iskop temelja|m³|15.4||0',
+  ]);
 });

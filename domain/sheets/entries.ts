@@ -246,8 +246,13 @@ export function entriesOf(root: Block): { children: Entry[]; prose: Line[] } {
   return contentOf(root, '');
 }
 
-export const flatten = (entries: readonly Entry[]): Entry[] =>
-  entries.flatMap((entry) => [entry, ...flatten(entry.children)]);
+export function flatten(entries: readonly Entry[], all: Entry[] = []): Entry[] {
+  for (const entry of entries) {
+    all.push(entry);
+    flatten(entry.children, all);
+  }
+  return all;
+}
 
 export const itemsOf = (entries: readonly Entry[]): Entry[] =>
   flatten(entries).filter((entry) => entry.kind === 'item');

@@ -185,7 +185,10 @@ function findText(columns: Columns, rows: readonly SheetRow[]): void {
         0,
       );
     // Bills typed by hand put the unit under the text, in the same column.
-    const candidates = [...free(), ...COLUMNS.filter((column) => column === columns.unit && count(rows, column, isUnit))];
+    const candidates = [
+      ...free(),
+      ...COLUMNS.filter((column) => column === columns.unit && count(rows, column, isUnit)),
+    ];
     columns.description =
       best(candidates, (column) => length(rows, column) + 10 * length(measured, column)) ??
       columns.description;

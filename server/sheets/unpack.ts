@@ -1,6 +1,7 @@
 import { LIMITS } from '@cbq/domain/limits';
 import { Refusal } from '@cbq/domain/refusal';
-import { type Unzipped, unzipSync, zipSync } from 'fflate';
+import * as XLSX from '@e965/xlsx';
+import { type Unzipped, unzipSync } from 'fflate';
 
 const UNUSED =
   /(?:^|\/)(?:media|drawings|externalLinks|printerSettings|embeddings|pivotCache|Pictures)\/|calcChain/;
@@ -18,13 +19,23 @@ function unzip(bytes: Uint8Array): Unzipped {
   }
 }
 
+// The step of `read` that follows its own unzipping. The package exports it without a type.
+const { parse_zip } = XLSX as unknown as {
+  parse_zip: (parts: unknown, options: XLSX.ParsingOptions) => XLSX.WorkBook;
+};
+
 /**
- * The workbook again, uncompressed and without pictures or links. Each part is unpacked into the size that it
- * declares, so the limit holds even for a file that lies about it.
+ * Reads a zipped workbook without its pictures or links. Each part is unpacked into the size that it declares, so
+ * the limit holds even for a file that lies about it.
  */
-export function withSheetsOnly(bytes: Uint8Array): { zip: Buffer; hasUncalculated: boolean } {
-  const { buffer, byteOffset, length } = zipSync(unzip(bytes), { level: 0 });
-  const zip = Buffer.from(buffer, byteOffset, length);
+export function readZipped(bytes: Uint8Array, options: XLSX.ParsingOptions): XLSX.WorkBook {
+  const parts = XLSX.CFB.utils.cfb_new();
+  let hasUncalculated = false;
+  for (const [name, { buffer, byteOffset, length }] of Object.entries(unzip(bytes))) {
+    const part = Buffer.from(buffer, byteOffset, length);
+    hasUncalculated ||= UNCALCULATED.test(part.toString('latin1'));
+    XLSX.CFB.utils.cfb_add(parts, name, part, { unsafe: true });
+  }
   // Reading formulas is slow, and needed only to name those that were saved without a result.
-  return { zip, hasUncalculated: UNCALCULATED.test(zip.toString('latin1')) };
+  return parse_zip(parts, { ...options, cellFormula: hasUncalculated, sheetStubs: hasUncalculated });
 }

@@ -5,7 +5,7 @@ import * as XLSX from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel';
 
 import { cleanText, readDelimited } from './delimited';
-import { withSheetsOnly } from './unpack';
+import { readZipped } from './unpack';
 
 XLSX.set_cptable(codePages);
 
@@ -63,18 +63,20 @@ function rowsOf(sheet: XLSX.WorkSheet, readCell: (cell: XLSX.CellObject) => Cell
   return rows.filter(({ cells }) => cells.some((cell) => cell !== undefined));
 }
 
-function openWorkbook(bytes: Uint8Array, withFormulas: boolean): XLSX.WorkBook {
+type Opener = (bytes: Uint8Array, options: XLSX.ParsingOptions) => XLSX.WorkBook;
+
+function openWorkbook(bytes: Uint8Array, open: Opener): XLSX.WorkBook {
   try {
-    const formulas = { cellFormula: withFormulas, sheetStubs: withFormulas };
-    return XLSX.read(bytes, {
+    return open(bytes, {
       dense: true,
       raw: true,
       cellHTML: false,
       cellText: false,
       cellNF: true,
-      ...formulas,
+      cellFormula: false,
     });
   } catch (error) {
+    if (error instanceof Refusal) throw error;
     const { message } = error as Error;
     if (/password|encrypt/i.test(message)) throw new Refusal('spreadsheet_encrypted');
     const isOtherKind =
@@ -83,8 +85,8 @@ function openWorkbook(bytes: Uint8Array, withFormulas: boolean): XLSX.WorkBook {
   }
 }
 
-function readSpreadsheet(bytes: Uint8Array, withFormulas = false): Sheet[] {
-  const { SheetNames, Sheets, Workbook } = openWorkbook(bytes, withFormulas);
+function readSpreadsheet(bytes: Uint8Array, open: Opener): Sheet[] {
+  const { SheetNames, Sheets, Workbook } = openWorkbook(bytes, open);
   const readCell = cellReader(Boolean(Workbook?.WBProps?.date1904));
   return SheetNames.map((name, index) => {
     // The library passes over a sheet that it cannot parse.
@@ -98,12 +100,9 @@ function readSpreadsheet(bytes: Uint8Array, withFormulas = false): Sheet[] {
 export function parseWorkbook(file: Uint8Array, encoding?: Encoding): Sheet[] {
   const bytes = Buffer.from(file.buffer, file.byteOffset, file.byteLength);
   if (bytes.length === 0) throw new Refusal('file_empty');
-  if (startsWith(bytes, '504b0304')) {
-    const { zip, hasUncalculated } = withSheetsOnly(bytes);
-    return readSpreadsheet(zip, hasUncalculated);
-  }
+  if (startsWith(bytes, '504b0304')) return readSpreadsheet(bytes, readZipped);
   // Accounting programs save HTML and XML tables under the name .xls.
   const isMarkup = /^\W{0,4}<(?:\?xml|html|!doctype|table|meta)/i.test(bytes.toString('utf8', 0, 40));
-  if (startsWith(bytes, 'd0cf11e0') || isMarkup) return readSpreadsheet(bytes);
+  if (startsWith(bytes, 'd0cf11e0') || isMarkup) return readSpreadsheet(bytes, XLSX.read);
   return [{ name: 'CSV', hidden: false, rows: readDelimited(bytes, encoding) }];
 }
