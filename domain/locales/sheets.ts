@@ -71,6 +71,11 @@ export const sheetsRefusals = {
     en: 'The chosen sheets have {count} rows, and one import takes at most {max}. Import them in parts.',
     hr: 'Broj redaka na odabranim listovima je {count}, a jedan uvoz prima najviše {max}. Uvezite ih u dijelovima.',
   },
+  too_many_text_rows: {
+    status: 422,
+    en: 'The file has more than {max} rows. Import it in parts.',
+    hr: 'Datoteka ima više od {max} redaka. Uvezite je u dijelovima.',
+  },
   imported_text_too_long: {
     status: 422,
     en: 'The text that starts in row {row} of sheet "{sheet}" has more than {max} characters.',

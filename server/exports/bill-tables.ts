@@ -16,7 +16,7 @@ export interface BillOptions {
 }
 
 /** A row is at most 409 points high, and what does not fit is not printed. */
-const PIECE = { length: 1000, lines: 10 };
+const PIECE = { length: 900, lines: 10 };
 
 const cached = (formula: string, cents: Cents): Formula => ({ formula, result: fromCents(cents) });
 
@@ -121,11 +121,11 @@ export function billTables(nodes: readonly BoqNode[], options: BillOptions): Tab
   const bill = new BillRows(outline, options);
   const columns: Table['columns'] = [
     { heading: texts.number, width: 10, format: 'code' },
-    { heading: texts.description, width: 56 },
-    { heading: texts.unit, width: 8, format: 'centred' },
-    { heading: texts.quantity, width: 13, format: 'quantity' },
+    { heading: texts.description, width: 50 },
+    { heading: texts.unit, width: 9, format: 'centred' },
+    { heading: texts.quantity, width: 12, format: 'quantity' },
     { heading: texts.unitPrice, width: 15, format: 'money' },
-    { heading: texts.amount, width: 18, format: 'money' },
+    { heading: texts.amount, width: 17, format: 'money' },
     { heading: MARK_HEADING, width: 12, hidden: true },
   ];
   return [

@@ -39,7 +39,7 @@ export function libraryTable(items: readonly LibraryItem[], language: Language):
       { heading: texts.category, width: 26 },
       { heading: texts.shortText, width: 42 },
       { heading: texts.description, width: 70 },
-      { heading: texts.unit, width: 8, format: 'centred' },
+      { heading: texts.unit, width: 9, format: 'centred' },
       { heading: texts.unitPrice, width: 15, format: 'money' },
       { heading: MARK_HEADING, width: 12, hidden: true },
     ],

@@ -10,6 +10,8 @@ import { detect } from 'jschardet';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 30_000;
+/** Room for the largest price list with an empty row after each item. */
+const MOST_ROWS = 120_000;
 export const LENIENT: Options = {
   relax_quotes: true,
   relax_column_count: true,
@@ -46,22 +48,29 @@ function separatorOf(text: string): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? '\t';
 }
 
-/** A CSV file, or text from the clipboard. Every cell stays text, for the figure rules to read. */
-export function readDelimited(bytes: Uint8Array, encoding?: Encoding): SheetRow[] {
-  const decoded = decode(bytes, encoding);
-  if (/^%PDF-|^\{\\rtf|[\0-\x08]/.test(decoded.slice(0, 2000))) throw new Refusal('not_a_spreadsheet');
-  const [hint = '', named] = /^"?sep=(.)"?\r?\n/.exec(decoded) ?? [];
-  const text = decoded.slice(hint.length);
-  // The parser builds an error, only to ignore it, for each row of another length. Its stack is most of the cost.
+function recordsOf(text: string, delimiter: string): string[][] {
+  // The parser builds an error, only to ignore it, for each row of another length. Its stack is half the cost.
   const { stackTraceLimit } = Error;
   Error.stackTraceLimit = 0;
   try {
-    return parse(text, { ...LENIENT, delimiter: named ?? separatorOf(text) })
-      .map((record, index) => ({ row: index + 1, cells: record.map(cleanText) }))
-      .filter(({ cells }) => cells.some(Boolean));
+    return parse(text, { ...LENIENT, delimiter, to: MOST_ROWS + 1 });
   } catch (error) {
     throw new Refusal('quote_not_closed', { row: Number((error as CsvError).records) + 1 });
   } finally {
     Error.stackTraceLimit = stackTraceLimit;
   }
+}
+
+/** A CSV file, or text from the clipboard. Every cell stays text, for the figure rules to read. */
+export function readDelimited(bytes: Uint8Array, encoding?: Encoding): SheetRow[] {
+  const decoded = decode(bytes, encoding);
+  if (/^%PDF-|^\{\\rtf|[\0-\x08]/.test(decoded.slice(0, 2000))) throw new Refusal('not_a_spreadsheet');
+  const [hint = '', named] = /^"?sep=(.)"?\r?\n/.exec(decoded) ?? [];
+  // A spreadsheet may save a million empty rows after the last.
+  const text = decoded.slice(hint.length, decoded.search(/[^\s;,|][\s;,|]*$/) + 1);
+  const records = recordsOf(text, named ?? separatorOf(text));
+  if (records.length > MOST_ROWS) throw new Refusal('too_many_text_rows', { max: MOST_ROWS });
+  return records
+    .map((record, index) => ({ row: index + 1, cells: record.map(cleanText) }))
+    .filter(({ cells }) => cells.some(Boolean));
 }

@@ -185,6 +185,8 @@ describe('a file that cannot be imported', () => {
     ['ambiguous_figure', '1\tIskop\tm3\t1.250\t2'],
     ['nothing_to_import', HEADER.join(';')],
     ['too_many_imported_rows', '1;Iskop;m3;1;2\n'.repeat(5001)],
+    ['too_many_text_rows', 'a;1\n'.repeat(120_001)],
+    ['too_many_imported_rows', '1;Iskop;m3;1;2\n'.repeat(5001) + ';;;;\n'.repeat(200_000)],
     ['imported_text_too_long', `1;${'a'.repeat(200_001)};m3;1;2`],
     ['sheet_missing', CSV, { sheet: 'Nema' }],
     ['invalid_mapping', CSV, { mapping: '{' }],
