@@ -74,7 +74,8 @@ export function ResultStep({
 
 export function ResultFooter({ run, onDone }: { run: ImportRun; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
-  if (run.progress !== undefined) return <Progress share={run.progress} working={t('sheets.undoing')} />;
+  if (run.progress !== undefined)
+    return <Progress share={run.progress} working={t(run.undoing ? 'sheets.undoing' : 'common.loading')} />;
   return (
     <>
       {run.failure && <Banner tone="danger" message={run.failure.message} />}

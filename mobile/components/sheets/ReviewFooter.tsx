@@ -63,7 +63,7 @@ export function ReviewFooter({
   return (
     <>
       {run.failure && <Banner tone="danger" message={run.failure.message} />}
-      {run.undone && <Banner tone="success" message={t('sheets.undone')} />}
+      {run.undoing && <Banner tone="success" message={t('sheets.undone')} />}
       {!!boqId && (
         <View style={layout.row}>
           <TargetBar existingOnly boqId={boqId} target={target} onChange={setTarget} />

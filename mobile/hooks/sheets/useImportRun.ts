@@ -14,9 +14,10 @@ export interface ImportRun {
   /** How much of the file has been sent, while it is imported or undone. */
   progress: number | undefined;
   failure: ApiFailure | undefined;
-  undone: boolean;
+  /** Undo was the last thing asked for. Once there is no result, it is done. */
+  undoing: boolean;
   canUndo: boolean;
-  start: () => Promise<ImportResult | undefined>;
+  start: () => Promise<void>;
   undo: () => Promise<void>;
 }
 
@@ -36,40 +37,38 @@ export function useImportRun(
   const action = useOnlineAction({ quiet: true });
   const [result, setResult] = useState<ImportResult>();
   const [progress, setProgress] = useState(0);
-  const [last, setLast] = useState<{ request?: ImportRequest; undone?: boolean }>({});
+  const [last, setLast] = useState<{ request?: ImportRequest; undoing?: boolean }>({});
   const unanswered = useRef<Attempt>(undefined);
   const writes = result && 'created_ids' in result ? undoWrites(result) : [];
 
   const start: ImportRun['start'] = async () => {
-    if (!request) return undefined;
+    if (!request) return;
     const parentId = bill?.parentId;
     setLast({ request });
     setProgress(0);
-    const imported = await action.run(async (api, newKey) => {
+    await action.run(async (api, newKey) => {
       // The same key again, so that an import whose answer was lost is not made twice.
       const earlier = unanswered.current;
       const key = earlier?.request === request && earlier.parentId === parentId ? earlier.key : newKey;
       unanswered.current = { request, parentId, key };
       const answer = await runImport(api, path, request, { parentId, key, onProgress: setProgress });
       unanswered.current = undefined;
-      return answer;
+      if (bill && 'top_ids' in answer && answer.top_ids.length > 0)
+        workspace.history.record(bill.id, [{ type: 'delete', ids: answer.top_ids }]);
+      // It can be read while the new rows are still on their way to this device.
+      setResult(answer);
     });
-    if (bill && imported && 'top_ids' in imported && imported.top_ids.length > 0)
-      workspace.history.record(bill.id, [{ type: 'delete', ids: imported.top_ids }]);
-    setResult(imported);
-    return imported;
   };
 
   const undo: ImportRun['undo'] = async () => {
+    setLast({ request, undoing: true });
     setProgress(1);
     const done = await action.run(async (api, key) =>
       bill
         ? workspace.history.step('undo', bill.id)
         : api.save(workspace.companyId, key, { type: 'rows', writes }),
     );
-    if (!done) return;
-    setResult(undefined);
-    setLast({ request, undone: true });
+    if (done) setResult(undefined);
   };
 
   const isCurrent = last.request === request;
@@ -77,7 +76,7 @@ export function useImportRun(
     result,
     progress: action.busy ? progress : undefined,
     failure: isCurrent ? action.failure : undefined,
-    undone: isCurrent && !!last.undone,
+    undoing: isCurrent && !!last.undoing,
     canUndo: result && 'top_ids' in result ? result.top_ids.length > 0 : writes.length > 0,
     start,
     undo,
