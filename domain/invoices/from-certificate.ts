@@ -5,6 +5,7 @@ import type { Certificate } from '../models/certificate';
 import type { Invoice, InvoiceLine } from '../models/invoice';
 import { toCents } from '../money';
 import { Refusal } from '../refusal';
+import { isPlausible } from './missing';
 import type { Vat } from './vat';
 
 /** One line for each item that has work in this period. Its KPD code is the item's, else the project's. */
@@ -31,8 +32,9 @@ export function liveInvoiceOf<T extends Pick<Invoice, 'id' | 'certificate_id' | 
 
 /** An invoice bills an approved certificate, for that period's amount only. */
 export function checkBillsCertificate(invoice: Invoice, certificate: Certificate): void {
-  const { number, status } = certificate;
+  const { number, status, period_from, period_to } = certificate;
   if (status === 'draft') throw new Refusal('invoice_needs_approval', { number }).at('certificate_id');
+  if (![period_from, period_to].every(isPlausible)) throw new Refusal('implausible_period', { number });
   if (toCents(invoice.total_net) !== totalOf(certificate.lines))
     throw new Refusal('invoice_amount_differs', { number }).at('lines');
 }

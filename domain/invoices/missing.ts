@@ -13,7 +13,7 @@ export interface Gap {
   params?: RefusalParams;
 }
 
-export interface IssueFacts extends Omit<Parties, 'buyer'> {
+interface IssueFacts extends Omit<Parties, 'buyer'> {
   buyer: Parties['buyer'] | undefined;
   isKnownKpd: (code: string) => boolean;
   unitCodeOf: (unit: string) => string | undefined;
@@ -58,7 +58,7 @@ function buyerGaps(buyer: IssueFacts['buyer']): Gap[] {
 }
 
 /** The e-invoice rules take no date outside these years. */
-const isPlausible = (day: Day | null): boolean => !day || (day >= '1900' && day < '2100');
+export const isPlausible = (day: Day | null): boolean => !day || (day >= '1900' && day < '2100');
 
 const dateGaps = (invoice: Invoice): Gap[] =>
   (['due_date', 'delivery_date'] as const)

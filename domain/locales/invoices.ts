@@ -94,6 +94,11 @@ export const invoicesRefusals = {
     en: 'Check the year of the delivery date.',
     hr: 'Provjerite godinu u datumu isporuke.',
   },
+  implausible_period: {
+    status: 422,
+    en: 'Check the years in the period of certificate {number}.',
+    hr: 'Provjerite godine u razdoblju situacije {number}.',
+  },
   missing_buyer: { status: 422, en: 'The buyer is missing.', hr: 'Nedostaje kupac.' },
   buyer_foreign: {
     status: 422,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { checkBillsCertificate } from '@cbq/domain/invoices/from-certificate';
 import { asIssued, inZagreb, reversalOf } from '@cbq/domain/invoices/issuing';
-import { gapsOf, incomplete, type IssueFacts, operatorGaps } from '@cbq/domain/invoices/missing';
+import { gapsOf, incomplete, operatorGaps } from '@cbq/domain/invoices/missing';
 import { unitCoder } from '@cbq/domain/invoices/unit-codes';
 import type { Row } from '@cbq/domain/models';
 import { type Invoice, type Parties, partiesAtIssue } from '@cbq/domain/models/invoice';
@@ -12,20 +12,6 @@ import type { CompanyReader } from '../db/reader';
 import type { CompanyWriter } from '../db/writer';
 import { enterInRegister, nextSequence, readRegister } from './register';
 import { type UblContext, writeUbl } from './ubl';
-
-export async function factsFor(
-  reader: CompanyReader,
-  { buyer_id }: Invoice,
-  kpdCodes: ReadonlySet<string>,
-): Promise<IssueFacts> {
-  return {
-    seller: await reader.get('companies', reader.actor.company_id),
-    buyer: buyer_id ? await reader.find('partners', buyer_id) : undefined,
-    operator: await reader.get('members', reader.actor.member_id),
-    isKnownKpd: (code) => kpdCodes.has(code),
-    unitCodeOf: unitCoder(await reader.list('units')),
-  };
-}
 
 const certificateOf = async (
   reader: CompanyReader,
@@ -58,6 +44,31 @@ async function lock(
   return invoice;
 }
 
+/** What a draft is issued with, or a refusal that lists all that it lacks. */
+export async function checkIssuable(
+  reader: CompanyReader,
+  draft: Invoice,
+  kpdCodes: ReadonlySet<string>,
+): Promise<{ parties: Parties; context: UblContext }> {
+  const certificate = await certificateOf(reader, draft);
+  if (certificate) checkBillsCertificate(draft, certificate);
+  const seller = await reader.get('companies', reader.actor.company_id);
+  const buyer = draft.buyer_id ? await reader.find('partners', draft.buyer_id) : undefined;
+  const operator = await reader.get('members', reader.actor.member_id);
+  const unitCodeOf = unitCoder(await reader.list('units'));
+
+  const gaps = gapsOf(draft, {
+    seller,
+    buyer,
+    operator,
+    unitCodeOf,
+    isKnownKpd: (code) => kpdCodes.has(code),
+  });
+  if (gaps.length > 0 || !buyer) throw incomplete(gaps);
+  const unitCodes = draft.lines.map(({ unit }) => unitCodeOf(unit));
+  return { parties: { seller, buyer, operator }, context: { certificate, unitCodes } };
+}
+
 /** An invoice that is issued already is returned as it is, so a retry gets the same number. */
 export async function issue(
   writer: CompanyWriter,
@@ -65,16 +76,9 @@ export async function issue(
   kpdCodes: ReadonlySet<string>,
 ): Promise<Invoice> {
   if (draft.status !== 'draft') return draft;
-  const certificate = await certificateOf(writer, draft);
-  if (certificate) checkBillsCertificate(draft, certificate);
-  const facts = await factsFor(writer, draft, kpdCodes);
-  const gaps = gapsOf(draft, facts);
-  const { seller, buyer, operator, unitCodeOf } = facts;
-  if (gaps.length > 0 || !buyer) throw incomplete(gaps);
-
-  const delivery_date = draft.delivery_date ?? certificate?.period_to ?? null;
-  const unitCodes = draft.lines.map(({ unit }) => unitCodeOf(unit));
-  return lock(writer, { ...draft, delivery_date }, { seller, buyer, operator }, { certificate, unitCodes });
+  const { parties, context } = await checkIssuable(writer, draft, kpdCodes);
+  const delivery_date = draft.delivery_date ?? context.certificate?.period_to ?? null;
+  return lock(writer, { ...draft, delivery_date }, parties, context);
 }
 
 /** A reversal repeats the original's parties and codes, whatever has changed since. There is at most one. */

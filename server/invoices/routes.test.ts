@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
+import { openSite } from '../certificates/test/site';
 import { startTestServer } from '../test/test-server';
 import { certifyThreeMonths } from './test/certified';
 import { BUYER, LINE, openOffice } from './test/office';
@@ -201,6 +202,14 @@ describe('a certificate', () => {
     expect((await office.issue(await another())).number).toBe('3-1-1');
     await office.reverse(draft);
     expect(await status()).toBe('invoiced');
+  });
+
+  test('with a mistyped year is refused before it can make an invalid file', async () => {
+    const admin = await server.founder();
+    const site = await openSite(admin);
+    await site.log('2025-01-10', '1');
+    const { id } = await site.approve(await site.draft(['1025-01-01', '2025-01-31']));
+    await expect(admin.create('invoices', { certificate_id: id })).rejects.toThrow('implausible_period');
   });
 
   test('that was reopened and changed cannot be billed by the old draft', async () => {

@@ -1,14 +1,14 @@
 import { canWrite, requireWrite } from '@cbq/domain/access';
 import { einvoiceTitle } from '@cbq/domain/invoices/file-name';
 import { BUILT_IN_KPD } from '@cbq/domain/invoices/kpd';
-import { gapsOf, incomplete } from '@cbq/domain/invoices/missing';
+import { incomplete } from '@cbq/domain/invoices/missing';
 import { ENTITIES } from '@cbq/domain/models';
 import { z } from 'zod';
 
 import { type Feature, idParams } from '../feature';
 import { readRow, writeAs, writeRow } from '../plugins/company-access';
 import { invoiceGuards } from './guards';
-import { factsFor, issue, reverse } from './issue';
+import { checkIssuable, issue, reverse } from './issue';
 import { readKpdFile } from './kpd-file';
 import { readRegister } from './register';
 
@@ -61,8 +61,8 @@ export const invoices: Feature = {
       async (request, reply) => {
         const { reader, row } = await readRow(request, 'invoices', request.params.id);
         if (row.status === 'draft') {
-          const gaps = gapsOf(row, await factsFor(reader, row, kpdCodes));
-          throw incomplete(gaps.length > 0 ? gaps : [{ field: 'issue_date', code: 'missing_issue_date' }]);
+          await checkIssuable(reader, row, kpdCodes);
+          throw incomplete([{ field: 'issue_date', code: 'missing_issue_date' }]);
         }
         const xml = await readRegister(reader, row.id, 'xml');
         if (row.status === 'issued' && canWrite(reader.actor, 'invoices'))

@@ -47,12 +47,15 @@ const REVERSE_CHARGE = "Prijenos porezne obveze ('Reverse charge') prema čl. 75
 const OUTSIDE_VAT = 'Obveznik nije u sustavu PDV-a; oslobođeno prema čl. 90. st. 1. Zakona o PDV-u';
 const EXEMPT = 'Oslobođeno PDV-a prema Zakonu o PDV-u';
 
-const builder = new XmlBuilder({
+const WRITING = {
   ignoreAttributes: false,
   attributeNamePrefix: '@',
   suppressEmptyNode: true,
   format: true,
-});
+  // Otherwise the builder spells out every element's path, which takes a third of its time.
+  jPath: false,
+};
+const builder = new XmlBuilder(WRITING);
 
 /** Exempt lines need the Croatian VAT breakdown. The signature is the empty one of the official examples. */
 function extensions({ net, vat, subtotals }: InvoiceTotals, reasons: Reasons): Element[] {
