@@ -10,6 +10,7 @@ import { useKpdChoices } from '@/hooks/invoices/useKpdCodes';
 import { useVatOptions } from '@/hooks/invoices/useVatOptions';
 import { goBack } from '@/utils/navigation';
 
+import { IconButton } from '../buttons/IconButton';
 import { ActionMenu, MenuButton } from '../dialogs/ActionMenu';
 import { ChoiceSheet } from '../dialogs/ChoiceSheet';
 
@@ -30,10 +31,10 @@ export function DraftMenu({ invoice, onEdit }: { invoice: Invoice; onEdit: () =>
 
   return (
     <>
+      <IconButton icon="edit" label={t('invoices.edit')} onPress={onEdit} />
       <MenuButton
         title={t('invoices.draft')}
         actions={[
-          { icon: 'edit', label: t('invoices.edit'), onPress: onEdit },
           lines.length > 1 && {
             icon: 'percent',
             label: t('invoices.vatForAll'),

@@ -1,5 +1,6 @@
 import { VAT_KINDS, vatForSale, type VatKind, vatKindOf } from '@cbq/domain/invoices/vat';
 import { type Invoice, lineFields } from '@cbq/domain/models/invoice';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -13,10 +14,12 @@ type TypedLine = z.input<typeof typedLine>;
 
 /** Edits the line at `index`, or adds one past the end. A new line is taxed like the one before it. */
 export function useLineForm(
-  invoice: Invoice,
+  current: Invoice,
   index: number,
 ): SchemaForm<TypedLine> & { remove: () => boolean } {
   const workspace = useWorkspace();
+  // As the form opened on it: someone else's change must raise a conflict, not move another line under `index`.
+  const [invoice] = useState(current);
   const seller = useRow('companies', workspace.companyId) ?? { vat_payer: true };
   const project = useRow('projects', invoice.project_id);
   const { lines } = invoice;
