@@ -58,7 +58,8 @@ test.describe('with a finger', () => {
     const swipe = async (row: string, action: string) => {
       const { y } = await handleOf(page, row);
       await slideFinger(page, { x: 320, y }, { x: 40, y });
-      await button(page, action).tap();
+      // Chromium may swallow a tap that follows a fling at once.
+      await button(page, action).click();
       await expect(button(page, action)).toBeHidden();
     };
     const { y } = await handleOf(page, 'Odvoz', 0.3);
