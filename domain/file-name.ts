@@ -8,5 +8,5 @@ export function safeFileName(title: string, extension: string): string {
     .slice(0, NAME_LENGTH)
     .join('')
     .replace(/^[\s.]+|[\s.]+$/g, '');
-  return `${name || 'export'}.${extension}`;
+  return [name || 'export', extension].filter(Boolean).join('.');
 }

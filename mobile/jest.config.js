@@ -5,6 +5,7 @@ const [ignored, ...rest] = preset.transformIgnorePatterns;
 module.exports = {
   preset: 'jest-expo',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
+  setupFilesAfterEnv: ['./test/patience.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   // These packages ship only ES modules.
   transformIgnorePatterns: [ignored.replace('(?!(', '(?!(uuid|@shopify/flash-list|'), ...rest],

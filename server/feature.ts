@@ -45,6 +45,8 @@ export interface Guards<T> {
   afterCreating?: (writer: CompanyWriter) => Promise<void>;
   /** Not run for rows that go because their owner does. */
   beforeDelete?: (writer: CompanyWriter, rows: T[]) => Promise<void>;
+  /** Run for every deleted row, whatever it went with. */
+  afterDelete?: (writer: CompanyWriter, ids: string[]) => void;
 }
 
 export interface Feature {

@@ -1,8 +1,8 @@
 export const sheetsRefusals = {
   file_missing: {
     status: 422,
-    en: 'Send the spreadsheet as the multipart field "file".',
-    hr: 'Tablicu pošaljite u polju "file" višedijelnog zahtjeva.',
+    en: 'Send the file as the multipart field "file".',
+    hr: 'Datoteku pošaljite u polju "file" višedijelnog zahtjeva.',
   },
   file_empty: { status: 422, en: 'The file is empty.', hr: 'Datoteka je prazna.' },
   spreadsheet_too_large: {

@@ -1,3 +1,42 @@
 import { defineTexts } from './texts';
 
-export const documents = defineTexts({ en: {}, hr: {} });
+export const documents = defineTexts({
+  en: {
+    add: 'Add a document',
+    from_camera: 'Take a photo',
+    from_photos: 'Choose a photo',
+    from_file: 'Choose a file',
+    upload: 'Upload',
+    uploading: 'Saving…',
+    openOrShare: 'Open or share',
+    bill: 'Bill',
+    item: 'Item',
+    partner: 'Partner',
+    empty: 'No documents yet',
+    emptyHint: 'Keep contracts, drawings and site photos with the project.',
+    denied_camera: 'No access to the camera',
+    denied_photos: 'No access to your photos',
+    deniedHint: 'Allow it for this app in the system settings, then try again.',
+    openSettings: 'Open settings',
+    cannotPick: 'This device could not open that. Try another way to add the document.',
+  },
+  hr: {
+    add: 'Dodaj dokument',
+    from_camera: 'Snimi fotografiju',
+    from_photos: 'Odaberi fotografiju',
+    from_file: 'Odaberi datoteku',
+    upload: 'Pošalji',
+    uploading: 'Spremanje…',
+    openOrShare: 'Otvori ili podijeli',
+    bill: 'Troškovnik',
+    item: 'Stavka',
+    partner: 'Partner',
+    empty: 'Još nema dokumenata',
+    emptyHint: 'Ugovore, nacrte i fotografije s gradilišta čuvajte uz projekt.',
+    denied_camera: 'Nema pristupa kameri',
+    denied_photos: 'Nema pristupa fotografijama',
+    deniedHint: 'Dopustite ga ovoj aplikaciji u postavkama sustava pa pokušajte ponovno.',
+    openSettings: 'Otvori postavke',
+    cannotPick: 'Uređaj to nije mogao otvoriti. Dodajte dokument na drugi način.',
+  },
+});

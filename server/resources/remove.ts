@@ -36,7 +36,10 @@ export async function removeWithDependants(
     if (link.onDelete !== 'clear') throw inUse(entityOf(link.to).label(target), link.from);
     await writer.update(link.from, await writer.get(link.from, row.id), { [link.field]: null });
   }
-  for (const [kind, ids] of doomed) await writer.markDeleted(kind, [...ids]);
+  for (const [kind, ids] of doomed) {
+    await writer.markDeleted(kind, [...ids]);
+    for (const { afterDelete } of guardsOf(kind)) afterDelete?.(writer, [...ids]);
+  }
 }
 
 /** Deleting what is already deleted succeeds, as two devices may both do it. */

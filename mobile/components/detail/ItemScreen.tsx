@@ -56,7 +56,7 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
       {saving && <SaveToLibrarySheet boqId={node.boq_id} ids={[node.id]} onClose={() => setSaving(false)} />}
     </>
   );
-  const documents = <DocumentsGroup tag={{ boq_id: node.boq_id, node_id: node.id }} />;
+  const documents = <DocumentsGroup tag={{ project_id: node.project_id, node_id: node.id }} />;
 
   return editable ? (
     <FormScreen {...frame} form={form}>

@@ -1,7 +1,34 @@
-import type { ReactNode } from 'react';
+import { documentsWith } from '@cbq/domain/documents';
+import type { DocumentTags, StoredDocument } from '@cbq/domain/models/document';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function DocumentsGroup(_props: {
-  tag: { boq_id: string; node_id?: string } | { partner_id: string };
-}): ReactNode {
-  return null;
+import { useRows } from '@/hooks/core/useStore';
+
+import { PushButton } from '../buttons/PushButton';
+import { Group } from '../layout/Group';
+import { AppText } from '../ui/AppText';
+import { AddDocument } from './AddDocument';
+import { DocumentCard } from './DocumentCard';
+import { DocumentSheet } from './DocumentSheet';
+
+/** The documents of one item or partner, inside a screen that scrolls. */
+export function DocumentsGroup({ tag }: { tag: Partial<DocumentTags> }): ReactNode {
+  const { t } = useTranslation();
+  const rows = documentsWith(useRows('documents'), tag);
+  const [opened, open] = useState<StoredDocument>();
+  return (
+    <Group title={t('projects.tab_documents')}>
+      {rows.map((row) => (
+        <DocumentCard key={row.id} row={row} onOpen={open} />
+      ))}
+      {rows.length === 0 && <AppText tone="neutral">{t('documents.empty')}</AppText>}
+      <AddDocument tags={tag}>
+        {(start) => (
+          <PushButton variant="tinted" icon="attach-file" label={t('documents.add')} onPress={start} />
+        )}
+      </AddDocument>
+      {opened && <DocumentSheet row={opened} onClose={() => open(undefined)} />}
+    </Group>
+  );
 }

@@ -10,7 +10,7 @@ import { layout, space } from '@/styles/theme';
 import { Chip } from '../buttons/Chip';
 import { PushButton } from '../buttons/PushButton';
 import { Banner } from '../ui/Banner';
-import { Progress } from './Progress';
+import { UploadProgress } from '../ui/UploadProgress';
 import { BillTotals, LibraryCounts } from './ResultSummary';
 import { SheetRowLine, type SheetRowLineProps } from './SheetRowLine';
 
@@ -75,7 +75,9 @@ export function ResultStep({
 export function ResultFooter({ run, onDone }: { run: ImportRun; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   if (run.progress !== undefined)
-    return <Progress share={run.progress} working={t(run.undoing ? 'sheets.undoing' : 'common.loading')} />;
+    return (
+      <UploadProgress share={run.progress} working={t(run.undoing ? 'sheets.undoing' : 'common.loading')} />
+    );
   return (
     <>
       {run.failure && <Banner tone="danger" message={run.failure.message} />}

@@ -13,7 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { DecimalQuestion } from './DecimalQuestion';
 import { PreviewFailure } from './PreviewFailure';
-import { Progress } from './Progress';
+import { UploadProgress } from '../ui/UploadProgress';
 
 function ImportBar({ wizard: { preview, run, into, withPrices } }: { wizard: ImportWizardState }): ReactNode {
   const { t } = useTranslation();
@@ -56,7 +56,8 @@ export function ReviewFooter({
 }): ReactNode {
   const { t } = useTranslation();
   const { preview, run, target, setTarget } = wizard;
-  if (run.progress !== undefined) return <Progress share={run.progress} working={t('sheets.importing')} />;
+  if (run.progress !== undefined)
+    return <UploadProgress share={run.progress} working={t('sheets.importing')} />;
   if (preview.failure) return <PreviewFailure preview={preview} />;
   const isReading = preview.progress !== undefined;
   if (!isReading && preview.read.some(({ doubt }) => doubt)) return <DecimalQuestion preview={preview} />;
@@ -70,7 +71,7 @@ export function ReviewFooter({
         </View>
       )}
       {isReading ? (
-        <Progress share={preview.progress ?? 0} working={t('sheets.reading')} />
+        <UploadProgress share={preview.progress ?? 0} working={t('sheets.reading')} />
       ) : (
         <ImportBar wizard={wizard} />
       )}

@@ -11,7 +11,7 @@ import { TextBox } from '../form/TextBox';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { PreviewFailure } from './PreviewFailure';
-import { Progress } from './Progress';
+import { UploadProgress } from '../ui/UploadProgress';
 
 export function FileStep({ into }: { into: ImportTarget }): ReactNode {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function SourceFooter({
   const { t } = useTranslation();
   const { source, preview } = wizard;
   if (preview.progress !== undefined)
-    return <Progress share={preview.progress} working={t('sheets.reading')} />;
+    return <UploadProgress share={preview.progress} working={t('sheets.reading')} />;
   return (
     <>
       {source.problem ? (

@@ -22,6 +22,12 @@ export interface DownloadedFile {
   mime: string;
 }
 
+/** A downloaded file at an address that the device can show. */
+export interface LocalFile {
+  uri: string;
+  release: () => void;
+}
+
 /** The backend as the app uses it. Every method fails with an `ApiFailure`. */
 export interface Api {
   /** One page of the change feed, for the company or one project. */

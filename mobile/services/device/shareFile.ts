@@ -1,12 +1,16 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { DownloadedFile } from '../core/api';
+import type { DownloadedFile, LocalFile } from '../core/api';
 
-/** Opens the share sheet. */
-export async function shareFile(name: string, { bytes, mime }: DownloadedFile): Promise<void> {
-  const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|%#]/g, '-'));
+export function showableFile(name: string, { bytes }: DownloadedFile): LocalFile {
+  const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(bytes);
-  await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+  return { uri: file.uri, release: () => file.exists && file.delete() };
+}
+
+/** Opens the share sheet. The file stays in the cache, as the receiving app may read it later. */
+export async function shareFile(name: string, file: DownloadedFile): Promise<void> {
+  await shareAsync(showableFile(name, file).uri, { mimeType: file.mime, dialogTitle: name });
 }

@@ -1,10 +1,15 @@
-import type { DownloadedFile } from '../core/api';
+import type { DownloadedFile, LocalFile } from '../core/api';
 
 const LINK_LIFE_MS = 60_000;
 
+export function showableFile(_name: string, { bytes, mime }: DownloadedFile): LocalFile {
+  const uri = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mime }));
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}
+
 /** A browser downloads the file instead. */
-export async function shareFile(name: string, { bytes, mime }: DownloadedFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mime }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), LINK_LIFE_MS);
+export async function shareFile(name: string, file: DownloadedFile): Promise<void> {
+  const { uri, release } = showableFile(name, file);
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  setTimeout(release, LINK_LIFE_MS);
 }

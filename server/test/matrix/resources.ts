@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { documentForm } from '../../documents/test/form';
 import { VALID_OIB } from '../api-user';
 import { ADMIN_ONLY, EVERY_ROLE, IN_PROJECTS, type ResourceAccess } from './types';
 
@@ -192,5 +193,13 @@ export const RESOURCE_ACCESS: Record<string, ResourceAccess> = {
   'stock-docs': { read: EVERY_ROLE, write: ['warehouse'], sample: () => ({ kind: 'receipt', date: DAY }) },
 
   // Documents
-  documents: { read: IN_PROJECTS, write: IN_PROJECTS, sample: () => ({ name: 'Ugovor.pdf' }) },
+  documents: {
+    read: IN_PROJECTS,
+    write: IN_PROJECTS,
+    create: 'nobody',
+    inProject,
+    sample: ({ project }) => ({ name: 'Ugovor.pdf', project_id: project }),
+    store: ({ admin, company }, values) =>
+      admin.ok('POST', '/documents', documentForm({ company_id: company, ...values })),
+  },
 };

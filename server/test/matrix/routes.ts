@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { documentForm } from '../../documents/test/form';
 import { formOf } from '../../sheets/test/files';
 import { INVOICE_ROUTES } from './invoices';
 import { RESOURCE_ACCESS } from './resources';
@@ -120,6 +121,16 @@ export const ROUTE_ACCESS: Record<string, RouteAccess | RouteAccess[]> = {
       };
     },
   },
+
+  // Documents
+  'POST /documents': {
+    allowed: IN_PROJECTS,
+    inProject,
+    prepare: async ({ company, id }) => ({
+      body: documentForm({ company_id: company, boq_id: await id('boqs') }),
+    }),
+  },
+  'GET /documents/:id/file': { allowed: IN_PROJECTS, inProject, prepare: on('documents') },
 
   // Certificates
   'GET /certificates/:id': { allowed: IN_PROJECTS, inProject, prepare: on('certificates') },

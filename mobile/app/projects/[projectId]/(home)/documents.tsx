@@ -1,5 +1,1 @@
-import type { ReactNode } from 'react';
-
-export default function DocumentsTab(): ReactNode {
-  return null;
-}
+export { DocumentList as default } from '@/components/documents/DocumentList';

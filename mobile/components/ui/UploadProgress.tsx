@@ -4,10 +4,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { layout, palette, radius, TOUCH_SIZE } from '@/styles/theme';
 
-import { AppText } from '../ui/AppText';
+import { AppText } from './AppText';
 
 /** How much of the file has been sent, and then what the server is `working` on. */
-export function Progress({ share, working }: { share: number; working: string }): ReactNode {
+export function UploadProgress({ share, working }: { share: number; working: string }): ReactNode {
   const { t } = useTranslation();
   const percent = Math.floor(share * 100);
   const label = share < 1 ? t('sheets.sending', { percent }) : working;
