@@ -177,7 +177,7 @@ function findText(columns: Columns, rows: readonly SheetRow[]): void {
     );
     columns.unit = found ?? columns.unit ?? unknownUnits(rows, free());
   }
-  if (count(rows, columns.description, () => true) === 0) {
+  if ([columns.description, columns.short_text].every((column) => count(rows, column, () => true) === 0)) {
     const measured = rows.filter(({ cells }) => cells.some(isFigure));
     const length = (some: readonly SheetRow[], column: number): number =>
       some.reduce(
@@ -200,11 +200,11 @@ function findNumbers(columns: Columns, rows: readonly SheetRow[], header: SheetR
   const taken = mappedColumns(columns);
   const unnamed = COLUMNS.slice(0, columns.short_text ?? columns.description ?? 0).filter((column) => {
     if (taken.has(column) || count(rows, column, isItemNumber) === 0) return false;
-    const isCount = (cell: Cell): boolean => /^\d+$/.test(textOf(cell));
+    const isCount = (cell: Cell): boolean => /^\d+(?:[.,]0)?$/.test(textOf(cell));
     const isPart = (cell: Cell): boolean => isLetter(countersOf(textOf(cell)));
     const follows = column > Math.max(...columns.number) && share(rows, column, isPart) < 0.5;
     const hasOwnHeading = columns.number.length > 0 && header?.cells[column] !== undefined;
-    if (hasOwnHeading && (follows || share(rows, column, isCount) === 1)) return false;
+    if (hasOwnHeading && (follows || share(rows, column, isCount) > 0.9)) return false;
     return count(rows, column, isItemNumber) >= count(rows, column, (cell) => textOf(cell).length <= 30) / 4;
   });
   columns.number = [...columns.number, ...unnamed].sort((a, b) => a - b);

@@ -117,3 +117,13 @@ it('puts tables that are titled in their headers side by side', () => {
   ];
   expect(read(rows).entries.map(({ title }) => title)).toEqual(['ELEKTRANA', 'VATRODOJAVA']);
 });
+
+it('keeps a level and a remark out of numbers and texts', () => {
+  const rows = [
+    'Razina|R.br.|Naziv|Opis|JM|Količina|Provjera',
+    '1.0|A.|ZEMLJANI RADOVI||||da',
+    '2.0|A.1.|Iskop||m3|1|da',
+  ];
+  const { nodes } = plan([sheetOf(rows)]);
+  expect(nodes.map(({ number, description }) => number + description)).toEqual(['A.', 'A.1.']);
+});

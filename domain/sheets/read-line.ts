@@ -105,7 +105,8 @@ function checkFigures(line: Line, { columns, marks }: SheetContext): void {
 
 /** A row that is no item may run across the table, as in "Nosivost | 630 | kg". */
 function textAcross(source: SheetRow, { columns, mapped }: SheetContext): string[] {
-  const isDescribed = cellAt(source, columns.description) !== undefined;
+  const isDescribed =
+    (cellAt(source, columns.description) ?? cellAt(source, columns.short_text)) !== undefined;
   const elsewhere = [...columns.number, columns.short_text, columns.code];
   return source.cells.flatMap((cell, column) => {
     if (!cell || elsewhere.includes(column) || (isDescribed && !mapped.has(column))) return [];

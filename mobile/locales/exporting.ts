@@ -14,7 +14,7 @@ export const exporting = defineTexts({
     title: 'Izvoz u Excel',
     withPrices: 'S cijenama',
     withPricesHint: 'Datoteka sadrži sve stavke, zbrojeve i rekapitulaciju.',
-    withoutPricesHint: 'Jedinične cijene ostaju prazne. Iznosi se računaju kako ih netko upisuje.',
+    withoutPricesHint: 'Jedinične cijene ostaju prazne. Kad se upišu, iznosi se izračunaju sami.',
     unpriced: 'Stavke bez cijene: {{count}}',
     withoutPricesName: '{{name}} (bez cijena)',
     export: 'Izvezi',
