@@ -16,25 +16,12 @@ import { startServerProcess } from '../server/test/server-process';
 import { freshStorage } from '../server/test/storage';
 import { boqPath, button, DESK, openApp, shown, signIn, textbox } from './support/app';
 import { expect, test } from './support/fixtures';
+import { storedCount, storedKeys } from './support/storage';
 
 test.use({ viewport: DESK });
 
 const total = (page: Page) => page.getByTestId('grand-total').filter({ visible: true });
 const indicator = (page: Page) => page.getByTestId('sync-indicator').filter({ visible: true });
-
-const storedKeys = (page: Page) =>
-  page.evaluate(
-    () =>
-      new Promise<string[]>((resolve) => {
-        const opening = indexedDB.open('construction-bill-quantities');
-        opening.onsuccess = () => {
-          const keys = opening.result.transaction('values').objectStore('values').getAllKeys();
-          keys.onsuccess = () => resolve(keys.result as string[]);
-        };
-      }),
-  );
-const storedCount = async (page: Page, part: string) =>
-  (await storedKeys(page)).filter((key) => key.includes(part)).length;
 
 /** Opens the bill, and waits until the browser holds both the app and the project. */
 async function openBill(page: Page, server, user, boq) {

@@ -90,6 +90,7 @@ export class Scope {
     this.snapshot = undefined;
     this.shown = false;
     this.cacheFailing = false;
+    this.savesToSkip = 0;
   }
 
   async forget(): Promise<void> {
