@@ -3,6 +3,7 @@ import { applyOperations } from '@cbq/domain/boq/apply';
 import { BoqDraft, type DraftNode } from '@cbq/domain/boq/draft';
 import type { Operation } from '@cbq/domain/boq/operations';
 import { indexById, inChunks } from '@cbq/domain/collections';
+import { LIMITS } from '@cbq/domain/limits';
 import type { Boq, BoqNode } from '@cbq/domain/models';
 import { Refusal } from '@cbq/domain/refusal';
 import { type Conflict, conflictOf } from '@cbq/domain/sync';
@@ -13,12 +14,20 @@ import { guardsOf } from '../resources/guards';
 import { removeWithDependants } from '../resources/remove';
 import { asLastStored } from './restore';
 
-function treeOf({ db }: CompanyWriter, boq: Boq): Promise<DraftNode[]> {
-  return db
-    .selectFrom('boq_nodes')
-    .select(['id', 'parent_id', 'kind', 'position', 'number'])
-    .where('boq_id', '=', boq.id)
-    .where('deleted', '=', 0)
+/** Inserts far from the row limit need only the sections and their new siblings, which is a fraction of a large bill. */
+async function treeOf(writer: CompanyWriter, boq: Boq, batch: Operation[]): Promise<DraftNode[]> {
+  const all = writer.db.selectFrom('boq_nodes').where('boq_id', '=', boq.id);
+  const tree = all.select(['id', 'parent_id', 'kind', 'position', 'number']).where('deleted', '=', 0);
+  const [only] = batch;
+  if (batch.length > 1 || only?.type !== 'insert' || !only.parent_id) return tree.execute();
+  // Tombstones count too, which lets the index answer.
+  const { rows } = await all.select(({ fn }) => fn.countAll().as('rows')).executeTakeFirstOrThrow();
+  if (Number(rows) + only.nodes.length > LIMITS.boqRows) return tree.execute();
+  const { parent_id } = only;
+  return tree
+    .where((row) =>
+      row.or([row('kind', '=', 'section'), row('parent_id', '=', parent_id), row('id', '=', parent_id)]),
+    )
     .execute();
 }
 
@@ -89,7 +98,7 @@ export async function editBoq(
     inserted.map(({ id }) => id),
   );
 
-  const nodes = indexById(updates.length < batch.length ? await treeOf(writer, boq) : []);
+  const nodes = indexById(updates.length < batch.length ? await treeOf(writer, boq, batch) : []);
   const updated = await writer.byId(
     'boq-nodes',
     updates.map(({ id }) => id),
