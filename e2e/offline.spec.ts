@@ -14,7 +14,7 @@ import type { Browser, Page } from '@playwright/test';
 import { completeServiceWorker } from '../scripts/service-worker.mjs';
 import { startServerProcess } from '../server/test/server-process';
 import { freshStorage } from '../server/test/storage';
-import { boqPath, button, DESK, openApp, shown, signIn, textbox } from './support/app';
+import { boqPath, button, DESK, openApp, PHONE, shown, signIn, textbox } from './support/app';
 import { expect, test } from './support/fixtures';
 import { storedCount, storedKeys } from './support/storage';
 
@@ -124,6 +124,21 @@ test('when both edit one row the last wins, is told what it replaced, and can pu
   await expect(shown(page, 'Everything is sent')).toBeVisible();
   await expect(total(other)).toHaveText('€60.00');
   await other.close();
+});
+
+test("a form that was open during a colleague's edit says what it replaced", async ({
+  page,
+  server,
+  admin,
+}) => {
+  const boq = await billOn(page, server, admin);
+  await page.setViewportSize(PHONE);
+  await button(page, /Iskop temelja.*×/).click();
+  await admin.ok('PATCH', `~/boq-nodes/${boq.nodes[1].id}`, { quantity: '12' });
+  await expect(total(page)).toHaveText('€60.00');
+  await textbox(page, 'Quantity').fill('15');
+  await button(page, 'Save').click();
+  await expect(shown(page, /your “15\.00” replaced “12\.00”/)).toBeVisible();
 });
 
 test('a row for a section that a colleague deleted is kept, and can go to the end of the bill', async ({

@@ -67,7 +67,9 @@ export function useNodeForm(
     // Only what changed is sent, so a colleague's edit of another field stays.
     const changed = Object.entries(typed).filter(([name, value]) => row[name as keyof NodePatch] !== value);
     if (changed.length > 0)
-      history.perform(boqId, [{ type: 'update', id: row.id, fields: Object.fromEntries(changed) }]);
+      history.perform(boqId, [{ type: 'update', id: row.id, fields: Object.fromEntries(changed) }], {
+        opened: subject.node,
+      });
     onSaved([]);
   });
 }

@@ -49,7 +49,7 @@ export function useBasket(boqId: string): BasketState {
     const categoryOf = (row: NewNode): string =>
       store.table('library-items').get(row.library_item_id ?? '')?.category ?? '';
     const inserts = insertsAt(outline, basket.target, items, newId, categoryOf);
-    if (!attempt(() => history.perform(boqId, inserts, BASKET_ORIGIN))) return undefined;
+    if (!attempt(() => history.perform(boqId, inserts, { origin: BASKET_ORIGIN }))) return undefined;
     change({ lines: [], target: { byCategory: basket.target.byCategory }, percent: null });
     return inserts.flatMap(({ nodes }) => nodes.map(({ id }) => id));
   };

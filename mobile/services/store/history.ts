@@ -1,6 +1,14 @@
 import type { Operation, OperationInput } from '@cbq/domain/boq/operations';
+import type { AnyRow } from '@cbq/domain/models';
 
-type Send = (boqId: string, operations: OperationInput[], origin?: string) => Operation[];
+export interface EditNotes {
+  /** Names the feature that takes the edit back if it is refused. */
+  origin?: string;
+  /** The row as a form showed it, which the store may have moved on from. */
+  opened?: AnyRow;
+}
+
+type Send = (boqId: string, operations: OperationInput[], notes?: EditNotes) => Operation[];
 
 const STEPS_KEPT = 200;
 
@@ -14,8 +22,8 @@ export class BoqHistory {
   ) {}
 
   /** Edits the bill as one undoable step. Throws a `Refusal`. */
-  perform(boqId: string, operations: OperationInput[], origin?: string): void {
-    this.record(boqId, this.send(boqId, operations, origin));
+  perform(boqId: string, operations: OperationInput[], notes?: EditNotes): void {
+    this.record(boqId, this.send(boqId, operations, notes));
   }
 
   /** For a change that the server made itself, such as an import. */

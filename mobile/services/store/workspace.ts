@@ -11,7 +11,7 @@ import { parseOrRefuse } from '@cbq/domain/validation';
 import { type Api, ApiFailure, type Change } from '../core/api';
 import type { Shelf } from '../core/shelf';
 import type { Edit } from './editQueue';
-import { BoqHistory } from './history';
+import { BoqHistory, type EditNotes } from './history';
 import { LocalStore, type StoreOptions } from './localStore';
 import { Overlay } from './overlay';
 import { stepsOf } from './steps';
@@ -33,7 +33,7 @@ export class Workspace {
     this.store = new LocalStore(options);
     this.sync = new SyncLoop(this.store, options.api);
     this.history = new BoqHistory(
-      (boqId, operations, origin) => this.editBoq(boqId, operations, origin),
+      (...edit) => this.editBoq(...edit),
       () => this.store.notify(),
     );
   }
@@ -70,16 +70,12 @@ export class Workspace {
   }
 
   /** Returns the batch that undoes it. Screens go through `history`, which keeps that batch. */
-  editBoq(boqId: string, requested: OperationInput[], origin?: string): Operation[] {
+  editBoq(boqId: string, requested: OperationInput[], notes: EditNotes = {}): Operation[] {
     const operations = parseOrRefuse(operationsSchema, requested).map((operation) => {
-      const before = operation.type === 'update' && this.rowOf('boq-nodes', operation.id);
+      const before = operation.type === 'update' && (notes.opened ?? this.rowOf('boq-nodes', operation.id));
       return before ? { base_rev: before.rev, ...operation } : operation;
     });
-    return this.commit(
-      { type: 'boq', boq_id: boqId, operations },
-      { resource: 'boqs', id: boqId },
-      { origin },
-    );
+    return this.commit({ type: 'boq', boq_id: boqId, operations }, { resource: 'boqs', id: boqId }, notes);
   }
 
   /** Sends a refused edit again, as it was or as `fixed`. The server alone decides, as its rows may not be open. */
@@ -137,11 +133,10 @@ export class Workspace {
     this.commit({ type: 'rows', writes }, first, { opened });
   }
 
-  /** `opened` is the row as a form showed it, which the store may have moved on from. */
   private commit(
     change: Change,
     subject: { resource: Resource; id: string },
-    { origin, opened }: { origin?: string; opened?: AnyRow },
+    { origin, opened }: EditNotes,
   ): Operation[] {
     const { store } = this;
     const entity = entityOf(subject.resource);
