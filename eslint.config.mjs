@@ -18,6 +18,19 @@ const layersAbove = (index) =>
   APP_LAYERS.slice(0, index).flatMap((layer) => [`@/${layer}/*`, `../**/${layer}/*`]);
 const CALLS = ['@/services/entities/*', '@/services/core/httpApi', 'axios'];
 
+// What works in a browser and fails on a phone. docs/phone.md gives the reasons.
+const NOT_ON_HERMES = [
+  { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+  { property: 'localeCompare', message: 'Hermes builds a collator for each call. Use compareText.' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+    message: 'Hermes lacks it.',
+  })),
+];
+const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage', 'crypto'];
+const WRAPPED = { Modal: 'Overlay', KeyboardAvoidingView: 'AboveKeyboard', TextInput: 'BareInput' };
+
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'mobile/expo-env.d.ts'] },
   expo,
@@ -58,6 +71,27 @@ export default defineConfig([
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colours belong in styles/theme.ts.',
         },
+      ],
+    },
+  },
+  {
+    files: ['{domain,mobile}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_ON_HERMES],
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_GLOBALS.map((name) => ({ name, message: 'Phones lack it. Use a .web twin.' })),
+      ],
+    },
+  },
+  {
+    files: ['mobile/**/*.tsx'],
+    ignores: [...TESTS, '**/*.web.*', `**/{${Object.values(WRAPPED)}}.tsx`],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        { forbid: Object.entries(WRAPPED).map(([element, own]) => ({ element, message: `use ${own}` })) },
       ],
     },
   },

@@ -1,5 +1,6 @@
 import { safeFileName } from './file-name';
 import type { DocumentTags, StoredDocument } from './models/document';
+import { compareText } from './text';
 
 const PICTURE = /^image\/(png|jpeg|gif|webp)$/;
 const INERT = /^(image\/hei[cf]|application\/(pdf|zip|msword|vnd\.[\w.-]+)|text\/(plain|csv))$/;
@@ -25,4 +26,4 @@ export const documentsWith = (
 ): StoredDocument[] =>
   all
     .filter((row) => Object.entries(tags).every(([tag, id]) => row[tag as keyof DocumentTags] === id))
-    .sort((a, b) => b.uploaded_at.localeCompare(a.uploaded_at));
+    .sort((a, b) => compareText(b.uploaded_at, a.uploaded_at));

@@ -5,6 +5,7 @@ import type { Language } from '../language';
 import type { Certificate } from '../models/certificate';
 import { Refusal } from '../refusal';
 import type { Role } from '../roles';
+import { compareText } from '../text';
 
 export const APPROVING_ROLES: readonly Role[] = ['estimator'];
 
@@ -24,7 +25,7 @@ export const covers = ({ period_from, period_to }: Span, day: Day): boolean =>
 export function seriesOf<P extends Period>(certificates: Iterable<P>, boqId: string): P[] {
   return [...certificates]
     .filter(({ boq_id }) => boq_id === boqId)
-    .sort((a, b) => a.period_from.localeCompare(b.period_from))
+    .sort((a, b) => compareText(a.period_from, b.period_from))
     .map((row, index) => (row.number === 0 ? { ...row, number: index + 1 } : row));
 }
 

@@ -3,6 +3,7 @@ import { fromScaled, toScaled } from '../decimal';
 import type { CertificateLine, LogEntry, ProofSheet } from '../models/certificate';
 import { type Cents, fromCents, lineAmount, QUANTITY_PLACES, toCents } from '../money';
 import { Refusal } from '../refusal';
+import { compareText } from '../text';
 import { quantityOf } from './log-book';
 import { covers, dayInMessage, type Period } from './periods';
 import { hasInvalidFormula } from './proof-lines';
@@ -53,7 +54,7 @@ function obstacleAt(
   entries: LogEntry[],
   { rows }: Outline,
 ): Obstacle[] {
-  const [entry] = entries.sort((a, b) => a.date.localeCompare(b.date));
+  const [entry] = entries.sort((a, b) => compareText(a.date, b.date));
   const item = entry && rows.find(({ node }) => node.id === entry.node_id);
   if (!item) return [];
   return [{ refusal: new Refusal(code, { name: rowTitle(item), day: dayInMessage(entry.date) }), entry }];

@@ -73,6 +73,7 @@ export const currentLanguage = (): Language => i18n.language as Language;
 
 // Screen readers choose their voice by the page's language.
 function labelPage(): void {
+  // eslint-disable-next-line no-restricted-globals
   if (Platform.OS === 'web') document.documentElement.lang = i18n.language;
 }
 labelPage();

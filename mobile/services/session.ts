@@ -23,7 +23,8 @@ const shelf = new Shelf(deviceStorage);
 export async function loadSession(): Promise<Session> {
   const [stored, kept] = await Promise.all([
     shelf.get<Session>(KEY).catch(() => undefined),
-    tokenVault.read(),
+    // A keystore can lose its key. The user then signs in again.
+    tokenVault.read().catch(() => undefined),
   ]);
   const builtIn: string | undefined = Platform.OS === 'web' ? '' : process.env.EXPO_PUBLIC_SERVER_URL;
   // The two are stored apart, and the iOS keychain outlives an uninstall. A token counts only beside

@@ -46,6 +46,9 @@ export const WIDE_WINDOW = 900;
 /** Lists and forms stay this narrow on a wide window. */
 export const COLUMN_WIDTH = 760;
 
+/** How far the system's large text setting may enlarge text. */
+export const LARGEST_TEXT_SCALE = 1.6;
+
 export const textStyles = {
   caption: { fontSize: 12, lineHeight: 16 },
   small: { fontSize: 14, lineHeight: 19 },

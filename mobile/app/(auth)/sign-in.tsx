@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LanguageChips } from '@/components/account/LanguageChips';
 import { SignInCard } from '@/components/account/SignInCard';
+import { AboveKeyboard } from '@/components/layout/AboveKeyboard';
 import { AppText } from '@/components/ui/AppText';
-import { layout, palette, space } from '@/styles/theme';
+import { palette, space } from '@/styles/theme';
 
 export default function SignInRoute(): ReactNode {
   const { t } = useTranslation();
   return (
     <SafeAreaView style={styles.ground}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <AboveKeyboard>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.centred}>
             <Image alt="" source={require('@/assets/icon.png')} style={styles.logo} />
@@ -26,7 +27,7 @@ export default function SignInRoute(): ReactNode {
             <LanguageChips />
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </SafeAreaView>
   );
 }

@@ -5,7 +5,6 @@ import {
   Platform,
   type StyleProp,
   StyleSheet,
-  TextInput,
   type TextInputKeyPressEvent,
   type TextStyle,
 } from 'react-native';
@@ -13,6 +12,8 @@ import {
 import type { CellActions } from '@/hooks/boq/useTableCursor';
 import { useFormat } from '@/hooks/core/useFormat';
 import { palette, space, textStyles } from '@/styles/theme';
+
+import { BareInput } from '../form/BareInput';
 
 interface CellInputProps {
   node: BoqNode;
@@ -45,7 +46,7 @@ export function CellInput({ node, column, label, refusedText, cells, style }: Ce
   useEffect(() => () => cells.leave({ id, column }), [cells, id, column]);
 
   return (
-    <TextInput
+    <BareInput
       autoFocus
       selectTextOnFocus
       blurOnSubmit={false}

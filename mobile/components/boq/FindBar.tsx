@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BillView } from '@/hooks/boq/useBillView';
+import { useAndroidBack } from '@/hooks/core/useAndroidBack';
 import { layout, space } from '@/styles/theme';
 
 import { PushButton } from '../buttons/PushButton';
@@ -11,13 +12,15 @@ import { AppText } from '../ui/AppText';
 
 export function FindBar({ view: { query = '', matches, setQuery } }: { view: BillView }): ReactNode {
   const { t } = useTranslation();
+  const close = (): void => setQuery(undefined);
+  useAndroidBack(close);
   return (
     <View style={styles.bar}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <SearchBox autoFocus label={t('boq.find')} value={query} onChangeText={setQuery} />
         </View>
-        <PushButton variant="text" label={t('common.close')} onPress={() => setQuery(undefined)} />
+        <PushButton variant="text" label={t('common.close')} onPress={close} />
       </View>
       {matches && (
         <AppText role="status" variant="caption" tone="neutral" style={styles.count}>

@@ -60,6 +60,7 @@ export function DataTable<T>({ columns, rows, keyOf, onPress, inline }: DataTabl
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       tabIndex={0}
       style={!inline && layout.fill}
       contentContainerStyle={[styles.table, { width }]}
@@ -78,6 +79,7 @@ export function DataTable<T>({ columns, rows, keyOf, onPress, inline }: DataTabl
       ) : (
         <FlashList
           data={rows}
+          keyboardShouldPersistTaps="handled"
           keyExtractor={keyOf}
           renderItem={({ item, index }) => <>{renderRow(item, index)}</>}
         />

@@ -1,10 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 
 import { layout, palette } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
+import { BareInput } from '../form/BareInput';
 import { Icon } from '../ui/Icon';
 
 interface SearchBoxProps extends TextInputProps {
@@ -21,7 +22,7 @@ export function SearchBox({ label, style, onFocus, ...input }: SearchBoxProps): 
   return (
     <View style={[layout.field, styles.box, focused && layout.focused]}>
       <Icon name="search" size={20} color={palette.textSecondary} />
-      <TextInput
+      <BareInput
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@/hooks/core/useIsWide';
 import { layout, palette, radius, space } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
+import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { TitleBar } from '../layout/TitleBar';
+import { Overlay } from './Overlay';
 
 export interface SheetProps {
   title: string;
@@ -35,17 +37,9 @@ export function Sheet({
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={visible}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
+    <Overlay transparent label={title} {...{ visible, onClose, onDismiss }}>
+      <AboveKeyboard
+        spare={insets.bottom}
         style={[styles.ground, wide && styles.centred, { paddingTop: insets.top + space.xxl }]}
       >
         <View
@@ -72,13 +66,13 @@ export function Sheet({
           onPress={onClose}
           style={[StyleSheet.absoluteFill, styles.behind]}
         />
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
+  ground: { justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
   centred: { justifyContent: 'center' },
   behind: { zIndex: 0 },
   sheet: {

@@ -20,15 +20,18 @@ export function SelectBox({ value, onChange, options, disabled, ...frame }: Sele
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const onWheel = Platform.OS === 'ios';
+  const chosen = options.find((option) => option.value === (value ?? ''));
   const picker = (
     <Picker
-      aria-label={frame.label}
+      accessibilityLabel={frame.label}
       enabled={!disabled}
       mode="dropdown"
       selectedValue={value}
-      onValueChange={(chosen) => onChange(chosen)}
+      onValueChange={(next) => onChange(next)}
       style={!onWheel && styles.picker}
     >
+      {/* Without it, a picker shows its first option as chosen, and that one cannot be picked. */}
+      {!chosen && <Picker.Item value={value} label={t('common.choose')} />}
       {options.map((option) => (
         <Picker.Item key={option.value} {...option} />
       ))}
@@ -49,7 +52,7 @@ export function SelectBox({ value, onChange, options, disabled, ...frame }: Sele
       <OpenerBox
         {...frame}
         disabled={disabled}
-        text={options.find((option) => option.value === value)?.label}
+        text={chosen?.label}
         icon="expand-more"
         onPress={() => setOpen(true)}
       />

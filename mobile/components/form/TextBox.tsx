@@ -1,10 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 
 import { layout, palette, space } from '@/styles/theme';
 
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+import { BareInput } from './BareInput';
 import { FieldFrame, type InputProps } from './FieldFrame';
 
 export interface TextBoxProps
@@ -46,7 +47,7 @@ export function TextBox({
         ]}
       >
         {icon && <Icon name={icon} size={20} color={palette.textSecondary} />}
-        <TextInput
+        <BareInput
           aria-label={label}
           placeholderTextColor={palette.textSecondary}
           {...input}

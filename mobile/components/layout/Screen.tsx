@@ -1,15 +1,17 @@
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { WorkspaceContext } from '@/context/WorkspaceContext';
+import { useAndroidBack } from '@/hooks/core/useAndroidBack';
 import type { ScopeState } from '@/hooks/core/useScopeState';
 import { layout, palette, space } from '@/styles/theme';
 import { goBack } from '@/utils/navigation';
 
 import { IconButton } from '../buttons/IconButton';
 import { SyncIndicator } from '../sync/SyncIndicator';
+import { AboveKeyboard } from './AboveKeyboard';
 import { NotReady } from './NotReady';
 import { TitleBar } from './TitleBar';
 
@@ -22,6 +24,8 @@ export interface ScreenProps {
   onBack?: (() => void) | null;
   /** A tab bar stands below, and keeps clear of the home bar itself. */
   overTabs?: boolean;
+  /** Offers no link to another screen, which would open unseen beneath the overlay. */
+  inOverlay?: boolean;
   /** Anything but `ready` is shown in place of the content. */
   state?: ScopeState;
   /** Puts the content in a padded column that scrolls. Lists scroll by themselves. */
@@ -38,12 +42,14 @@ export function Screen({
   actions,
   onBack = goBack,
   overTabs,
+  inOverlay,
   state = 'ready',
   scroll,
   footer,
   children,
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
+  useAndroidBack(onBack !== goBack && onBack);
   const back = onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />;
   const content = scroll ? (
     <ScrollView
@@ -59,9 +65,9 @@ export function Screen({
 
   return (
     <SafeAreaView edges={overTabs ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <AboveKeyboard>
         <TitleBar title={title} subtitle={subtitle} leading={back}>
-          {use(WorkspaceContext) && <SyncIndicator />}
+          {!inOverlay && use(WorkspaceContext) && <SyncIndicator />}
           {actions}
         </TitleBar>
         {state === 'ready' ? content : <NotReady state={state} />}
@@ -70,7 +76,7 @@ export function Screen({
             <View style={[layout.column, styles.footerContent]}>{footer}</View>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </SafeAreaView>
   );
 }

@@ -26,6 +26,7 @@ export function TabStrip({
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         role="tablist"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}

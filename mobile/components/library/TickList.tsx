@@ -24,6 +24,7 @@ export function TickList({ rows, ticks }: TickListProps): ReactNode {
   return (
     <FlashList
       data={rows}
+      keyboardShouldPersistTaps="handled"
       extraData={ticks}
       ListHeaderComponent={all || null}
       keyExtractor={({ id }) => id}

@@ -1,16 +1,18 @@
 import type { Place } from '@cbq/domain/boq/operations';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '@/hooks/core/useAndroidBack';
 import { useIsWide } from '@/hooks/core/useIsWide';
 import { useStableCallback } from '@/hooks/core/useStableCallback';
 import { useBasket } from '@/hooks/picker/useBasket';
 import { layout, palette } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
-import { NoticeHost } from '../ui/NoticeHost';
+import { Overlay } from '../dialogs/Overlay';
+import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { PickerBody } from './PickerBody';
 import { TargetBar } from './TargetBar';
 
@@ -27,7 +29,8 @@ export interface LibraryPickerProps {
 export function LibraryPicker({ boqId, target, onClose, onInserted }: LibraryPickerProps): ReactNode {
   const { t } = useTranslation();
   const basket = useBasket(boqId);
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  useAndroidBack(onClose);
   const aim = useStableCallback(() => target && basket.change({ target: { place: target } }));
   useEffect(() => void aim(), [aim, target?.parent_id, target?.after_id]);
 
@@ -48,18 +51,11 @@ export function LibraryPicker({ boqId, target, onClose, onInserted }: LibraryPic
 
   if (useIsWide()) return <View style={styles.column}>{content}</View>;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('library.search')}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <View style={[layout.fill, { paddingTop: top, paddingBottom: bottom }]}>{content}</View>
-      </KeyboardAvoidingView>
-      {/* The app's own notices would be hidden under this screen. */}
-      <NoticeHost />
-    </Modal>
+    <Overlay label={t('library.search')} onClose={onClose}>
+      <AboveKeyboard spare={bottom} style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        <View style={[layout.fill, { paddingBottom: bottom }]}>{content}</View>
+      </AboveKeyboard>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import { shortTitle } from '@cbq/domain/library/search/preview';
 import { canPrice } from '@cbq/domain/roles';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { useIsWide } from '@/hooks/core/useIsWide';
 import { useActor } from '@/hooks/core/useStore';
 import type { Measured } from '@/hooks/picker/useMeasuring';
 import { type PadField, usePad } from '@/hooks/picker/usePad';
+import { dropAndroidKeyboard } from '@/services/device/keyboard';
 import { layout, palette, space } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
@@ -29,6 +30,7 @@ export function QuantityPad({ measured, onNext }: { measured: Measured; onNext: 
   const hasKeyboard = useIsWide() && Platform.OS === 'web';
   const title = useMemo(() => shortTitle(measured.title), [measured.title]);
   const { unread } = pad;
+  useLayoutEffect(() => dropAndroidKeyboard(), []);
 
   const box = (field: PadField, label: string): TextBoxProps => ({
     label,

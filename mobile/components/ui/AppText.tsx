@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { palette, textStyles, type Tone, tones } from '@/styles/theme';
+import { LARGEST_TEXT_SCALE, palette, textStyles, type Tone, tones } from '@/styles/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -24,7 +24,7 @@ export function AppText({
   const color = tone === 'inverse' ? palette.ground : tone ? tones[tone].ink : palette.text;
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...rest}
       style={[
         styles[variant],

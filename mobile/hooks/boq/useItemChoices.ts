@@ -1,5 +1,6 @@
 import { rowTitle } from '@cbq/domain/boq/outline';
 import type { Boq } from '@cbq/domain/models';
+import { compareText } from '@cbq/domain/text';
 import { useMemo } from 'react';
 
 import { useRows } from '../core/useStore';
@@ -20,7 +21,7 @@ export function useItemChoices(): ItemChoice[] {
   return useMemo(
     () =>
       [...bills]
-        .sort((a, b) => b.version - a.version || a.created_at.localeCompare(b.created_at))
+        .sort((a, b) => b.version - a.version || compareText(a.created_at, b.created_at))
         .flatMap((bill) => {
           const source = bills.length > 1 && billName(bill);
           const sections = new Map<string | null, string>();

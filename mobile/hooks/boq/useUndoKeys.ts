@@ -1,3 +1,4 @@
+/* eslint-disable no-restricted-globals -- The effect runs only in a browser. */
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 

@@ -1,6 +1,8 @@
 import { safeFileName } from '@cbq/domain/file-name';
+import { useTranslation } from 'react-i18next';
 
 import { shareFile } from '@/services/device/shareFile';
+import { showNotice } from '@/utils/notices';
 
 import { type OnlineAction, useOnlineAction } from './useOnlineAction';
 
@@ -11,11 +13,18 @@ export interface ShareDownload extends Omit<OnlineAction, 'run'> {
 
 /** Sends the queued edits, downloads a file and opens the share sheet. With `quiet`, the screen shows `failure`. */
 export function useShareDownload(options?: { quiet?: boolean }): ShareDownload {
+  const { t } = useTranslation();
   const { run, ...state } = useOnlineAction(options);
   const share: ShareDownload['share'] = async (path, title, extension) => {
     const file = await run((api) => api.download(path));
-    if (file) await shareFile(safeFileName(title, extension), file);
-    return file !== undefined;
+    if (!file) return false;
+    try {
+      await shareFile(safeFileName(title, extension), file);
+      return true;
+    } catch {
+      showNotice(t('common.cannotShare'), { tone: 'danger' });
+      return false;
+    }
   };
   return { ...state, share };
 }

@@ -51,7 +51,7 @@ export function useImportSource(onRequest: (request: ImportRequest) => void): Im
     problem,
     submitText: () => offerText(text),
     async chooseFile() {
-      const file = await pickFile(SPREADSHEET_TYPES);
+      const file = await pickFile(SPREADSHEET_TYPES).catch(() => setProblem(t('common.cannotOpenFile')));
       if (file) offer(file);
     },
     async readClipboard() {

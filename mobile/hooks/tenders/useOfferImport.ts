@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/context/ConfirmContext';
 import { pickFile, type PickedFile } from '@/services/device/pickFile';
 import { uploadOffer } from '@/services/entities/tenders';
+import { showNotice } from '@/utils/notices';
 
 import { type OnlineAction, useOnlineAction } from '../core/useOnlineAction';
 import type { Bid } from './useComparison';
@@ -40,7 +41,7 @@ export function useOfferImport(tenderId: string, { partnerId, priced }: Bid): Of
     ...state,
     result,
     pick: async () => {
-      const file = await pickFile();
+      const file = await pickFile().catch(() => showNotice(t('common.cannotOpenFile'), { tone: 'danger' }));
       if (file && (priced === 0 || (await mayReplace()))) await send(file);
     },
     retryWith: (mark) => void (lastFile && send(lastFile, mark)),

@@ -154,7 +154,7 @@ export class HttpApi implements Api {
       method: 'post',
       url,
       data,
-      // Without this, axios labels the body as a URL-encoded form on Android. Browsers add the boundary themselves.
+      // The browser or the phone adds the boundary.
       headers: { ...keyHeader(key), 'Content-Type': 'multipart/form-data' },
       timeout: PATIENT_MS * 5,
       onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),

@@ -1,5 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { pickerGone } from './systemPicker';
+
 export interface PickedFile {
   name: string;
   mime: string;
@@ -14,6 +16,7 @@ export async function pickFile(mimeTypes?: string[]): Promise<PickedFile | undef
   const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true, base64: false });
   const asset = assets?.[0];
   if (!asset) return undefined;
+  await pickerGone();
   const { name, size, uri, file } = asset;
   return { name, size, uri, file, mime: asset.mimeType || 'application/octet-stream' };
 }

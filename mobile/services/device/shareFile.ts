@@ -4,7 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import type { DownloadedFile, LocalFile } from '../core/api';
 
 export function showableFile(name: string, { bytes }: DownloadedFile): LocalFile {
-  const file = new File(Paths.cache, name);
+  // expo-file-system leaves these signs unescaped in the file's URI, which Android then cannot parse.
+  const file = new File(Paths.cache, name.replace(/[[\]^|]/g, '-'));
   file.create({ overwrite: true });
   file.write(bytes);
   return { uri: file.uri, release: () => file.exists && file.delete() };

@@ -1,0 +1,41 @@
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { Modal, type ModalProps } from 'react-native';
+
+import { dropAndroidKeyboard, raiseAndroidKeyboard } from '@/services/device/keyboard';
+import { handNoticesDown } from '@/utils/notices';
+
+import { NoticeHost } from '../ui/NoticeHost';
+
+interface OverlayProps extends Pick<ModalProps, 'transparent' | 'visible' | 'onDismiss' | 'children'> {
+  label: string;
+  /** Android's back button, or Escape. */
+  onClose: () => void;
+}
+
+/** An iPhone would otherwise turn every overlay upright. */
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
+/** The notices of the screen beneath would be hidden. */
+function OwnNotices(): ReactNode {
+  useEffect(() => handNoticesDown(), []);
+  return <NoticeHost />;
+}
+
+/** A native window over the whole screen, bars included. Every sheet and covering screen is one. */
+export function Overlay({ label, onClose, children, ...modal }: OverlayProps): ReactNode {
+  useLayoutEffect(() => dropAndroidKeyboard(), []);
+  return (
+    <Modal
+      {...modal}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={label}
+      onShow={raiseAndroidKeyboard}
+      onRequestClose={onClose}
+    >
+      {children}
+      <OwnNotices />
+    </Modal>
+  );
+}
