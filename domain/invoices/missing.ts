@@ -14,7 +14,7 @@ export interface Gap {
 }
 
 interface IssueFacts extends Omit<Parties, 'buyer'> {
-  buyer: Parties['buyer'] | undefined;
+  buyer: (Parties['buyer'] & { private_person: boolean }) | undefined;
   isKnownKpd: (code: string) => boolean;
   unitCodeOf: (unit: string) => string | undefined;
 }
@@ -48,6 +48,7 @@ export function sellerGaps(seller: Parties['seller']): Gap[] {
 function buyerGaps(buyer: IssueFacts['buyer']): Gap[] {
   if (!buyer) return [{ field: 'buyer_id', code: 'missing_buyer' }];
   if (buyer.country !== 'HR') return [{ field: 'buyer.country', code: 'buyer_foreign' }];
+  if (buyer.private_person) return [{ field: 'buyer.private_person', code: 'buyer_private' }];
   return blanks<'name' | 'oib' | 'address' | 'postal_code' | 'city'>('buyer', buyer, {
     name: 'missing_buyer_name',
     oib: 'missing_buyer_oib',

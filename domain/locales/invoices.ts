@@ -99,11 +99,21 @@ export const invoicesRefusals = {
     en: 'Check the years in the period of certificate {number}.',
     hr: 'Provjerite godine u razdoblju situacije {number}.',
   },
+  unknown_series: {
+    status: 422,
+    en: 'Series {series} is not on your company’s list. Choose one of: {listed}.',
+    hr: 'Serija {series} nije na popisu vaše tvrtke. Odaberite jednu od: {listed}.',
+  },
   missing_buyer: { status: 422, en: 'The buyer is missing.', hr: 'Nedostaje kupac.' },
   buyer_foreign: {
     status: 422,
     en: 'The buyer is abroad. This app issues e-invoices only to Croatian businesses.',
     hr: 'Kupac je iz inozemstva. Ova aplikacija izdaje eRačune samo hrvatskim poslovnim subjektima.',
+  },
+  buyer_private: {
+    status: 422,
+    en: 'The buyer is a private person. An e-invoice goes only to a business.',
+    hr: 'Kupac je privatna osoba. eRačun se izdaje samo poslovnim subjektima.',
   },
   seller_foreign: {
     status: 422,

@@ -17,6 +17,8 @@ const partner = defineEntity(
       phone: field.optionalText(40),
       kind: z.array(z.enum(PARTNER_KINDS)).max(PARTNER_KINDS.length).default([]),
       vat_payer: field.flag(true),
+      /** A consumer, who has an OIB as a firm does, but gets no e-invoice. */
+      private_person: field.flag(false),
       archived: field.flag(false),
     },
   },
@@ -37,6 +39,7 @@ const partner = defineEntity(
         phone: '',
         kind: ['supplier'],
         vat_payer: true,
+        private_person: false,
       },
     },
     label: (row) => row.name,

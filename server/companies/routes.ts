@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { STARTING_SERIES } from '@cbq/domain/invoices/series';
 import { ENTITIES } from '@cbq/domain/models';
 import { companyFields } from '@cbq/domain/models/company';
 import type { Actor } from '@cbq/domain/roles';
@@ -41,7 +42,7 @@ async function furnish(writer: CompanyWriter, userId: string): Promise<void> {
     'units',
     STANDARD_UNITS.map(({ name, code }) => ({ ...fresh(), name, code })),
   );
-  await writer.save('invoice-series', [{ ...fresh(), name: '1' }]);
+  await writer.save('invoice-series', [{ ...fresh(), name: STARTING_SERIES }]);
 }
 
 export const companies: Feature = {

@@ -5,7 +5,7 @@ import {
   liveInvoiceOf,
 } from '@cbq/domain/invoices/from-certificate';
 import { checkNoIssuedInvoices } from '@cbq/domain/invoices/project-deletion';
-import { firstSeries } from '@cbq/domain/invoices/series';
+import { firstSeries, listedSeries } from '@cbq/domain/invoices/series';
 import { VAT_KINDS, vatForWorks } from '@cbq/domain/invoices/vat';
 import { ENTITIES, type Row } from '@cbq/domain/models';
 import type { Invoice } from '@cbq/domain/models/invoice';
@@ -44,7 +44,8 @@ export const invoiceGuards: Feature['guards'] = {
   invoices: {
     async beforeSave(writer, draft) {
       const seller = await writer.get('companies', writer.actor.company_id);
-      draft.series ||= firstSeries(await writer.list('invoice-series'));
+      const series = await writer.list('invoice-series');
+      draft.series = listedSeries(series, draft.series) ?? (draft.series || firstSeries(series));
       // Outside the VAT system there is no zero rate, so 0 can only mean exempt.
       if (!seller.vat_payer)
         draft.lines = draft.lines.map((line) =>

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { checkBillsCertificate } from '@cbq/domain/invoices/from-certificate';
 import { asIssued, inZagreb, reversalOf } from '@cbq/domain/invoices/issuing';
-import { gapsOf, incomplete, operatorGaps } from '@cbq/domain/invoices/missing';
+import { type Gap, gapsOf, incomplete, operatorGaps } from '@cbq/domain/invoices/missing';
+import { listedSeries, seriesNames, takesAnySeries } from '@cbq/domain/invoices/series';
 import { unitCoder } from '@cbq/domain/invoices/unit-codes';
 import type { Row } from '@cbq/domain/models';
 import { type Invoice, type Parties, partiesAtIssue } from '@cbq/domain/models/invoice';
@@ -44,6 +45,16 @@ async function lock(
   return invoice;
 }
 
+/** A draft may wait in a series that is not listed, as one made offline can, but gets no number there. */
+async function seriesGaps(reader: CompanyReader, { series }: Invoice): Promise<Gap[]> {
+  const listed = await reader.list('invoice-series');
+  if (listedSeries(listed, series)) return [];
+  if (takesAnySeries(await reader.run('invoice-series', reader.query('invoice-series')))) return [];
+  return [
+    { field: 'series', code: 'unknown_series', params: { series, listed: seriesNames(listed).join(', ') } },
+  ];
+}
+
 /** What a draft is issued with, or a refusal that lists all that it lacks. */
 export async function checkIssuable(
   reader: CompanyReader,
@@ -64,6 +75,7 @@ export async function checkIssuable(
     unitCodeOf,
     isKnownKpd: (code) => kpdCodes.has(code),
   });
+  gaps.push(...(await seriesGaps(reader, draft)));
   if (gaps.length > 0 || !buyer) throw incomplete(gaps);
   const unitCodes = draft.lines.map(({ unit }) => unitCodeOf(unit));
   return { parties: { seller, buyer, operator }, context: { certificate, unitCodes } };

@@ -23,7 +23,8 @@ export async function nextSequence(writer: CompanyWriter, series: string, year: 
   const { last } = await registerOf(writer)
     .selectFrom('einvoices')
     .select(({ fn }) => fn.max<number | null>('sequence').as('last'))
-    .where((where) => where.and({ company_id: writer.actor.company_id, series, year }))
+    .where((where) => where.and({ company_id: writer.actor.company_id, year }))
+    .where((where) => where(where.fn('lower', ['series']), '=', series.toLowerCase()))
     .executeTakeFirstOrThrow();
   return (last ?? 0) + 1;
 }

@@ -6,7 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await createEntityTable(db, 'classifications', { text: ['parent_id', 'code', 'name'] });
   await createEntityTable(db, 'partners', {
     text: ['name', 'oib', 'address', 'postal_code', 'city', 'country', 'email', 'phone', 'kind'],
-    integer: ['vat_payer', 'archived'],
+    integer: ['vat_payer', 'private_person', 'archived'],
   });
   await createEntityTable(db, 'projects', {
     text: [
