@@ -10,6 +10,7 @@ const mailless = await startTestServer({
   SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
   LOG_LEVEL: 'silent',
 });
+const aging = await startTestServer();
 afterEach(() => vi.useRealTimers());
 
 async function askForCode(user = new ApiUser(server.url)) {
@@ -74,4 +75,24 @@ test('signing out revokes the token', async () => {
 
 test('a failing mail server is reported', async () => {
   await expect(mailless.signIn()).rejects.toThrow('mail_failed');
+});
+
+test('a sign-in clears expired sessions and old receipts', async () => {
+  const fresh = await aging.founder();
+  const write = (user: ApiUser, key: string) =>
+    user.call('PATCH', '~', { city: key }, { 'idempotency-key': key });
+  const start = Date.now();
+  vi.useFakeTimers({ toFake: ['Date'] });
+  const signInAfter = (days: number) => {
+    vi.setSystemTime(start + days * 86_400_000);
+    return aging.signIn(fresh.email);
+  };
+  await write(fresh, 'Split');
+  await write(await signInAfter(100), 'Zadar');
+  await signInAfter(181);
+
+  const { db } = aging.app;
+  const receipts = await db.selectFrom('write_receipts').select('answer').execute();
+  expect(receipts.map(({ answer }) => JSON.parse(answer).city)).toEqual(['Zadar']);
+  expect(await db.selectFrom('sessions').selectAll().execute()).toHaveLength(2);
 });

@@ -7,6 +7,7 @@ import type { Database } from '../db/tables';
 import type { Feature } from '../feature';
 import { tokenOf } from '../plugins/authentication';
 import { languageOf } from '../plugins/errors';
+import { forgetOldReceipts } from '../plugins/idempotency';
 import { CODE_MINUTES, issueCode, redeemCode } from './codes';
 import { closeSession, openSession, userIdFor } from './sessions';
 
@@ -55,6 +56,8 @@ export const auth: Feature = {
       },
       async ({ body: { email, code } }) => {
         await redeemCode(db, email, code);
+        // Everyone must sign in now and then, so this needs no timer.
+        await forgetOldReceipts(db);
         const userId = await userIdFor(db, email);
         return { token: await openSession(db, userId), ...(await accountOf(db, userId)) };
       },

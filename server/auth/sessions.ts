@@ -21,6 +21,7 @@ export async function userIdFor(db: Database, email: string): Promise<string> {
 export async function openSession(db: Database, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const expires_at = dayjs().add(SESSION_DAYS, 'day').toISOString();
+  await db.deleteFrom('sessions').where('expires_at', '<=', new Date().toISOString()).execute();
   await db
     .insertInto('sessions')
     .values({ token_hash: sha256(token), user_id: userId, expires_at })

@@ -1,5 +1,6 @@
 import { Refusal } from '@cbq/domain/refusal';
 import { isEditCall, isRefusal } from '@cbq/domain/sync';
+import dayjs from 'dayjs';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { sha256 } from '../auth/hash';
@@ -9,20 +10,30 @@ type Receipt = Tables['write_receipts'];
 type Ticket = Pick<Receipt, 'user_id' | 'key' | 'fingerprint'>;
 
 const DONE = 200;
+/** Far longer than a device waits to send an unanswered edit again. */
+const RECEIPT_DAYS = 180;
 
 function ticketOf(request: FastifyRequest): Ticket | undefined {
   const header = request.headers['idempotency-key'];
-  if (typeof header !== 'string') return undefined;
+  if (typeof header !== 'string' || header === '' || request.method === 'GET') return undefined;
   // The raw body, because parsing fills in defaults, such as new ids, that differ on a retry.
   const fingerprint = sha256(`${request.method} ${request.url} ${request.bodyText}`);
   return { user_id: request.userId, key: sha256(header), fingerprint };
 }
 
-function findReceipt(db: Database, { user_id, key }: Ticket): Promise<Receipt | undefined> {
+/** Stores the receipt and returns nothing, or returns the one that its key has already. */
+async function claim(db: Database, receipt: Receipt): Promise<Receipt | undefined> {
+  // Inserting first makes a twin call wait for this one, even where they hold no lock in common.
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('write_receipts')
+    .values(receipt)
+    .onConflict((clash) => clash.doNothing())
+    .executeTakeFirstOrThrow();
+  if (numInsertedOrUpdatedRows) return undefined;
   return db
     .selectFrom('write_receipts')
     .selectAll()
-    .where((where) => where.and({ user_id, key }))
+    .where((where) => where.and({ user_id: receipt.user_id, key: receipt.key }))
     .executeTakeFirst();
 }
 
@@ -42,25 +53,28 @@ export async function once<T>(
   const ticket = ticketOf(request);
   if (!ticket) return work();
 
-  const receipt = await findReceipt(transaction, ticket);
-  if (receipt) {
-    const same = receipt.fingerprint === ticket.fingerprint;
-    if (same && receipt.status === DONE) return JSON.parse(receipt.answer) as T;
+  const first = await claim(transaction, receiptFor(ticket, DONE, ''));
+  if (first) {
+    const same = first.fingerprint === ticket.fingerprint;
+    if (same && first.status === DONE) return JSON.parse(first.answer) as T;
     // For a call that was refused before, `rememberRefusals` puts the first answer in place of this one.
-    if (same || receipt.status === DONE) throw new Refusal('key_reused');
-    // A refused call that has been corrected may keep its key.
-    await transaction
-      .deleteFrom('write_receipts')
-      .where((where) => where.and({ user_id: ticket.user_id, key: ticket.key }))
-      .execute();
+    // Once corrected, such a call may keep its key.
+    if (same || first.status === DONE) throw new Refusal('key_reused');
   }
 
   const result = await work();
+  const { user_id, key, ...outcome } = receiptFor(ticket, DONE, JSON.stringify(result ?? null));
   await transaction
-    .insertInto('write_receipts')
-    .values(receiptFor(ticket, DONE, JSON.stringify(result ?? null)))
+    .updateTable('write_receipts')
+    .set(outcome)
+    .where((where) => where.and({ user_id, key }))
     .execute();
   return result;
+}
+
+export async function forgetOldReceipts(db: Database): Promise<void> {
+  const oldest = dayjs().subtract(RECEIPT_DAYS, 'day').toISOString();
+  await db.deleteFrom('write_receipts').where('created_at', '<', oldest).execute();
 }
 
 /**
@@ -74,12 +88,7 @@ export function rememberRefusals(api: FastifyInstance): void {
     const ticket = refusedEdit && request.userId && ticketOf(request);
     if (!ticket) return payload;
 
-    await api.db
-      .insertInto('write_receipts')
-      .values(receiptFor(ticket, reply.statusCode, String(payload)))
-      .onConflict((clash) => clash.doNothing())
-      .execute();
-    const first = await findReceipt(api.db, ticket);
+    const first = await claim(api.db, receiptFor(ticket, reply.statusCode, String(payload)));
     if (first?.fingerprint !== ticket.fingerprint) return payload;
     void reply.status(first.status);
     return first.answer;

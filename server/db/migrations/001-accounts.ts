@@ -42,6 +42,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('created_at', 'text', required)
     .addPrimaryKeyConstraint('write_receipts_key', ['user_id', 'key'])
     .execute();
+  await db.schema.createIndex('write_receipts_age').on('write_receipts').column('created_at').execute();
 
   await createEntityTable(db, 'companies', {
     text: ['name', 'oib', 'address', 'postal_code', 'city', 'country', 'iban'],
