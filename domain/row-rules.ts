@@ -15,8 +15,13 @@ export interface RowSave {
 
 export type FindRow = (resource: Resource, id: string) => AnyRow | undefined;
 
+export const fixedFields = (resource: Resource): string[] => [
+  'project_id',
+  ...(entityOf(resource).fixed ?? []),
+];
+
 function checkFixedFields(resource: Resource, row: AnyRow, before: AnyRow): void {
-  for (const field of ['project_id', ...(entityOf(resource).fixed ?? [])]) {
+  for (const field of fixedFields(resource)) {
     if (!sameValue(row[field], before[field])) throw new Refusal('fixed_field', { field }).at(field);
   }
 }

@@ -62,7 +62,11 @@ function addRoutes(api: Api): void {
 }
 
 export async function buildApp(settings: Settings, webRoot?: string): Promise<FastifyInstance> {
-  const app = Fastify({ logger: { level: settings.LOG_LEVEL }, trustProxy: settings.TRUST_PROXY });
+  const app = Fastify({
+    logger: { level: settings.LOG_LEVEL },
+    trustProxy: settings.TRUST_PROXY,
+    frameworkErrors: answerError,
+  });
   const db = await openDatabase(settings);
   app.decorate('db', db).decorate('settings', settings).decorate('mailer', createMailer(settings, app.log));
   app.addHook('onClose', () => db.destroy());

@@ -38,6 +38,11 @@ export const generalRefusals = {
     en: 'The request cannot be read: {cause}',
     hr: 'Zahtjev se ne može pročitati: {cause}',
   },
+  wrong_content_type: {
+    status: 415,
+    en: 'Send the body as application/json, or a file as multipart/form-data.',
+    hr: 'Sadržaj pošaljite kao application/json, a datoteku kao multipart/form-data.',
+  },
   too_large: { status: 413, en: 'This is too large to send.', hr: 'Ovo je preveliko za slanje.' },
   signed_out: { status: 401, en: 'Sign in to continue.', hr: 'Prijavite se za nastavak.' },
   wrong_code: {

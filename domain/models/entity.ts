@@ -89,4 +89,4 @@ export function defineEntity<F extends Shape, O extends Shape = Record<never, ne
 }
 
 /** For a row whose project is that of the row it points at. `savedRow` fills it in. */
-export const inheritedProject = { project_id: z.string().default('') };
+export const inheritedProject = { project_id: z.string().toLowerCase().default('') };

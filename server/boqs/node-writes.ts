@@ -6,6 +6,7 @@ import type { RowWrite } from '@cbq/domain/sync';
 import { parseOrRefuse } from '@cbq/domain/validation';
 
 import type { CompanyWriter } from '../db/writer';
+import { deleteRows } from '../resources/remove';
 import type { Saved } from '../resources/save';
 import { editBoq } from './edit';
 
@@ -32,7 +33,13 @@ function operationsFor(write: RowWrite, before: BoqNode | undefined): Operation[
 export async function writeNode(writer: CompanyWriter, write: RowWrite): Promise<Saved> {
   requireWrite(writer.actor, 'boq-nodes');
   const before = await writer.find('boq-nodes', write.id);
-  if (!before && write.method !== 'put') throw new Refusal('row_missing');
+  if (!before && write.method === 'delete') {
+    // As for any resource, deleting what is already deleted succeeds.
+    await deleteRows(writer, 'boq-nodes', [write.id]);
+    return { rows: [], conflicts: [] };
+  }
+  if (before ? !canSee(writer.actor, 'boq-nodes', before) : write.method === 'patch')
+    throw new Refusal('row_missing');
   const operations = operationsFor(write, before);
   const boq = await writer.get(
     'boqs',

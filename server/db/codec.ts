@@ -26,7 +26,9 @@ export const COLUMNS = Object.fromEntries(
 ) as Record<Resource, Columns>;
 
 export function encodeValue(value: unknown): string | number | null {
-  if (typeof value === 'string' || typeof value === 'number') return value;
+  // PostgreSQL refuses NUL, and SQLite would keep half of an emoji as bytes that are not UTF-8.
+  if (typeof value === 'string') return value.replaceAll('\0', '').toWellFormed();
+  if (typeof value === 'number') return value;
   if (typeof value === 'boolean') return Number(value);
   return value === null || value === undefined ? null : JSON.stringify(value);
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@cbq/domain/limits';
+import { Refusal } from '@cbq/domain/refusal';
 import { invalidInput } from '@cbq/domain/validation';
 import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
@@ -16,9 +17,13 @@ export function handleJson(app: FastifyInstance): void {
   app.decorateRequest('bodyText', '');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
     request.bodyText = text;
-    // Many clients name the type on a call that has no body.
+    // Many clients name a type on a call that has no body: this one, or as axios does, a form's.
     if (text === '') done(null, undefined);
     else void parse(request, text, done);
+  });
+  app.removeContentTypeParser('text/plain');
+  app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, bytes, done) => {
+    done(bytes.length > 0 ? new Refusal('wrong_content_type') : null, undefined);
   });
 
   app.addHook('onRoute', (route) => {

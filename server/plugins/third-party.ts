@@ -7,9 +7,9 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { version } from '../../package.json';
+import { describeRoute } from './openapi';
 
 export async function registerThirdPartyPlugins(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {
@@ -36,7 +36,7 @@ export async function registerThirdPartyPlugins(app: FastifyInstance): Promise<v
   await app.register(multipart);
   await app.register(rateLimit, { global: false });
   await app.register(swagger, {
-    transform: jsonSchemaTransform,
+    transform: describeRoute,
     openapi: {
       info: { title: 'Construction Bill Quantities', version },
       components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },

@@ -1,31 +1,14 @@
 import { asSeenBy, canSee, requireRead } from '@cbq/domain/access';
-import { type AnyRow, entityOf, type Resource } from '@cbq/domain/models';
-import { Refusal } from '@cbq/domain/refusal';
+import { type AnyRow, type Resource } from '@cbq/domain/models';
 
-import { COLUMNS } from '../db/codec';
 import type { CompanyReader } from '../db/reader';
+import { filtered } from './filters';
 
 const PAGE_ROWS = 1000;
 
 export interface RowPage {
   items: AnyRow[];
   next?: string;
-}
-
-function filterValue(reader: CompanyReader, resource: Resource, field: string, text: string): unknown {
-  const { all, flags, json } = COLUMNS[resource];
-  const entity = entityOf(resource);
-  const filterable = all.filter(
-    (name) => !json.includes(name) && !(name in (entity.hidden?.[reader.actor.role] ?? {})),
-  );
-  if (!filterable.includes(field))
-    throw new Refusal('not_one_of', { values: filterable.join(', ') }).at(field);
-  const readings = flags.includes(field) ? [text === 'true'] : [text, Number(text), null];
-  for (const reading of readings) {
-    const parsed = entity.row.shape[field].safeParse(reading);
-    if (parsed.success && (reading !== null || text === '')) return parsed.data;
-  }
-  throw new Refusal('invalid_value').at(field);
 }
 
 /** A page of the rows that the actor may see, oldest change first. */
@@ -36,12 +19,7 @@ export async function listPage(
 ): Promise<RowPage> {
   const { actor } = reader;
   requireRead(actor, resource);
-  const values = Object.entries(filters).map(([field, text = '']) => [
-    field,
-    filterValue(reader, resource, field, text),
-  ]);
-  const query = reader
-    .matching(resource, Object.fromEntries(values))
+  const query = filtered(reader, resource, filters)
     .orderBy('rev')
     .orderBy('id')
     .limit(PAGE_ROWS + 1);

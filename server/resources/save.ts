@@ -1,7 +1,7 @@
 import { canSee } from '@cbq/domain/access';
 import { type AnyRow, entityOf, linksFrom, type Resource, type Row } from '@cbq/domain/models';
 import { Refusal } from '@cbq/domain/refusal';
-import { savedRow } from '@cbq/domain/row-rules';
+import { fixedFields, savedRow } from '@cbq/domain/row-rules';
 import { type Conflict, conflictOf, type RowWrite } from '@cbq/domain/sync';
 import { parseOrRefuse } from '@cbq/domain/validation';
 
@@ -62,6 +62,9 @@ export async function saveRows(
     if (write.method === 'patch') {
       if (!before) throw new Refusal((await writer.findDeleted(resource, id)) ? 'deleted' : 'not_found');
       conflicts.push(...conflictOf(writer.actor, resource, before, values, write.base_rev));
+    } else if (before) {
+      // A replacement need not repeat what cannot change, some of which the server filled in.
+      for (const field of fixedFields(resource)) if (values[field] === null) delete values[field];
     }
     const row = savedRow(
       writer.actor,
