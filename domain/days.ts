@@ -12,3 +12,6 @@ export const today = (): Day => dayOf(new Date());
 export const startOfDay = (day: Day): Date => dayjs(day).toDate();
 export const addDays = (day: Day, count: number): Day => dayOf(dayjs(day).add(count, 'day').toDate());
 export const showDay = (day: Day, language: Language): string => dayjs(day).format(SHOWN_AS[language]);
+export const addMonths = (day: Day, count: number): Day => dayOf(dayjs(day).add(count, 'month').toDate());
+export const showMonth = (day: Day, language: Language): string =>
+  startOfDay(day).toLocaleDateString(language, { month: 'long', year: 'numeric' });

@@ -20,3 +20,4 @@ export function wordFilter(query: string): (text: string) => boolean {
 
 const collator = new Intl.Collator('hr', { numeric: true });
 export const compareText = (a: string, b: string): number => collator.compare(a, b);
+export const byName = (a: { name: string }, b: { name: string }): number => compareText(a.name, b.name);

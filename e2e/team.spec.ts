@@ -56,7 +56,9 @@ for (const [role, { shows, hides }] of Object.entries(MORE_TAB)) {
     for (const name of hides) await expect(button(page, name)).toBeHidden();
     await page.goto(`${server.url}/settings/members`);
     await expect(
-      role === 'admin' ? button(page, 'Invite a member') : shown(page, 'For admins only'),
+      role === 'admin'
+        ? button(page, 'Invite a member')
+        : shown(page, role === 'warehouse' ? 'This was not found' : 'For admins only'),
     ).toBeVisible();
   });
 }

@@ -26,6 +26,7 @@ export const RESOURCE_NAMES: Record<Resource, Record<Language, string>> = {
   machines: { en: 'machines', hr: 'strojevi' },
   'time-entries': { en: 'timesheet entries', hr: 'sati rada' },
   'machine-entries': { en: 'machine hours', hr: 'sati strojeva' },
+  'material-entries': { en: 'materials used', hr: 'utrošak materijala' },
   materials: { en: 'materials', hr: 'materijali' },
   stores: { en: 'stores', hr: 'skladišta' },
   'stock-docs': { en: 'stock documents', hr: 'skladišni dokumenti' },

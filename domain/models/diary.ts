@@ -1,3 +1,8 @@
+import { type Day, showDay } from '../days';
+import type { Decimal } from '../decimal';
+import { fitsOneDay, HOUR_PLACES } from '../diary/hours';
+import { showForTyping } from '../figures';
+import { Refusal } from '../refusal';
 import { PROJECT_ROLES } from '../roles';
 import { defineEntity } from './entity';
 import * as field from './fields';
@@ -17,9 +22,12 @@ const ratedResource = defineEntity(
 const hoursFields = {
   project_id: field.id,
   date: field.day,
-  hours: field.decimal(2),
+  hours: field.positive(HOUR_PLACES),
   node_id: field.optionalId,
 };
+
+const hoursLabel = ({ hours, date }: { hours: Decimal; date: Day }): string =>
+  `${showForTyping(hours, 'hr')} h, ${showDay(date, 'hr')}`;
 
 const timeEntry = defineEntity(
   { fields: { ...hoursFields, worker_id: field.id } },
@@ -28,7 +36,10 @@ const timeEntry = defineEntity(
     write: ['site'],
     read: PROJECT_ROLES,
     references: { node_id: { to: 'boq-nodes' }, worker_id: { to: 'workers' } },
-    label: (row) => row.date,
+    checkSave: ({ hours }) => {
+      if (!fitsOneDay(hours)) throw new Refusal('over_24_hours').at('hours');
+    },
+    label: hoursLabel,
   },
 );
 
@@ -39,7 +50,35 @@ const machineEntry = defineEntity(
     write: ['site'],
     read: PROJECT_ROLES,
     references: { node_id: { to: 'boq-nodes' }, machine_id: { to: 'machines' } },
-    label: (row) => row.date,
+    label: hoursLabel,
+  },
+);
+
+function onlyByPosting(): never {
+  throw new Refusal('forbidden');
+}
+
+/** A line of a posted issue to a project. Devices hold no posted documents, so the diary reads these. */
+const materialEntry = defineEntity(
+  {
+    fields: {
+      project_id: field.id,
+      doc_id: field.id,
+      number: field.requiredText(),
+      date: field.day,
+      material_id: field.id,
+      quantity: field.quantity,
+      node_id: field.optionalId,
+    },
+  },
+  {
+    scope: 'project',
+    write: [],
+    read: PROJECT_ROLES,
+    references: { node_id: { to: 'boq-nodes' } },
+    checkSave: onlyByPosting,
+    checkDelete: onlyByPosting,
+    label: (row) => row.number,
   },
 );
 
@@ -48,4 +87,5 @@ export const diaryEntities = {
   machines: ratedResource,
   'time-entries': timeEntry,
   'machine-entries': machineEntry,
+  'material-entries': materialEntry,
 };

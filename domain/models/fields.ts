@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DECIMAL_PATTERN, fitsColumn, roundTo } from '../decimal';
+import { DECIMAL_PATTERN, fitsColumn, isZero, roundTo } from '../decimal';
 import { isValidIban } from '../iban';
 import { LIMITS } from '../limits';
 import { MONEY_PLACES, QUANTITY_PLACES } from '../money';
@@ -55,6 +55,9 @@ export const decimal = (places: number): z.ZodString =>
     .regex(DECIMAL_PATTERN, { ...orRequired('not_a_number'), abort: true })
     .refine((value) => fitsColumn(value, places), 'number_too_large')
     .overwrite((value) => (DECIMAL_PATTERN.test(value) ? roundTo(value, places) : value));
+
+export const positive = (places: number): z.ZodString =>
+  decimal(places).refine((value) => !value.startsWith('-') && !isZero(value), 'must_be_positive');
 
 export const quantity = decimal(QUANTITY_PLACES);
 export const money = decimal(MONEY_PLACES);

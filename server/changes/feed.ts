@@ -1,12 +1,13 @@
 import { asSeenBy, canRead, canSee } from '@cbq/domain/access';
 import { type AnyRow, entityOf, type Resource, resourcesIn } from '@cbq/domain/models';
 import type { ChangePage } from '@cbq/domain/sync';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import { sha256 } from '../auth/hash';
 import { COLUMNS } from '../db/codec';
 import type { CompanyReader } from '../db/reader';
 import { tableOf } from '../db/tables';
+import { heldAsDraft } from '../stock/feed';
 
 /** A page ends at the revision where one resource reaches this many rows. */
 const PAGE_ROWS = 5000;
@@ -17,19 +18,28 @@ const SHAPE = sha256(JSON.stringify(COLUMNS));
 interface Scope {
   column: 'company_id' | 'project_id';
   id: string;
+  /** Which of a resource's rows the caller follows. */
+  follows: (resource: Resource) => RawBuilder<boolean>;
+}
+
+/** What a caller would rather fetch when it is needed. */
+export interface Omissions {
+  without?: Resource;
+  /** False leaves posted stock documents out, and reports a draft that was posted as deleted. */
+  posted?: boolean;
 }
 
 /** In one query: which resources changed after `since`, and how far a page may reach in each. */
 async function changedResources(
   reader: CompanyReader,
   resources: Resource[],
-  { column, id }: Scope,
+  { column, id, follows }: Scope,
   since: number,
 ): Promise<{ resource: Resource; reach: number; found: number | string }[]> {
   const probes = resources.map(
     (resource) => sql`select ${sql.lit(resource)} as resource, max(rev) as reach, count(*) as found from (
       select rev from ${sql.table(tableOf(resource))} where ${sql.ref(column)} = ${id} and rev > ${since}
-      order by rev limit ${sql.lit(PAGE_ROWS)}) as revs`,
+      and ${follows(resource)} order by rev limit ${sql.lit(PAGE_ROWS)}) as revs`,
   );
   const { rows } = await sql<{
     resource: Resource;
@@ -54,12 +64,17 @@ async function positionOf({ db, actor }: CompanyReader): Promise<{ head: number;
 async function rowsAfter(
   reader: CompanyReader,
   resources: Resource[],
-  { column, id }: Scope,
+  { column, id, follows }: Scope,
   cursor: number,
 ): Promise<number> {
   let rows = 0;
   for (const resource of resources) {
-    const later = reader.query(resource).where(column, '=', id).where('rev', '>', cursor).clearSelect();
+    const later = reader
+      .query(resource)
+      .where(column, '=', id)
+      .where('rev', '>', cursor)
+      .where(follows(resource))
+      .clearSelect();
     rows += Number((await later.select(({ fn }) => fn.countAll().as('rows')).executeTakeFirstOrThrow()).rows);
   }
   return rows;
@@ -70,16 +85,18 @@ export async function changesSince(
   reader: CompanyReader,
   projectId: string | undefined,
   since: number,
-  without?: Resource,
+  { without, posted = true }: Omissions = {},
 ): Promise<ChangePage> {
   const { actor } = reader;
   const { head, access } = await positionOf(reader);
   // Most polls find nothing new, and end here.
   if (since >= head) return { changes: {}, deleted: {}, cursor: head, head, access };
 
+  const draftsOnly = (resource: Resource): boolean => resource === 'stock-docs' && !posted;
+  const follows: Scope['follows'] = (resource) => (draftsOnly(resource) ? heldAsDraft(since) : sql`true`);
   const scope: Scope = projectId
-    ? { column: 'project_id', id: projectId }
-    : { column: 'company_id', id: actor.company_id };
+    ? { column: 'project_id', id: projectId, follows }
+    : { column: 'company_id', id: actor.company_id, follows };
   const readable = resourcesIn(projectId ? 'project' : 'company').filter(
     (resource) => resource !== without && canRead(actor, resource),
   );
@@ -97,15 +114,17 @@ export async function changesSince(
       .query(resource)
       .where(scope.column, '=', scope.id)
       .where('rev', '>', since)
-      .where('rev', '<=', cursor);
+      .where('rev', '<=', cursor)
+      .where(follows(resource));
     const live: AnyRow[] = await reader.run(resource, inPage.where('deleted', '=', 0));
     const dead: AnyRow[] = since > 0 ? await reader.run(resource, inPage.where('deleted', '>', 0)) : [];
     const seen = (row: AnyRow): boolean => canSee(actor, resource, row);
     // An edit can take a row out of the caller's sight, which to their cache is a delete.
     const vanished = since > 0 && entityOf(resource).canVanish ? live.filter((row) => !seen(row)) : [];
+    const filed = (row: AnyRow): boolean => draftsOnly(resource) && row.status === 'posted';
 
-    const rows = live.filter(seen).map((row) => asSeenBy(actor, resource, row));
-    const gone = [...dead.filter(seen), ...vanished].map(({ id }) => id);
+    const rows = live.filter((row) => seen(row) && !filed(row)).map((row) => asSeenBy(actor, resource, row));
+    const gone = [...[...dead, ...live.filter(filed)].filter(seen), ...vanished].map(({ id }) => id);
     if (rows.length > 0) page.changes[resource] = rows;
     if (gone.length > 0) page.deleted[resource] = gone;
   }

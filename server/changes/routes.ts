@@ -35,15 +35,19 @@ export const changes: Feature = {
               .default(0),
             project_id: field.id.or(z.literal('')).optional(),
             without: z.enum(RESOURCES).optional().describe('A resource to leave out'),
+            posted: z
+              .stringbool()
+              .default(true)
+              .describe('With false, a stock document leaves the feed when it is posted'),
           }),
           response: { 200: changePage },
         },
       },
       (request) =>
         readAtOnce(request, request.params.company, async (reader) => {
-          const { since, project_id, without } = request.query;
+          const { since, project_id, ...omissions } = request.query;
           if (project_id) await visibleRow(reader, 'projects', project_id);
-          return changesSince(reader, project_id || undefined, since, without);
+          return changesSince(reader, project_id || undefined, since, omissions);
         }),
     );
 

@@ -9,7 +9,7 @@ import { useCanRead, useRows } from '@/hooks/core/useStore';
 export default function ProjectsRoute(): ReactNode {
   const { t } = useTranslation();
   const [company] = useRows('companies');
-  if (!useCanRead('boqs')) return <Redirect href="/more" />;
+  if (!useCanRead('boqs')) return <Redirect href="/warehouse" />;
   return (
     <Screen title={t('common.tabProjects')} subtitle={company?.name} onBack={null} overTabs>
       <ProjectList />

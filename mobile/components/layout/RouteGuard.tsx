@@ -5,12 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/SessionContext';
 import { WorkspaceContext } from '@/context/WorkspaceContext';
 import { useCompanyState } from '@/hooks/core/useScopeState';
+import { useIsKeeper } from '@/hooks/stock/useIsKeeper';
 
 import { Screen } from './Screen';
 
-function CompanyGate({ children }: { children: ReactNode }): ReactNode {
+/** All that a warehouse keeper may open, so that a new route is closed to them unless named here. */
+const KEEPER_ROUTES = /^(\(tabs\)|stock-docs\/.+|settings\/profile|sync)$/;
+
+function CompanyGate({ name, children }: { name: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const state = useCompanyState();
+  const closed = useIsKeeper() && !KEEPER_ROUTES.test(name);
+  const company = useCompanyState();
+  const state = company === 'ready' && closed ? 'missing' : company;
   return state === 'ready' ? children : <Screen title={t('common.appName')} onBack={null} state={state} />;
 }
 
@@ -23,7 +29,9 @@ export function RouteGuard({ name, children }: { name: string; children: ReactNo
   if (!token) return <Redirect href="/sign-in" />;
   if (name.startsWith('companies')) return children;
   return workspace ? (
-    <CompanyGate key={workspace.companyId}>{children}</CompanyGate>
+    <CompanyGate key={workspace.companyId} name={name}>
+      {children}
+    </CompanyGate>
   ) : (
     <Redirect href="/companies" />
   );

@@ -14,7 +14,10 @@ export interface Choices {
   onCreate?: (name: string) => string | undefined;
 }
 
-function useQuickCreate(resource: 'partners' | 'classifications', extra: object = {}): Choices['onCreate'] {
+export function useQuickCreate(
+  resource: 'partners' | 'classifications' | 'stores' | 'workers' | 'machines',
+  extra: object = {},
+): Choices['onCreate'] {
   const workspace = useWorkspace();
   if (!useCanWrite(resource)) return undefined;
   return (name) => {

@@ -111,7 +111,8 @@ export class HttpApi implements Api {
     return this.json<ChangePage>({
       url: `/companies/${companyId}/changes`,
       // Offers can outnumber all else in a project, so each tender fetches its own when opened.
-      params: { since, project_id: projectId, without: 'offers' },
+      // Posted stock documents only ever grow in number, and are fetched a month at a time.
+      params: { since, project_id: projectId, without: 'offers', posted: false },
       timeout: 0,
       signal: stalled.signal,
       onDownloadProgress: wait,

@@ -1,7 +1,7 @@
 export type FieldKind = 'link' | 'choice' | 'decimal' | 'day' | 'text';
 
 const KINDS: [RegExp, FieldKind][] = [
-  [/(^|_)ids?$/, 'link'],
+  [/(^|_)ids?$|^store_(from|to)$/, 'link'],
   [/^(status|kind|role|vat_rate|vat_category)$/, 'choice'],
   [/(^|_)(quantity|qty|price|rate|hours|factor)$/, 'decimal'],
   [/(^|_)(date|deadline|start|end)$|^period_/, 'day'],

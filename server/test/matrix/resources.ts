@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { documentForm } from '../../documents/test/form';
 import { VALID_OIB } from '../api-user';
+import { coveredIssue } from './stock';
 import { ADMIN_ONLY, EVERY_ROLE, IN_PROJECTS, type ResourceAccess } from './types';
 
 const DAY = '2027-01-15';
@@ -186,10 +187,29 @@ export const RESOURCE_ACCESS: Record<string, ResourceAccess> = {
       hours: '8',
     }),
   },
+  // Posting an issue writes these.
+  'material-entries': {
+    read: IN_PROJECTS,
+    write: 'nobody',
+    inProject,
+    sample: async ({ project, id }) => ({
+      project_id: project,
+      doc_id: randomUUID(),
+      number: 'IZ-1/2027',
+      date: DAY,
+      material_id: await id('materials'),
+      quantity: '1',
+    }),
+    async store(world) {
+      const { id } = await world.admin.ok('POST', `/stock-docs/${await coveredIssue(world)}/post`);
+      return (await world.admin.list('material-entries', `doc_id=${id}`))[0];
+    },
+  },
 
   // Stock
   materials: { read: EVERY_ROLE, write: ['warehouse'], sample: () => ({ name: uniqueName(), unit: 'kg' }) },
   stores: { read: EVERY_ROLE, write: ['warehouse'], sample: () => ({ name: uniqueName() }) },
+  // The site's issues to its own projects are in stock.ts.
   'stock-docs': { read: EVERY_ROLE, write: ['warehouse'], sample: () => ({ kind: 'receipt', date: DAY }) },
 
   // Documents

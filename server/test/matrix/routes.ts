@@ -4,6 +4,7 @@ import { documentForm } from '../../documents/test/form';
 import { formOf } from '../../sheets/test/files';
 import { INVOICE_ROUTES } from './invoices';
 import { RESOURCE_ACCESS } from './resources';
+import { STOCK_ROUTES } from './stock';
 import { ADMIN_ONLY, type Call, EVERY_ROLE, IN_PROJECTS, type RouteAccess, type World } from './types';
 
 const inProject = IN_PROJECTS;
@@ -57,6 +58,7 @@ export const ROUTE_ACCESS: Record<string, RouteAccess | RouteAccess[]> = {
   },
 
   ...INVOICE_ROUTES,
+  ...STOCK_ROUTES,
 
   // Bills
   'GET /boqs/:id': { allowed: IN_PROJECTS, inProject, prepare: on('boqs') },

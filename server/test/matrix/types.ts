@@ -29,7 +29,7 @@ export interface World {
 export interface ResourceAccess {
   /** Everyone who reads, the writers included. */
   read: Roles;
-  write: Roles;
+  write: Roles | 'nobody';
   /** Where creating or deleting differs from `write`. */
   create?: Roles | 'nobody';
   delete?: Roles | 'nobody';

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { DiaryDay } from '@/components/diary/DiaryDay';
+
 export default function DiaryTab(): ReactNode {
-  return null;
+  return <DiaryDay />;
 }

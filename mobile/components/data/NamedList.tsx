@@ -1,0 +1,71 @@
+import type { Row, RowInput } from '@cbq/domain/models';
+import { wordFilter } from '@cbq/domain/text';
+import { type ReactNode, useState } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { type NamedResource, useNamedRows } from '@/hooks/core/useNamedRows';
+import { useRowForm } from '@/hooks/core/useRowForm';
+import { useCanWrite } from '@/hooks/core/useStore';
+
+import { DeleteRow } from '../form/DeleteRow';
+import { FormSheet } from '../form/FormSheet';
+import type { IconName } from '../ui/Icon';
+import { CardList } from './CardList';
+import { FigureCard } from './FigureCard';
+import { SearchPanel } from './SearchPanel';
+
+interface NamedListProps<R extends NamedResource> {
+  resource: R;
+  icon: IconName;
+  texts: Record<'add' | 'empty' | 'emptyHint', string>;
+  detailsOf: (row: Row<R>) => (string | null | undefined)[];
+  renderFields: (control: Control<RowInput<R>>, row: Row<R> | undefined) => ReactNode;
+}
+
+function NamedSheet<R extends NamedResource>({
+  list: { resource, texts, renderFields },
+  row,
+  onClose,
+}: {
+  list: NamedListProps<R>;
+  row: Row<R> | undefined;
+  onClose: () => void;
+}): ReactNode {
+  const form = useRowForm(resource, row);
+  return (
+    <FormSheet title={row?.name ?? texts.add} form={form} onClose={onClose}>
+      {renderFields(form.control, row)}
+      <DeleteRow resource={resource} row={row} onDeleted={onClose} />
+    </FormSheet>
+  );
+}
+
+/** Records that are little more than a name, with search. Each is edited in a sheet. */
+export function NamedList<R extends NamedResource>(list: NamedListProps<R>): ReactNode {
+  const { resource, icon, texts, detailsOf } = list;
+  const { t } = useTranslation();
+  const all = useNamedRows(resource);
+  const writes = useCanWrite(resource);
+  const [query, setQuery] = useState('');
+  const [open, setOpen] = useState<{ row?: Row<R> }>();
+  const matches = wordFilter(query);
+  return (
+    <>
+      {all.length > 0 && <SearchPanel label={t('common.search')} query={query} onQuery={setQuery} />}
+      <CardList
+        items={query ? all.filter((row) => matches([row.name, ...detailsOf(row)].join(' '))) : all}
+        renderCard={(row) => (
+          <FigureCard
+            title={row.name}
+            details={detailsOf(row)}
+            onPress={writes ? () => setOpen({ row }) : undefined}
+          />
+        )}
+        empty={all.length === 0 ? { icon, title: texts.empty, hint: texts.emptyHint } : undefined}
+        add={writes && { label: texts.add, onPress: () => setOpen({}) }}
+      />
+      {open && <NamedSheet list={list} row={open.row} onClose={() => setOpen(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Day } from '@cbq/domain/days';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useProjectId } from '@/hooks/core/useStore';
+import { useUsedMaterialForm } from '@/hooks/diary/useMaterialsUsed';
+import { useStoreChoices } from '@/hooks/stock/useStockChoices';
+import { layout } from '@/styles/theme';
+
+import { BillItemField } from '../form/BillItemBox';
+import { ChoiceField, DayField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { MaterialFields } from '../stock/MaterialFields';
+
+/** `onClose` is given the day that the entry is on. */
+export function UsedMaterialSheet({ day, onClose }: { day: Day; onClose: (day: Day) => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useUsedMaterialForm(day);
+  const { control } = form;
+  const stores = useStoreChoices(useProjectId());
+  const half = { control, required: true, style: layout.fill };
+  return (
+    <FormSheet
+      title={t('diary.materialsUsed')}
+      form={form}
+      onClose={() => onClose(day)}
+      onSaved={() => onClose(form.getValues('date'))}
+    >
+      <MaterialFields control={control} storeId={useWatch({ control, name: 'store_from' })} />
+      <BillItemField control={control} name="node_id" label={t('diary.item')} noneLabel={t('common.none')} />
+      <View style={layout.columns}>
+        <ChoiceField {...half} name="store_from" label={t('stock.store_from')} {...stores} />
+        <DayField {...half} name="date" label={t('common.date')} />
+      </View>
+    </FormSheet>
+  );
+}
