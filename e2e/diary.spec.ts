@@ -28,7 +28,12 @@ async function logHours(page: Page, hours: string, item?: string) {
   await button(page, 'Save').click();
 }
 
-test('acceptance check 10: a time entry made offline appears on another device', async ({ page, browser, server, admin }) => {
+test('acceptance check 10: a time entry made offline appears on another device', async ({
+  page,
+  browser,
+  server,
+  admin,
+}) => {
   const { path, open, item } = await diaryOf(server, admin);
   const office = await browser.newPage({ viewport: PHONE, locale: 'en-GB' });
   await Promise.all([open(page), openApp(office, server, admin, path)]);
@@ -46,7 +51,11 @@ test('acceptance check 10: a time entry made offline appears on another device',
   await office.close();
 });
 
-test('acceptance check 12: 25 hours for one worker on one day are rejected', async ({ page, server, admin }) => {
+test('acceptance check 12: 25 hours for one worker on one day are rejected', async ({
+  page,
+  server,
+  admin,
+}) => {
   await (await diaryOf(server, admin)).open(page);
   await logHours(page, '25');
   await expect(shown(page, /limit is 24 a day/).first()).toBeVisible();
@@ -58,12 +67,19 @@ test('acceptance check 12: 25 hours for one worker on one day are rejected', asy
   await textbox(page, 'Hours').fill('4');
   await button(page, 'Save').click();
   await expect(shown(page, /^24\.00$/)).toBeVisible();
-  await expect.poll(async () => (await admin.list('time-entries')).map(({ hours }) => hours)).toEqual(['20.00', '4.00']);
+  await expect
+    .poll(async () => (await admin.list('time-entries')).map(({ hours }) => hours))
+    .toEqual(['20.00', '4.00']);
   await button(page, 'Previous day').click();
   await expect(shown(page, 'No hours on this day')).toBeVisible();
 });
 
-test('of two devices that each log 13 hours offline, the second is visibly refused', async ({ page, browser, server, admin }) => {
+test('of two devices that each log 13 hours offline, the second is visibly refused', async ({
+  page,
+  browser,
+  server,
+  admin,
+}) => {
   const { open } = await diaryOf(server, admin);
   const second = await browser.newPage({ viewport: PHONE, locale: 'en-GB' });
   for (const device of [page, second]) {
@@ -112,7 +128,9 @@ test('materials used stay a draft offline, and posting makes a warehouse issue',
   await expect(button(page, /^Cement.*IZ-1.*Zidanje.*2\.00 kg$/)).toBeVisible();
   await expect(button(page, 'Post')).toBeHidden();
   expect(await held()).toBe('3.000');
-  expect(await admin.list('stock-docs', 'kind=issue')).toMatchObject([{ project_id, lines: [{ node_id: item.id }] }]);
+  expect(await admin.list('stock-docs', 'kind=issue')).toMatchObject([
+    { project_id, lines: [{ node_id: item.id }] },
+  ]);
 });
 
 test('machine hours are entered with a new machine, changed and deleted', async ({ page, server, admin }) => {

@@ -72,7 +72,9 @@ test('a keeper starts from nothing, receives, exports and reverses', async ({ pa
   const download = page.waitForEvent('download');
   await button(page, 'Export stock').click();
   const { Sheets } = XLSX.read(readFileSync(await (await download).path()));
-  expect(XLSX.utils.sheet_to_json(Sheets.Stock)).toMatchObject([{ Store: 'Deponij', Material: 'Armatura Ø12', Quantity: 120 }]);
+  expect(XLSX.utils.sheet_to_json(Sheets.Stock)).toMatchObject([
+    { Store: 'Deponij', Material: 'Armatura Ø12', Quantity: 120 },
+  ]);
 
   await view(page, 'Documents').click();
   await button(page, /^Receipt PR-1/).click();
@@ -82,7 +84,11 @@ test('a keeper starts from nothing, receives, exports and reverses', async ({ pa
   expect(await admin.list('stock')).toEqual([]);
 });
 
-test('a warehouse user sees only Warehouse and Materials, whatever address they open', async ({ page, server, admin }) => {
+test('a warehouse user sees only Warehouse and Materials, whatever address they open', async ({
+  page,
+  server,
+  admin,
+}) => {
   const boq = await admin.createBoq([{ short_text: 'Iskop' }]);
   const supplier = await admin.create('partners', { name: 'Beton d.o.o.', kind: ['supplier'] });
   await openApp(page, server, await server.colleague(admin, 'warehouse', [boq.project_id]));
@@ -94,7 +100,13 @@ test('a warehouse user sees only Warehouse and Materials, whatever address they 
 
   await page.goto(`${server.url}/library`);
   await expect(page).toHaveURL(/\/warehouse$/);
-  for (const path of [`/projects/${boq.project_id}`, boqPath(boq), `/partners/${supplier.id}`, '/workers', '/library/create']) {
+  for (const path of [
+    `/projects/${boq.project_id}`,
+    boqPath(boq),
+    `/partners/${supplier.id}`,
+    '/workers',
+    '/library/create',
+  ]) {
     await page.goto(server.url + path);
     await expect(shown(page, 'This was not found')).toBeVisible();
     await expect(page.getByText(/Obiteljska|Beton/)).toHaveCount(0);

@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Alert } from 'react-native';
 
 import { ApiFailure } from '@/services/core/api';
 import { openCompany } from '@/test/harness';
 import { newId } from '@/utils/ids';
 
 import { DocScreen } from './DocScreen';
+
+const PROJECT = '00000000-0000-4000-8000-000000000001';
 
 async function showIssue(role = 'warehouse', overrides = {}) {
   const company = await openCompany(role as any);
@@ -17,13 +20,11 @@ async function showIssue(role = 'warehouse', overrides = {}) {
   return { ...company, status: () => company.api.rows('stock-docs')[0].status };
 }
 
-const postButtons = () => screen.queryAllByRole('button', { name: /Post$/ });
+// The phone's own dialog asks first, and is answered with its last button.
+jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => buttons.at(-1).onPress());
 
-async function post() {
-  fireEvent.press(postButtons()[0]);
-  await screen.findByText('Post this document?');
-  await act(async () => fireEvent.press(postButtons().at(-1)));
-}
+const postButton = () => screen.getByRole('button', { name: /Post$/ });
+const post = () => act(async () => void fireEvent.press(postButton()));
 
 test('without a connection Post says so, and nothing waits to be sent', async () => {
   const { api, sync, status } = await showIssue();
@@ -53,7 +54,7 @@ test('while a slow server answers, Post cannot be pressed again', async () => {
   let answer;
   api.delay = new Promise((resolve) => (answer = resolve));
   await post();
-  expect(postButtons()[0]).toBeDisabled();
+  expect(postButton()).toBeDisabled();
   await act(async () => answer());
   expect(await screen.findByText('Posted')).toBeTruthy();
   expect(posting).toHaveBeenCalledTimes(1);
@@ -78,10 +79,10 @@ test('a Post whose answer was lost shows as posted on reconnecting', async () =>
 test.each([
   ['warehouse', {}, ['Post']],
   ['warehouse', { status: 'posted' }, ['Reverse']],
-  ['warehouse', { status: 'posted', reversed_by_id: newId() }, []],
+  ['warehouse', { status: 'posted', reversed_by_id: 'counter' }, []],
   ['site', {}, []],
-  ['site', { project_id: newId() }, ['Post']],
-  ['site', { project_id: newId(), status: 'posted' }, []],
+  ['site', { project_id: PROJECT }, ['Post']],
+  ['site', { project_id: PROJECT, status: 'posted' }, []],
   ['estimator', {}, []],
 ])('the %s under an issue with %j is offered %j', async (role, overrides, buttons) => {
   await showIssue(role, overrides);

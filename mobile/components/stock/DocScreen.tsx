@@ -75,7 +75,8 @@ function DocEditor({ doc }: { doc: StockDoc }): ReactNode {
         renderCard={({ material_id, quantity, unit_price, node_id, index }) => {
           const { name = '—', code, unit = '' } = materials.get(material_id) ?? {};
           const priced =
-            unit_price && `× ${format.euro(unit_price)} = ${format.euro(lineAmount(quantity, unit_price))}`;
+            unit_price &&
+            `${format.euro(unit_price)}${unit && `/${unit}`} · ${format.euro(lineAmount(quantity, unit_price))}`;
           return (
             <FigureCard
               title={name}
