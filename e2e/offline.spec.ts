@@ -133,7 +133,7 @@ test("a form that was open during a colleague's edit says what it replaced", asy
 }) => {
   const boq = await billOn(page, server, admin);
   await page.setViewportSize(PHONE);
-  await button(page, /Iskop temelja.*×/).click();
+  await button(page, /×/).click();
   await admin.ok('PATCH', `~/boq-nodes/${boq.nodes[1].id}`, { quantity: '12' });
   await expect(total(page)).toHaveText('€60.00');
   await textbox(page, 'Quantity').fill('15');
