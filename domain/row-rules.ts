@@ -33,9 +33,9 @@ function followLinks(actor: Actor, { resource, before }: RowSave, row: AnyRow, f
     if (typeof targetId !== 'string' || targetId === before?.[field]) continue;
     const target = find(to, targetId);
     if (row.project_id === '' && target?.project_id) row.project_id = target.project_id;
-    const elsewhere = row.project_id && target?.project_id && row.project_id !== target.project_id;
-    if (!target || elsewhere || !canSee(actor, to, target))
-      throw new Refusal('unknown_reference', { field }).at(field);
+    if (!target || !canSee(actor, to, target)) throw new Refusal('unknown_reference', { field }).at(field);
+    if (row.project_id && target.project_id && row.project_id !== target.project_id)
+      throw new Refusal('other_project', { name: entityOf(to).label(target) }).at(field);
   }
 }
 

@@ -8,7 +8,7 @@ const PROBLEMS_LISTED = 20;
 
 /** A schema names its own message by a refusal code; anything else gets a general one. */
 function issueText(issue: z.core.$ZodIssue, language: Language): string {
-  if (isRefusalCode(issue.message)) return refusalText(issue.message, {}, language);
+  // First, because a text's own message stands on its length check too, and would hide the limit.
   if (issue.code === 'too_big' && (issue.origin === 'string' || issue.origin === 'array')) {
     return refusalText(
       issue.origin === 'string' ? 'too_long' : 'too_many',
@@ -16,6 +16,7 @@ function issueText(issue: z.core.$ZodIssue, language: Language): string {
       language,
     );
   }
+  if (isRefusalCode(issue.message)) return refusalText(issue.message, {}, language);
   if (issue.code === 'invalid_value')
     return refusalText('not_one_of', { values: issue.values.join(', ') }, language);
   return refusalText('invalid_value', {}, language);

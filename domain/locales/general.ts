@@ -72,6 +72,11 @@ export const generalRefusals = {
     en: 'The record chosen for {field} was not found. It may have been deleted.',
     hr: 'Zapis odabran za {field} nije pronađen. Možda je izbrisan.',
   },
+  other_project: {
+    status: 422,
+    en: '“{name}” belongs to another project.',
+    hr: '„{name}” pripada drugom projektu.',
+  },
   fixed_field: { status: 422, en: '{field} cannot be changed.', hr: 'Polje {field} ne može se mijenjati.' },
   in_use: {
     status: 409,

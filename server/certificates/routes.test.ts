@@ -44,7 +44,7 @@ test('an entry needs an item, a sheet of its own project, and a total that fits'
   const date = '2025-01-10';
   expect(await put('log-entries', { node_id: section.id, date })).toBe('entry_needs_item');
   expect(await put('log-entries', { node_id: digging.id, date, proof_sheet_id: foreign.id })).toBe(
-    'unknown_reference',
+    'other_project',
   );
   const lines = [{ formula: '99999999999' }, { formula: '1' }];
   expect(await put('proof-sheets', { project_id: boq.project_id, lines })).toBe('number_too_large');

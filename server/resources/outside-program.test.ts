@@ -4,7 +4,7 @@ import { RESOURCES } from '@cbq/domain/models';
 import { expect, test } from 'vitest';
 
 import { COLUMNS } from '../db/codec';
-import { VALID_OIB } from '../test/api-user';
+import { type ApiUser, VALID_OIB } from '../test/api-user';
 import { startTestServer } from '../test/test-server';
 
 const server = await startTestServer();
@@ -65,6 +65,25 @@ test('NUL and half of an emoji are stored alike on both databases, and answered 
   const partner = await admin.create('partners', { name: 'Kooperant' });
   const offer = { tender_id: tender.id, partner_id: partner.id, node_id: nodes[0].id, base_price: '\0' };
   expect((await admin.call('PUT', `~/offers/${randomUUID()}`, offer)).status).toBe(200);
+});
+
+test('text past its limit is told the limit', async () => {
+  const values = { short_text: 'č'.repeat(1001), description: 'č'.repeat(200_001) };
+  expect((await admin.call('PUT', `~/library-items/${randomUUID()}`, values)).body.details).toEqual([
+    { field: 'short_text', message: 'Use at most 1000 characters.' },
+    { field: 'description', message: 'Use at most 200000 characters.' },
+  ]);
+});
+
+test('a link into another project says so, but only to those who can see it', async () => {
+  const [ours, theirs] = [await admin.createBoq(), await admin.createBoq([{ short_text: 'Iskop' }])];
+  const machine = await admin.create('machines', { name: 'Bager' });
+  const entry = { project_id: ours.project_id, machine_id: machine.id, date: '2027-01-04', hours: '8' };
+  const put = (user: ApiUser) =>
+    user.call('PUT', `~/machine-entries/${randomUUID()}`, { ...entry, node_id: theirs.nodes[0].id });
+  expect((await put(admin)).body.message).toBe('“Iskop” belongs to another project.');
+  const site = await server.colleague(admin, 'site', [ours.project_id]);
+  expect((await put(site)).body.code).toBe('unknown_reference');
 });
 
 test('twin calls that create a company get the same one', async () => {
