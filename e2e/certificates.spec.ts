@@ -227,3 +227,20 @@ test('an accountant starts an invoice from an approved certificate', async ({ pa
   await button(page, 'Create invoice').click();
   await expect(page).toHaveURL(`${server.url}/invoices/create?certificate=${id}`);
 });
+
+test('an address gives no form or list to a role that may not use it', async ({ page, server, admin }) => {
+  const site = await openSite(admin);
+  const entry = await site.log('2025-01-10', '10');
+  const accountant = await server.colleague(admin, 'accountant', [site.boq.project_id]);
+  await openApp(page, server, accountant, tabPath(site, `log-entries/edit/${entry.id}`));
+  await expect(page.getByRole('heading', { name: 'Log book entry' })).toBeVisible();
+  await page.goto(server.url + tabPath(site, 'log-entries/create'));
+  await expect(shown(page, 'This was not found')).toBeVisible();
+
+  const [member] = await accountant.list('members');
+  await admin.ok('PATCH', `~/members/${member.id}`, { role: 'site' });
+  for (const path of ['/partners/create', tabPath(site, 'invoices')]) {
+    await page.goto(server.url + path);
+    await expect(shown(page, 'This was not found')).toBeVisible();
+  }
+});

@@ -21,7 +21,7 @@ async function diaryOf(server, admin) {
 }
 
 async function logHours(page: Page, hours: string, item?: string) {
-  await button(page, /^(Create|Add hours)$/).click();
+  await button(page, 'Add hours').click();
   await choose(page, 'Worker', 'Ivo Ivić');
   await textbox(page, 'Hours').fill(hours);
   if (item) await choose(page, 'BoQ item', item);
@@ -112,7 +112,7 @@ test('materials used stay a draft offline, and posting makes a warehouse issue',
 
   await page.context().setOffline(true);
   await part(page, /^Materials/).click();
-  await button(page, 'Create').click();
+  await button(page, 'Add a material used').click();
   await choose(page, 'Material', 'Cement');
   await textbox(page, 'Quantity').fill('2');
   await choose(page, 'BoQ item', 'Zidanje');
@@ -136,7 +136,7 @@ test('materials used stay a draft offline, and posting makes a warehouse issue',
 test('machine hours are entered with a new machine, changed and deleted', async ({ page, server, admin }) => {
   await (await diaryOf(server, admin)).open(page);
   await part(page, /^Machines/).click();
-  await button(page, 'Create').click();
+  await button(page, 'Add hours').click();
   await button(page, /^Machine:/).click();
   await page.getByRole('searchbox').fill('Bager');
   await button(page, 'Create “Bager”').click();

@@ -27,7 +27,7 @@ test('acceptance check 9: export lists a missing code, and Issue then numbers an
   await button(page, /^Buyer/).click();
   await button(page, /^Ogledni Investitor/).click();
   await button(page, 'Save').click();
-  await button(page, 'Create').click();
+  await button(page, 'Add line').click();
   await textbox(page, 'Description').fill('Betoniranje temelja');
   await textbox(page, 'Quantity').fill('2,5');
   await textbox(page, 'Unit price').fill('100');
@@ -126,4 +126,22 @@ test('a certificate is invoiced and reversed, and its project stays', async ({ p
   await button(page, 'More actions').click();
   await button(page, 'Delete').click();
   await expect(shown(page, /because it has issued invoices/)).toBeVisible();
+});
+
+test('the lines that lack a KPD code get one in a single choice', async ({ page, server, admin }) => {
+  await equipOffice(admin);
+  const line = { text: 'Iskop', unit: 'kom L', quantity: '1', unit_price: '10', vat_rate: '25' };
+  const { id } = await admin.create('invoices', {
+    buyer_id: (await admin.create('partners', BUYER)).id,
+    lines: [line, { ...line, classification_code: '43.12.02' }, line],
+  });
+  await openApp(page, server, admin, `/invoices/${id}`);
+  await button(page, 'Issue').click();
+  await button(page, /^Lines 1, 3: the classification code/).click();
+  await page.getByRole('searchbox').fill('concrete work');
+  await button(page, '43.99.20 Concrete work').click();
+  await issue(page);
+  await expect(page.getByRole('heading', { name: 'Invoice 1-1-1' })).toBeVisible();
+  const { lines } = await admin.ok('GET', `~/invoices/${id}`);
+  expect(lines.map((each) => each.classification_code)).toEqual(['43.99.20', '43.12.02', '43.99.20']);
 });

@@ -224,7 +224,7 @@ test('a member loses the project, then the company, from the screen and from sto
   await expect(shown(page, 'This was not found')).toBeVisible();
   await expect.poll(() => storedCount(page, boq.project_id)).toBe(0);
   await admin.ok('DELETE', `~/members/${member.id}`);
-  await expect(shown(page, 'You are no longer a member of this company.')).toBeVisible();
+  await expect(shown(page, 'You are no longer a member')).toBeVisible();
   await expect.poll(() => storedKeys(page)).toEqual(['session']);
 });
 

@@ -24,7 +24,7 @@ test('acceptance check 8: an issue of 8 against a stock of 5 is blocked', async 
   await view(page, 'Issue').click();
   await choose(page, 'From store', 'Glavno');
   await button(page, 'Save').click();
-  await button(page, 'Create').click();
+  await button(page, 'Add line').click();
   await choose(page, 'Material', 'Cement');
   await textbox(page, 'Quantity').fill('8');
   await button(page, 'Save').click();
@@ -38,7 +38,7 @@ test('acceptance check 8: an issue of 8 against a stock of 5 is blocked', async 
   await expect(shown(page, 'Insufficient stock')).toBeHidden();
   await confirmed(page, 'Post');
   await expect(shown(page, /^Issue IZ-1/)).toBeVisible();
-  await expect(button(page, 'Add a line')).toBeHidden();
+  await expect(button(page, 'Add line')).toBeHidden();
   await button(page, 'Back').click();
   await expect(page.getByTestId('stock-level')).toHaveText('Glavno skladište1.50 kg');
 });
@@ -59,7 +59,7 @@ test('a keeper starts from nothing, receives, exports and reverses', async ({ pa
   await page.getByRole('dialog').getByRole('searchbox').fill('Deponij');
   await button(page, /^Create/).click();
   await button(page, 'Save').click();
-  await button(page, 'Create').click();
+  await button(page, 'Add line').click();
   await choose(page, 'Material', 'Armatura');
   await textbox(page, 'Quantity').fill('120');
   await textbox(page, 'Unit price').fill('0.95');

@@ -118,6 +118,8 @@ test('a removed member is put out of the open app, and a removal never waits in 
 
   await expect(shown(theirs, 'You have no company yet')).toBeVisible();
   await expect(theirs.getByText('Dvorana')).toHaveCount(0);
+  await theirs.reload();
+  await expect(shown(theirs, 'You are no longer a member')).toBeVisible();
   await theirs.close();
 });
 

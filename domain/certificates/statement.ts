@@ -1,3 +1,4 @@
+import { citedItems } from '../boq/citing';
 import { type Outline, type OutlineRow, rowTitle } from '../boq/outline';
 import { fromScaled, toScaled } from '../decimal';
 import type { CertificateLine, LogEntry, ProofSheet } from '../models/certificate';
@@ -55,7 +56,7 @@ function obstacleAt(
   { rows }: Outline,
 ): Obstacle[] {
   const [entry] = entries.sort((a, b) => compareText(a.date, b.date));
-  const item = entry && rows.find(({ node }) => node.id === entry.node_id);
+  const item = entry && citedItems(rows).find(({ node }) => node.id === entry.node_id);
   if (!item) return [];
   return [{ refusal: new Refusal(code, { name: rowTitle(item), day: dayInMessage(entry.date) }), entry }];
 }
@@ -84,7 +85,7 @@ export function statementOf(draft: Period, { outline, series, entries, sheets }:
 
   const waiting = earlier.find(({ status }) => status === 'draft');
   return {
-    lines: outline.rows
+    lines: citedItems(outline.rows)
       .filter(({ node }) => sums.has(node.id))
       .map((row) => lineFor(row, sums.get(row.node.id))),
     obstacles: [

@@ -48,6 +48,7 @@ test("finds a unit's code however it is spelt, the company's own first", () => {
   const codeOf = unitCoder([{ name: 'Pak', code: 'SET' }]);
   const units = ['M3', "m'", 'kom.', 'PAUŠ.', 'ha', '', 'pak.', 'bala'];
   expect(units.map(codeOf)).toEqual(['MTQ', 'MTR', 'H87', 'LS', 'H18', 'C62', 'SET', undefined]);
+  expect(['kom L', 'kom. D', 'set.'].map(codeOf)).toEqual(['H87', 'H87', 'SET']);
 });
 
 test('Zagreb keeps summer time', () => {

@@ -5,8 +5,8 @@ import { STANDARD_UNITS, unifyUnit, type UnitCode } from '../units';
 /** UN/ECE codes of units that bills use but a new company's list lacks. A line without a unit counts ones. */
 const OTHER_CODES: Partial<Record<UnitCode, string[]>> = {
   C62: [''],
-  H87: ['pcs', 'pc', 'piece', 'pieces', 'each', 'ea'],
-  SET: ['set', 'garnitura', 'gar'],
+  H87: ['kom L', 'kom D', 'kos', 'pcs', 'pc', 'piece', 'pieces', 'each', 'ea'],
+  SET: ['set', 'garnitura', 'gar', 'grt'],
   LS: ['ls'],
   PR: ['par', 'pari'],
   MMT: ['mm'],
@@ -26,7 +26,7 @@ const OTHER_CODES: Partial<Record<UnitCode, string[]>> = {
   XPX: ['paleta'],
 };
 
-const keyOf = (unit: string): string => foldText(unifyUnit(unit)).replace(/\.$/, '');
+const keyOf = (unit: string): string => foldText(unifyUnit(unit)).replace(/\.( |$)/g, '$1');
 
 /** Finds the code of a unit however it is spelt. The company's list comes first. */
 export function unitCoder(

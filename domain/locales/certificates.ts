@@ -77,6 +77,6 @@ export const certificatesRefusals = {
   project_certified: {
     status: 409,
     en: 'This project has approved certificates, so it cannot be deleted. Set its status to Closed instead.',
-    hr: 'Projekt ima ovjerene situacije pa se ne može izbrisati. Umjesto toga ga zatvorite.',
+    hr: 'Projekt ima ovjerene situacije pa se ne može izbrisati. Možete mu postaviti status Završen.',
   },
 } as const;

@@ -17,22 +17,22 @@ export const invoicesRefusals = {
   invoice_needs_approval: {
     status: 409,
     en: 'Certificate {number} must be approved before it is invoiced.',
-    hr: 'Situacija {number} mora biti odobrena prije izdavanja računa.',
+    hr: '{number}. situacija mora biti ovjerena prije izdavanja računa.',
   },
   invoice_exists: {
     status: 409,
     en: 'Certificate {number} already has an invoice.',
-    hr: 'Za situaciju {number} već postoji račun.',
+    hr: 'Za {number}. situaciju već postoji račun.',
   },
   invoice_amount_differs: {
     status: 409,
     en: 'The lines must add up to the amount of certificate {number}. If the certificate has changed, delete this draft and create it again.',
-    hr: 'Zbroj stavki mora biti jednak iznosu situacije {number}. Ako se situacija promijenila, izbrišite ovaj nacrt i izradite ga ponovno.',
+    hr: 'Zbroj stavki mora biti jednak iznosu {number}. situacije. Ako se situacija promijenila, izbrišite ovaj nacrt i izradite ga ponovno.',
   },
   project_has_invoices: {
     status: 409,
     en: '“{name}” cannot be deleted, because it has issued invoices. Close it instead.',
-    hr: 'Projekt „{name}” ne može se izbrisati jer ima izdane račune. Možete ga zatvoriti.',
+    hr: 'Projekt „{name}” ne može se izbrisati jer ima izdane račune. Možete mu postaviti status Završen.',
   },
   vat_mismatch: {
     status: 422,
@@ -71,8 +71,8 @@ export const invoicesRefusals = {
   },
   missing_unit_code: {
     status: 422,
-    en: '{where}: the unit “{unit}” has no known e-invoice code. Choose another unit, or give it a code in the units list.',
-    hr: '{where}: jedinica „{unit}” nema poznatu šifru za eRačun. Odaberite drugu jedinicu ili joj dodijelite šifru u popisu jedinica mjere.',
+    en: '{where}: the unit “{unit}” has no known e-invoice code. Choose another unit, or have an admin add it to the units list.',
+    hr: '{where}: jedinica „{unit}” nema UN/ECE oznaku za eRačun. Odaberite drugu jedinicu ili neka je administrator doda u jedinice mjere.',
   },
   seller_outside_vat: {
     status: 422,
@@ -97,7 +97,7 @@ export const invoicesRefusals = {
   implausible_period: {
     status: 422,
     en: 'Check the years in the period of certificate {number}.',
-    hr: 'Provjerite godine u razdoblju situacije {number}.',
+    hr: 'Provjerite godine u razdoblju {number}. situacije.',
   },
   unknown_series: {
     status: 422,

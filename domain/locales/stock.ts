@@ -4,6 +4,11 @@ export const stockRefusals = {
     en: 'Insufficient stock: {material}',
     hr: 'Nedovoljna zaliha: {material}',
   },
+  sole_stock_shortfall: {
+    status: 409,
+    en: '{available} in stock, {needed} needed.',
+    hr: 'Na zalihi {available}, potrebno {needed}.',
+  },
   stock_shortfall: {
     status: 409,
     en: '{material}: {available} in stock, {needed} needed.',

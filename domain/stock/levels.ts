@@ -73,7 +73,7 @@ export function levelsAfter(
     short.map(({ material, available, needed }) => ({
       field: 'lines',
       message: refusalText(
-        'stock_shortfall',
+        short.length === 1 ? 'sole_stock_shortfall' : 'stock_shortfall',
         { material, available: showQuantity(available, language), needed: showQuantity(needed, language) },
         language,
       ),

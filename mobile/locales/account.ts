@@ -18,6 +18,8 @@ export const account = defineTexts({
     companyName: 'Company name',
     noCompanies: 'You have no company yet',
     noCompaniesHint: 'Create one, or ask your admin to invite {{email}}.',
+    removed:
+      'You are no longer a member of the company that you worked in. If that is a mistake, ask its admin.',
     switchCompany: 'Switch company',
     signOut: 'Sign out',
     language: 'Language',
@@ -44,6 +46,8 @@ export const account = defineTexts({
     companyName: 'Naziv tvrtke',
     noCompanies: 'Još nemate tvrtku',
     noCompaniesHint: 'Izradite je ili zamolite administratora da pozove {{email}}.',
+    removed:
+      'Više niste član tvrtke u kojoj ste radili. Ako je to pogreška, javite se njezinu administratoru.',
     switchCompany: 'Promijeni tvrtku',
     signOut: 'Odjavi se',
     language: 'Jezik',

@@ -48,7 +48,6 @@ export const sync = defineTexts({
     storage_cache:
       'This device has no room for a copy of your data, so it may not open without signal. Your edits are safe. Free some space.',
     signedOut: 'Sign in again to continue. Unsent edits stay on this device until then.',
-    removed: 'You are no longer a member of this company.',
     removedWithEdits_one:
       'You are no longer a member of this company. {{count}} edit was not saved, and stays on this device until you sign out.',
     removedWithEdits_other:
@@ -115,7 +114,7 @@ export const sync = defineTexts({
     allSent: 'Sve je poslano',
     nothingRefused: 'Ništa ne traži vašu odluku',
     emptyHint:
-      'Ovdje vas čekaju izmjene koje poslužitelj odbije i retci koje je u isto vrijeme mijenjao netko drugi.',
+      'Ovdje vas čekaju izmjene koje poslužitelj odbije i zapisi koje je u isto vrijeme mijenjao netko drugi.',
     review: 'Pregledaj',
     conflict: 'Netko je drugi također promijenio „{{name}}”.',
     replaced: '{{field}}: vaš unos „{{yours}}” zamijenio je „{{theirs}}”.',
@@ -147,7 +146,6 @@ export const sync = defineTexts({
     storage_cache:
       'Na uređaju nema mjesta za kopiju podataka pa se bez veze možda neće otvoriti. Vaše su izmjene sačuvane. Oslobodite prostor.',
     signedOut: 'Za nastavak se ponovno prijavite. Neposlane izmjene dotad ostaju na ovom uređaju.',
-    removed: 'Više niste član ove tvrtke.',
     removedWithEdits_one:
       'Više niste član ove tvrtke. {{count}} izmjena nije spremljena i ostaje na uređaju do odjave.',
     removedWithEdits_few:
@@ -158,7 +156,7 @@ export const sync = defineTexts({
     no: 'Ne',
     value_draft: 'U pripremi',
     value_active: 'Aktivan',
-    value_closed: 'Zatvoren',
+    value_closed: 'Završen',
     value_client: 'Naručitelj',
     value_supplier: 'Dobavljač',
     value_subcontractor: 'Podizvođač',

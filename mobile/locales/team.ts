@@ -104,11 +104,11 @@ export const team = defineTexts({
     inviteMember: 'Pozovi člana',
     editMember: 'Uredi člana',
     invite: 'Pozovi',
-    inviteHint: 'Na ovu adresu stiže poziv, i njome se član prijavljuje.',
+    inviteHint: 'Na ovu adresu stiže poziv i njome se član prijavljuje.',
     you: '{{name}} (vi)',
     role: 'Uloga',
     can_admin: 'Radi sve, u svim projektima, i jedini uređuje članove i podatke o tvrtki.',
-    can_estimator: 'Vodi projekte, troškovnike, cijene, knjižnicu i natječaje te odobrava situacije.',
+    can_estimator: 'Vodi projekte, troškovnike, cijene, knjižnicu i natječaje te ovjerava situacije.',
     can_site:
       'Vodi građevinsku knjigu i dnevnik te priprema situacije. Ne mijenja cijene i ne vidi ponude ni satnice.',
     can_accountant: 'Izdaje račune i vodi partnere. Vidi troškovnike, situacije, dnevnik i zalihe.',

@@ -6,14 +6,12 @@ import { LanguageChips } from '@/components/account/LanguageChips';
 import { MenuRow } from '@/components/data/MenuRow';
 import { Group } from '@/components/layout/Group';
 import { Screen } from '@/components/layout/Screen';
-import { DiaryLinks } from '@/components/more/DiaryLinks';
-import { InvoiceLinks } from '@/components/more/InvoiceLinks';
-import { PartnerLinks } from '@/components/more/PartnerLinks';
+import { RecordLinks } from '@/components/more/RecordLinks';
 import { SettingsLinks } from '@/components/more/SettingsLinks';
 import { StockLinks } from '@/components/more/StockLinks';
 import { useSession } from '@/context/SessionContext';
 import { useSignOut } from '@/hooks/account/useSignOut';
-import { useActor, useCanRead, useCanWrite, useRows } from '@/hooks/core/useStore';
+import { useActor, useRows } from '@/hooks/core/useStore';
 
 export default function MoreRoute(): ReactNode {
   const { t } = useTranslation();
@@ -21,31 +19,16 @@ export default function MoreRoute(): ReactNode {
   const { role } = useActor();
   const [company] = useRows('companies');
   const signOut = useSignOut();
-  const worksInProjects = useCanRead('boqs');
-  const classifies = useCanWrite('classifications');
 
   return (
     <Screen
       title={t('common.more')}
-      subtitle={`${account?.user.email} · ${t(`common.role_${role}`)}`}
+      subtitle={`${t(`common.role_${role}`)} · ${account?.user.email}`}
       onBack={null}
       overTabs
       scroll
     >
-      {worksInProjects && (
-        <Group title={t('common.groupRecords')}>
-          <PartnerLinks />
-          <InvoiceLinks />
-          <DiaryLinks />
-          {classifies && (
-            <MenuRow
-              icon="account-tree"
-              label={t('projects.classifications')}
-              onPress={() => router.push('/classifications')}
-            />
-          )}
-        </Group>
-      )}
+      <RecordLinks />
       <StockLinks />
       <SettingsLinks />
       <Group title={t('account.language')}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PushButton } from '@/components/buttons/PushButton';
 import { MenuRow } from '@/components/data/MenuRow';
 import { Screen } from '@/components/layout/Screen';
+import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useSession } from '@/context/SessionContext';
 import { WorkspaceContext } from '@/context/WorkspaceContext';
@@ -18,6 +19,7 @@ export default function CompaniesRoute(): ReactNode {
   const memberships = useMemberships();
   const signOut = useSignOut();
   const inCompany = !!use(WorkspaceContext);
+  const removed = !!session.companyId && !inCompany;
   const email = session.account?.user.email;
 
   const open = (companyId: string): void => {
@@ -44,6 +46,7 @@ export default function CompaniesRoute(): ReactNode {
       scroll
       footer={footer}
     >
+      {removed && <Banner tone="warning" message={t('account.removed')} />}
       {memberships.length === 0 && (
         <EmptyState
           icon="business"

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { InvoiceList } from '@/components/invoices/InvoiceList';
 import { Screen } from '@/components/layout/Screen';
-import { useCanRead } from '@/hooks/core/useStore';
 
 export default function InvoicesRoute(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('invoices.title')} state={useCanRead('invoices') ? 'ready' : 'missing'}>
+    <Screen title={t('invoices.title')}>
       <InvoiceList />
     </Screen>
   );

@@ -12,7 +12,7 @@ import { useInvoiceFromCertificate } from '@/hooks/invoices/useInvoiceFromCertif
 import { useOpenEntry } from '@/hooks/logbook/useLogBook';
 import { layout } from '@/styles/theme';
 
-import { Chip } from '../buttons/Chip';
+import { Segments } from '../buttons/Segments';
 import { PushButton } from '../buttons/PushButton';
 import { SearchPanel } from '../data/SearchPanel';
 import { TotalLine } from '../data/TotalLine';
@@ -76,6 +76,11 @@ export function CertificateScreen({ row }: { row: Certificate }): ReactNode {
           onPress={approve}
         />
       )}
+      {editable && !approve && (
+        <AppText variant="small" tone="neutral">
+          {t('certificates.whoApproves')}
+        </AppText>
+      )}
       {invoicing.canCreate && (
         <PushButton label={t('certificates.createInvoice')} icon="receipt-long" onPress={invoicing.open} />
       )}
@@ -108,16 +113,12 @@ export function CertificateScreen({ row }: { row: Certificate }): ReactNode {
         onQuery={setQuery}
         filtering={view !== 'measured'}
       >
-        <View style={layout.wrap}>
-          {views.map((option) => (
-            <Chip
-              key={option}
-              label={t(`certificates.view_${option}`)}
-              selected={option === view}
-              onPress={() => setView(option)}
-            />
-          ))}
-        </View>
+        <Segments
+          options={views}
+          value={view}
+          labelOf={(option) => t(`certificates.view_${option}`)}
+          onChange={setView}
+        />
       </SearchPanel>
       <CertificateLines
         lines={shown}

@@ -19,6 +19,8 @@ interface CardListProps<T> {
   empty?: EmptyStateProps;
   /** The round add button; an empty list shows it as a Create button instead. */
   add?: AddButtonProps | false;
+  /** That button keeps the label of `add`, where Create would not say what it does. */
+  namesAdd?: boolean;
   onEndReached?: () => void;
 }
 
@@ -29,6 +31,7 @@ export function CardList<T extends { id: string }>({
   header,
   empty,
   add,
+  namesAdd,
   onEndReached,
 }: CardListProps<T>): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +44,14 @@ export function CardList<T extends { id: string }>({
 
   const nothing = empty ? (
     <EmptyState {...empty}>
-      {add && <PushButton label={t('common.create')} icon="add" variant="add" onPress={add.onPress} />}
+      {add && (
+        <PushButton
+          label={namesAdd ? add.label : t('common.create')}
+          icon="add"
+          variant="add"
+          onPress={add.onPress}
+        />
+      )}
       {empty.children}
     </EmptyState>
   ) : (

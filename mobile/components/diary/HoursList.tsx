@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useCanWrite } from '@/hooks/core/useStore';
 import { type Crew, type DayHours, HOURS_OF, type HoursEntry } from '@/hooks/diary/useHours';
-import { useItemTitles } from '@/hooks/diary/useItemTitles';
+import { useItemTitles } from '@/hooks/boq/useItemTitles';
 
 import { CardList } from '../data/CardList';
 import { FigureCard } from '../data/FigureCard';
@@ -23,7 +23,7 @@ interface HoursListProps extends DayHours {
 export function HoursList({ crew, day, onDay, entries, latest }: HoursListProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const titleOf = useItemTitles();
+  const titles = useItemTitles();
   const writes = useCanWrite(HOURS_OF[crew].resource);
   const [open, setOpen] = useState<{ entry?: HoursEntry }>();
   const cost = costOf(entries);
@@ -47,7 +47,7 @@ export function HoursList({ crew, day, onDay, entries, latest }: HoursListProps)
         renderCard={(entry) => (
           <FigureCard
             title={entry.name}
-            details={[titleOf(entry.node_id)]}
+            details={[titles.get(entry.node_id)]}
             figure={`${format.decimal(entry.hours)} h`}
             onPress={writes ? () => setOpen({ entry }) : undefined}
           />
@@ -57,6 +57,7 @@ export function HoursList({ crew, day, onDay, entries, latest }: HoursListProps)
           title: t('diary.noHours'),
           hint: writes ? t('diary.noHoursHint') : undefined,
         }}
+        namesAdd
         add={writes && { label: t('diary.addHours'), onPress: () => setOpen({}) }}
       />
       {open && <HoursSheet crew={crew} entry={open.entry} day={day} like={latest} onClose={close} />}

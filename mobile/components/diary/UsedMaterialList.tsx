@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/core/useFormat';
 import { useCanWrite, useTable } from '@/hooks/core/useStore';
-import { useItemTitles } from '@/hooks/diary/useItemTitles';
+import { useItemTitles } from '@/hooks/boq/useItemTitles';
 import type { DayMaterials } from '@/hooks/diary/useMaterialsUsed';
 
 import { CardList } from '../data/CardList';
@@ -26,7 +26,7 @@ export function UsedMaterialList({ day, onDay, drafts, posted, totals }: UsedMat
   const { t } = useTranslation();
   const format = useFormat();
   const materials = useTable('materials');
-  const titleOf = useItemTitles();
+  const titles = useItemTitles();
   const writes = useCanWrite('stock-docs');
   const [adding, setAdding] = useState(false);
   const nameOf = (id: string): string => materials.get(id)?.name ?? '—';
@@ -37,11 +37,11 @@ export function UsedMaterialList({ day, onDay, drafts, posted, totals }: UsedMat
     const only = draft.lines.length === 1 ? draft.lines[0] : undefined;
     return (
       <FigureCard
-        title={draft.lines.map(({ material_id }) => nameOf(material_id)).join(', ') || t('stock.noLines')}
+        title={draft.lines.map(({ material_id }) => nameOf(material_id)).join(', ') || t('common.noLines')}
         details={[
           t('diary.notPosted'),
           draft.date !== day && format.day(draft.date),
-          only && titleOf(only.node_id),
+          only && titles.get(only.node_id),
         ]}
         figure={only && counted(only.material_id, only.quantity)}
         onPress={() => router.push(`/stock-docs/${draft.id}`)}
@@ -59,7 +59,7 @@ export function UsedMaterialList({ day, onDay, drafts, posted, totals }: UsedMat
   }: Row<'material-entries'>): ReactNode => (
     <FigureCard
       title={nameOf(material_id)}
-      details={[number, titleOf(node_id)]}
+      details={[number, titles.get(node_id)]}
       figure={counted(material_id, quantity)}
       onPress={() => router.push(`/stock-docs/${doc_id}`)}
     />
@@ -76,13 +76,15 @@ export function UsedMaterialList({ day, onDay, drafts, posted, totals }: UsedMat
     <>
       <CardList
         items={[...drafts, ...posted]}
-        header={sums.length > 0 ? <>{sums}</> : undefined}
+        // While no material repeats, the cards are the totals.
+        header={drafts.length + posted.length > sums.length && sums.length > 0 ? <>{sums}</> : undefined}
         renderCard={(row) => ('doc_id' in row ? postedCard(row) : draftCard(row))}
         empty={{
           icon: 'category',
           title: t('diary.noMaterials'),
           hint: writes ? t('diary.noMaterialsHint') : undefined,
         }}
+        namesAdd
         add={writes && { label: t('diary.addMaterial'), onPress: () => setAdding(true) }}
       />
       {adding && <UsedMaterialSheet day={day} onClose={close} />}

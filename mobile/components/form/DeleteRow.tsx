@@ -10,11 +10,17 @@ interface DeleteRowProps<R extends Resource> {
   resource: R;
   /** Nothing is shown for a row that is not saved yet. */
   row: Row<R> | undefined;
+  message?: string;
   onDeleted: () => void;
 }
 
 /** The last line of a form in a sheet. It asks first. */
-export function DeleteRow<R extends Resource>({ resource, row, onDeleted }: DeleteRowProps<R>): ReactNode {
+export function DeleteRow<R extends Resource>({
+  resource,
+  row,
+  message,
+  onDeleted,
+}: DeleteRowProps<R>): ReactNode {
   const { t } = useTranslation();
   const deleteRow = useDeleteRow(resource);
   return (
@@ -23,7 +29,7 @@ export function DeleteRow<R extends Resource>({ resource, row, onDeleted }: Dele
         danger
         icon="delete-outline"
         label={t('common.delete')}
-        onPress={async () => (await deleteRow(row)) && onDeleted()}
+        onPress={async () => (await deleteRow(row, message)) && onDeleted()}
       />
     )
   );

@@ -1,6 +1,5 @@
 import { DAYS_TO_PAY } from '@cbq/domain/invoices/payment';
 import { seriesNames } from '@cbq/domain/invoices/series';
-import { compareText } from '@cbq/domain/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { View } from 'react-native';
 import { useRows } from '@/hooks/core/useStore';
 import { type InvoiceSource, useInvoiceForm } from '@/hooks/invoices/useInvoiceForm';
 import { usePartnerChoices } from '@/hooks/projects/useChoices';
+import { useProjectChoices } from '@/hooks/projects/useProjectChoices';
 import { layout } from '@/styles/theme';
 
 import { ChoiceField, DayField, SelectField, TextField } from '../form/fields';
@@ -21,9 +21,7 @@ export function InvoiceForm(source: InvoiceSource): ReactNode {
   const form = useInvoiceForm(source);
   const { control } = form;
   const buyers = usePartnerChoices('client', invoice?.buyer_id ?? project?.client_id);
-  const projects = useRows('projects')
-    .map(({ id, name, code }) => ({ id, label: name, detail: code }))
-    .sort((a, b) => compareText(a.label, b.label));
+  const projects = useProjectChoices();
   const series = new Set([...seriesNames(useRows('invoice-series')), invoice?.series ?? '']);
   const options = [...series].filter(Boolean).map((value) => ({ value, label: value }));
   const half = { control, style: layout.fill };

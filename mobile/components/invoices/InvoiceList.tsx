@@ -5,12 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/core/useFormat';
-import { useCanWrite } from '@/hooks/core/useStore';
+import { useCanRead, useCanWrite } from '@/hooks/core/useStore';
 import { useInvoiceList } from '@/hooks/invoices/useInvoiceList';
 
 import { CardList } from '../data/CardList';
 import { SearchPanel } from '../data/SearchPanel';
 import { SummaryStrip } from '../data/SummaryStrip';
+import { NotReady } from '../layout/NotReady';
 import { InvoiceCard } from './InvoiceCard';
 
 /** The company's invoices, or one project's. */
@@ -29,6 +30,7 @@ export function InvoiceList({ projectId }: { projectId?: string }): ReactNode {
   const create = (): void =>
     router.push({ pathname: '/invoices/create', params: projectId ? { project: projectId } : {} });
 
+  if (!useCanRead('invoices')) return <NotReady state="missing" />;
   return (
     <>
       {total > 0 && <SearchPanel label={t('invoices.search')} query={query} onQuery={setQuery} />}

@@ -14,6 +14,7 @@ import { CardList } from '../data/CardList';
 import { TotalLine } from '../data/TotalLine';
 import { MenuButton } from '../dialogs/ActionMenu';
 import { Screen } from '../layout/Screen';
+import { AllLinesSheet, type LineSetting } from './AllLinesSheet';
 import { DraftMenu } from './DraftMenu';
 import { InvoiceDetails } from './InvoiceDetails';
 import { LineCard } from './LineCard';
@@ -27,6 +28,7 @@ export function InvoiceScreen({ invoice }: { invoice: Invoice }): ReactNode {
   const { gaps, stops, issuing, exporting, issue, reverse, exportFile } = useInvoiceActions(invoice);
   const project = useRow('projects', invoice.project_id);
   const [edited, setEdited] = useState<number>();
+  const [setting, setSetting] = useState<LineSetting>();
   const { id, lines, status } = invoice;
   const rows = useMemo(() => lines.map((line, index) => ({ id: String(index), line, index })), [lines]);
 
@@ -36,7 +38,7 @@ export function InvoiceScreen({ invoice }: { invoice: Invoice }): ReactNode {
   const edit = (): void => router.push(`/invoices/edit/${id}`);
 
   const menu = editable ? (
-    <DraftMenu invoice={invoice} onEdit={edit} />
+    <DraftMenu invoice={invoice} onEdit={edit} onSetAll={setSetting} />
   ) : (
     <MenuButton
       title={title}
@@ -71,7 +73,9 @@ export function InvoiceScreen({ invoice }: { invoice: Invoice }): ReactNode {
   );
   const header = (
     <View style={styles.header}>
-      {gaps.length > 0 && <MissingList invoice={invoice} gaps={gaps} onEditLine={setEdited} />}
+      {gaps.length > 0 && (
+        <MissingList invoice={invoice} gaps={gaps} onEditLine={setEdited} onSetAll={setSetting} />
+      )}
       <InvoiceDetails invoice={invoice} onEdit={editable ? edit : undefined} />
     </View>
   );
@@ -88,16 +92,20 @@ export function InvoiceScreen({ invoice }: { invoice: Invoice }): ReactNode {
         )}
         empty={{
           icon: 'playlist-add',
-          title: t('invoices.noLines'),
+          title: t('common.noLines'),
           hint: editable ? t('invoices.noLinesHint') : undefined,
         }}
+        namesAdd
         add={
           editable &&
-          !invoice.certificate_id && { label: t('invoices.addLine'), onPress: () => setEdited(lines.length) }
+          !invoice.certificate_id && { label: t('common.addLine'), onPress: () => setEdited(lines.length) }
         }
       />
       {editable && edited !== undefined && (
         <LineSheet invoice={invoice} index={edited} onClose={() => setEdited(undefined)} />
+      )}
+      {editable && setting && (
+        <AllLinesSheet invoice={invoice} setting={setting} onClose={() => setSetting(undefined)} />
       )}
     </Screen>
   );

@@ -27,7 +27,7 @@ export function LineSheet({ invoice, index, onClose }: LineSheetProps): ReactNod
   const { control } = form;
   const isNew = index >= invoice.lines.length;
   const certified = !!invoice.certificate_id;
-  const title = t('invoices.line', { position: index + 1 });
+  const title = t('common.line', { position: index + 1 });
   const remove = async (): Promise<void> => {
     const question = {
       title: t('common.deleteTitle', { name: title }),
@@ -72,7 +72,7 @@ export function LineSheet({ invoice, index, onClose }: LineSheetProps): ReactNod
       <SelectField control={control} name="vat" label={t('invoices.vat')} options={useVatOptions()} />
       <KpdField control={control} name="classification_code" label={t('common.kpd')} />
       {!isNew && !certified && (
-        <MenuRow icon="delete-outline" label={t('invoices.removeLine')} danger onPress={remove} />
+        <MenuRow icon="delete-outline" label={t('common.removeLine')} danger onPress={remove} />
       )}
     </FormSheet>
   );

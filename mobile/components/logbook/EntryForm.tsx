@@ -14,7 +14,7 @@ import { useLogBook } from '@/hooks/logbook/useLogBook';
 import { layout, palette } from '@/styles/theme';
 import { goBack } from '@/utils/navigation';
 
-import { Chip } from '../buttons/Chip';
+import { Segments } from '../buttons/Segments';
 import { IconButton } from '../buttons/IconButton';
 import { TotalLine } from '../data/TotalLine';
 import { BillItemField } from '../form/BillItemBox';
@@ -85,19 +85,15 @@ export function EntryForm({ entry, itemId }: { entry?: LogEntry; itemId?: string
           style={layout.fill}
         />
       </View>
-      <View style={layout.wrap}>
-        {METHODS.map((option) => (
-          <Chip
-            key={option}
-            label={t(`certificates.method_${option}`)}
-            selected={option === method}
-            onPress={() => {
-              setTarget(undefined);
-              form.setValue('method', option, { shouldDirty: true });
-            }}
-          />
-        ))}
-      </View>
+      <Segments
+        options={METHODS}
+        value={method}
+        labelOf={(option) => t(`certificates.method_${option}`)}
+        onChange={(option) => {
+          setTarget(undefined);
+          form.setValue('method', option, { shouldDirty: true });
+        }}
+      />
       {method === 'sheet' ? (
         <ProofSheetFields {...state} onTarget={setTarget} />
       ) : (

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRow } from '@/hooks/core/useStore';
-import { useItemTitles, useLogBook } from '@/hooks/logbook/useLogBook';
+import { useItemTitles } from '@/hooks/boq/useItemTitles';
+import { useLogBook } from '@/hooks/logbook/useLogBook';
 
 import { Group } from '../layout/Group';
 import { Screen } from '../layout/Screen';

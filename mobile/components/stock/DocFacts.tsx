@@ -8,7 +8,7 @@ import { useDocWords } from '@/hooks/stock/useDocWords';
 import { InfoLine } from '../data/InfoLine';
 import { RecordCard } from '../data/RecordCard';
 
-const TONES = { draft: 'warning', posted: 'success', reversed: 'danger', counter: 'neutral' } as const;
+const TONES = { draft: 'warning', posted: 'success', reversed: 'neutral', counter: 'neutral' } as const;
 
 /** A document's card, in the list and at the top of its own screen. */
 export function DocFacts({ doc, onPress }: { doc: StockDocSummary; onPress?: () => void }): ReactNode {

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePartnerChoices } from '@/hooks/projects/useChoices';
 import { useDocForm } from '@/hooks/stock/useDocForm';
-import { useProjectChoices, useStoreChoices } from '@/hooks/stock/useStockChoices';
+import { useProjectChoices } from '@/hooks/projects/useProjectChoices';
+import { useStoreChoices } from '@/hooks/stock/useStockChoices';
 
 import { Segments } from '../buttons/Segments';
 import { ChoiceField, DayField } from '../form/fields';

@@ -27,7 +27,7 @@ export function DocLineSheet({ doc, index, onClose }: DocLineSheetProps): ReactN
   // Only the active project's bills are on the device.
   const knowsItems = useProjectId() === doc.project_id;
   return (
-    <FormSheet title={t('stock.line', { position: index + 1 })} form={form} onClose={onClose}>
+    <FormSheet title={t('common.line', { position: index + 1 })} form={form} onClose={onClose}>
       <MaterialFields control={control} storeId={doc.store_from ?? doc.store_to} />
       {prices && (
         <DecimalField control={control} name="unit_price" label={t('common.unitPrice')} suffix="€" />
@@ -43,7 +43,7 @@ export function DocLineSheet({ doc, index, onClose }: DocLineSheetProps): ReactN
       {index < doc.lines.length && (
         <MenuRow
           icon="delete-outline"
-          label={t('stock.removeLine')}
+          label={t('common.removeLine')}
           danger
           onPress={() => form.remove() && onClose()}
         />

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '@/hooks/core/useFormat';
 import { useActor, useTable } from '@/hooks/core/useStore';
-import { useItemTitles } from '@/hooks/diary/useItemTitles';
+import { useItemTitles } from '@/hooks/boq/useItemTitles';
 import { useStockDoc } from '@/hooks/stock/usePostedData';
 import { layout } from '@/styles/theme';
 import { goBack } from '@/utils/navigation';
@@ -30,7 +30,7 @@ function DocEditor({ doc }: { doc: StockDoc }): ReactNode {
   const format = useFormat();
   const actor = useActor();
   const materials = useTable('materials');
-  const titleOf = useItemTitles();
+  const titles = useItemTitles();
   const [edited, setEdited] = useState<number>();
   const { id, status, lines } = doc;
   const linked = doc.reversed_by_id ?? doc.reverses_id;
@@ -80,7 +80,7 @@ function DocEditor({ doc }: { doc: StockDoc }): ReactNode {
           return (
             <FigureCard
               title={name}
-              details={[code, priced, titleOf(node_id)]}
+              details={[code, priced, titles.get(node_id)]}
               figure={`${format.quantity(quantity)} ${unit}`}
               onPress={editable ? () => setEdited(index) : undefined}
             />
@@ -88,10 +88,11 @@ function DocEditor({ doc }: { doc: StockDoc }): ReactNode {
         }}
         empty={{
           icon: 'playlist-add',
-          title: t('stock.noLines'),
+          title: t('common.noLines'),
           hint: editable ? t('stock.noLinesHint') : undefined,
         }}
-        add={editable && { label: t('stock.addLine'), onPress: () => setEdited(lines.length) }}
+        namesAdd
+        add={editable && { label: t('common.addLine'), onPress: () => setEdited(lines.length) }}
       />
       {editable && edited !== undefined && (
         <DocLineSheet doc={doc} index={edited} onClose={() => setEdited(undefined)} />

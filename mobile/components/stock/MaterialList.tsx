@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useCanWrite } from '@/hooks/core/useStore';
 import { layout } from '@/styles/theme';
 
 import { NamedList } from '../data/NamedList';
@@ -16,7 +17,7 @@ export function MaterialList(): ReactNode {
       texts={{
         add: t('stock.newMaterial'),
         empty: t('stock.noMaterials'),
-        emptyHint: t('stock.noMaterialsHint'),
+        emptyHint: t(useCanWrite('materials') ? 'stock.firstMaterialHint' : 'stock.noMaterialsHint'),
       }}
       detailsOf={({ code, unit }) => [code, unit]}
       renderFields={(control, material) => (

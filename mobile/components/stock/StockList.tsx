@@ -60,7 +60,8 @@ export function StockList({ add }: { add: AddButtonProps | false }): ReactNode {
         items={[]}
         renderCard={() => null}
         empty={{ icon: 'inventory-2', title: t('stock.noStock'), hint: t('stock.noStockHint') }}
-        add={add && { label: t('stock.materials'), onPress: () => router.navigate('/materials') }}
+        namesAdd
+        add={add && { label: t('stock.addMaterials'), onPress: () => router.navigate('/materials') }}
       />
     );
   if (state !== 'ready') return <NotReady state={state} />;

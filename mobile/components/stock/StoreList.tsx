@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTable } from '@/hooks/core/useStore';
-import { useProjectChoices } from '@/hooks/stock/useStockChoices';
+import { useProjectChoices } from '@/hooks/projects/useProjectChoices';
 
 import { NamedList } from '../data/NamedList';
 import { ChoiceField, TextField } from '../form/fields';

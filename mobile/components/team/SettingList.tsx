@@ -5,12 +5,12 @@ import { type ReactNode, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteRow } from '@/hooks/core/useDeleteRow';
 import { useRowForm } from '@/hooks/core/useRowForm';
 import { useRows } from '@/hooks/core/useStore';
 
 import { CardList } from '../data/CardList';
 import { MenuRow } from '../data/MenuRow';
+import { DeleteRow } from '../form/DeleteRow';
 import { FormSheet } from '../form/FormSheet';
 import { Screen } from '../layout/Screen';
 import { Banner } from '../ui/Banner';
@@ -36,20 +36,13 @@ function EntrySheet<R extends Listed>({
   row,
   onClose,
 }: SettingListProps<R> & { row: Row<R> | undefined; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const rows = useRows(resource);
   const form = useRowForm(resource, row, {}, (entry) => checkNameFree(rows, entry));
-  const deleteRow = useDeleteRow(resource);
   return (
     <FormSheet title={row ? texts.edit : texts.add} form={form} onClose={onClose}>
       {renderFields(form.control)}
-      {row && !(keepOne && rows.length === 1) && (
-        <MenuRow
-          danger
-          icon="delete-outline"
-          label={t('common.delete')}
-          onPress={async () => (await deleteRow(row, texts.afterDelete)) && onClose()}
-        />
+      {!(keepOne && rows.length === 1) && (
+        <DeleteRow resource={resource} row={row} message={texts.afterDelete} onDeleted={onClose} />
       )}
     </FormSheet>
   );

@@ -1,3 +1,4 @@
+import { citedItems } from '@cbq/domain/boq/citing';
 import { rowTitle } from '@cbq/domain/boq/outline';
 import type { Boq } from '@cbq/domain/models';
 import { compareText } from '@cbq/domain/text';
@@ -24,15 +25,18 @@ export function useItemChoices(): ItemChoice[] {
         .sort((a, b) => b.version - a.version || compareText(a.created_at, b.created_at))
         .flatMap((bill) => {
           const source = bills.length > 1 && billName(bill);
-          const sections = new Map<string | null, string>();
-          const choices: ItemChoice[] = [];
-          for (const row of outlines.get(bill.id)?.rows ?? []) {
-            const { id, kind, unit, parent_id, short_text } = row.node;
-            const detail = [unit, sections.get(parent_id), source].filter(Boolean).join(' · ');
-            if (kind === 'section') sections.set(id, short_text);
-            else choices.push({ id, label: rowTitle(row), detail });
-          }
-          return choices;
+          const rows = outlines.get(bill.id)?.rows ?? [];
+          const sections = new Map<string | null, string>(
+            rows.filter(({ node }) => node.kind === 'section').map(({ node }) => [node.id, node.short_text]),
+          );
+          return citedItems(rows).map((row) => {
+            const { id, unit, parent_id } = row.node;
+            return {
+              id,
+              label: rowTitle(row),
+              detail: [unit, sections.get(parent_id), source].filter(Boolean).join(' · '),
+            };
+          });
         }),
     [bills, outlines],
   );

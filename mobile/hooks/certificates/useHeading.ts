@@ -5,7 +5,7 @@ import type { Tone } from '@/styles/theme';
 
 import { useFormat } from '../core/useFormat';
 
-const TONES = { draft: 'neutral', approved: 'success', invoiced: 'primary' } as const;
+const TONES = { draft: 'warning', approved: 'success', invoiced: 'primary' } as const;
 
 export interface Heading {
   title: string;

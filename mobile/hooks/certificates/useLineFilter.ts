@@ -1,3 +1,4 @@
+import { citedItems } from '@cbq/domain/boq/citing';
 import { isExtraWork, lineFor } from '@cbq/domain/certificates/statement';
 import { isZero } from '@cbq/domain/decimal';
 import type { Certificate, CertificateLine } from '@cbq/domain/models/certificate';
@@ -39,9 +40,7 @@ export function useLineFilter(
     if (view === 'period') return lines.filter(({ period_qty }) => !isZero(period_qty));
     if (view === 'extra') return lines.filter(isExtraWork);
     const measured = new Map(lines.map((line) => [line.node_id, line]));
-    return rows
-      .filter(({ node }) => node.kind === 'item')
-      .map((row) => measured.get(row.node.id) ?? lineFor(row));
+    return citedItems(rows).map((row) => measured.get(row.node.id) ?? lineFor(row));
   }, [view, lines, rows]);
   const shown = useMemo(() => {
     const matches = wordFilter(sought);

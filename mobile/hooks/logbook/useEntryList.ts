@@ -6,7 +6,7 @@ import { wordFilter } from '@cbq/domain/text';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useRows, useTable } from '../core/useStore';
-import { useItemTitles } from './useLogBook';
+import { useItemTitles } from '../boq/useItemTitles';
 
 export interface EntryListState {
   query: string;
@@ -15,7 +15,7 @@ export interface EntryListState {
   setItemId: (id: string | null) => void;
   /** Newest first. */
   entries: LogEntry[];
-  titles: ReadonlyMap<string, string>;
+  titles: ReadonlyMap<string | null, string>;
   /** The sum of the entries shown, once they are those of one item. */
   measured: Decimal | undefined;
 }

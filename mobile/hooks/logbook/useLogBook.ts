@@ -1,10 +1,8 @@
-import { rowTitle } from '@cbq/domain/boq/outline';
 import { LogBook } from '@cbq/domain/certificates/log-book';
 import type { LogEntry } from '@cbq/domain/models/certificate';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
-import { useOutlines } from '../boq/useOutline';
 import { useCanWrite, useRows, useTable } from '../core/useStore';
 
 export function useLogBook(): LogBook {
@@ -13,23 +11,18 @@ export function useLogBook(): LogBook {
   return useMemo(() => new LogBook(certificates, nodes), [certificates, nodes]);
 }
 
-/** Each row's number and text, by its id. */
-export function useItemTitles(): ReadonlyMap<string, string> {
-  const outlines = useOutlines();
-  return useMemo(
-    () =>
-      new Map([...outlines.values()].flatMap(({ rows }) => rows.map((row) => [row.node.id, rowTitle(row)]))),
-    [outlines],
-  );
+export function useCanEditEntry(): (entry: LogEntry) => boolean {
+  const book = useLogBook();
+  const writable = useCanWrite('log-entries');
+  return (entry) => writable && !book.isCertified(entry);
 }
 
 /** Opens an entry in its form, or for reading when it cannot be changed. */
 export function useOpenEntry(): (entry: LogEntry) => void {
-  const book = useLogBook();
-  const writable = useCanWrite('log-entries');
+  const canEdit = useCanEditEntry();
   return (entry) => {
     const { project_id, id } = entry;
-    if (writable && !book.isCertified(entry)) router.push(`/projects/${project_id}/log-entries/edit/${id}`);
+    if (canEdit(entry)) router.push(`/projects/${project_id}/log-entries/edit/${id}`);
     else router.push(`/projects/${project_id}/log-entries/${id}`);
   };
 }

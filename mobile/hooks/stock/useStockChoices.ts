@@ -15,9 +15,6 @@ export function useStoreChoices(projectId?: string | null): Choices {
   return { choices, onCreate: useQuickCreate('stores') };
 }
 
-export const useProjectChoices = (): Choices['choices'] =>
-  useNamedRows('projects').map(({ id, name, code }) => ({ id, label: name, detail: code }));
-
 /** Each material with its code and, once known, how much of it the store holds. */
 export function useMaterialChoices(storeId: string | null | undefined): Choices['choices'] {
   const { t } = useTranslation();

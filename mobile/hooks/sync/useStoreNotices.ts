@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,8 +23,11 @@ export function useStoreNotices(): void {
   const { session, change } = useSession();
   const { store, companyId } = useWorkspace();
   const { conflictLines } = useEditWords();
+  const reviewing = usePathname() === '/sync';
 
   const tell = useStableCallback((event: StoreEvent) => {
+    // The Sync screen lists these itself, where a notice would cover them.
+    if (reviewing && event.type === 'refused' && store.queue.get(event.edit.key)) return;
     const action = { label: t('sync.review'), onPress: () => router.navigate('/sync') };
     if (event.type === 'storage-failed') {
       showNotice(t(`sync.storage_${store.storageProblem ?? 'edits'}`), { tone: 'danger' });
@@ -43,8 +46,9 @@ export function useStoreNotices(): void {
       const { account } = session;
       const memberships = account?.memberships.filter(({ company_id }) => company_id !== companyId) ?? [];
       const count = store.queue.thatAre('refused').length;
-      change({ companyId: undefined, account: account && { ...account, memberships } });
-      showNotice(count > 0 ? t('sync.removedWithEdits', { count }) : t('sync.removed'), { tone: 'danger' });
+      // The company stays chosen, so that the picker can say why it is gone.
+      change({ account: account && { ...account, memberships } });
+      if (count > 0) showNotice(t('sync.removedWithEdits', { count }), { tone: 'danger' });
     }
   });
   useEffect(() => store.onEvent(tell), [store, tell]);
