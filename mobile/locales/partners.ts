@@ -2,6 +2,7 @@ import { defineTexts } from './texts';
 
 export const partners = defineTexts({
   en: {
+    privatePerson: 'A private person, not a business',
     title: 'Partners',
     new: 'New partner',
     edit: 'Edit partner',
@@ -34,6 +35,7 @@ export const partners = defineTexts({
     inUse: '{{reason}} An archived partner stays on those records, and is no longer offered for new ones.',
   },
   hr: {
+    privatePerson: 'Privatna osoba, nije poslovni subjekt',
     title: 'Partneri',
     new: 'Novi partner',
     edit: 'Uredi partnera',

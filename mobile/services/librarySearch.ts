@@ -36,6 +36,7 @@ export class LibrarySearch {
       const progress = step.done ? 1 : Math.min(Math.floor(step.value * 10) / 10, 0.9);
       if (!step.done) this.timer = setTimeout(work);
       if (!step.done && (quiet || progress === this.state.progress)) return;
+      if (step.done && !quiet) this.timer = setTimeout(() => this.index.warmUp());
       this.state = { progress };
       this.store.notify();
     };

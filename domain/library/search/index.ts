@@ -74,6 +74,11 @@ export class LibraryIndex<T extends Searchable> {
     return strict.items.length > 0 || query.trim() === '' ? strict : attempt('nearest');
   }
 
+  /** Builds what searches build on first use, so that the first keystroke does not wait for it. */
+  warmUp(): void {
+    this.search('ab temlj c25/3 b');
+  }
+
   /** Finds in any text the ranges that the query matches, for highlighting. */
   matcher(query: string): Matcher {
     if (this.lastSearch?.query !== query) this.search(query, { limit: 1 });

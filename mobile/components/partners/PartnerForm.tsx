@@ -49,6 +49,7 @@ export function PartnerForm({ partner }: { partner?: Row<'partners'> }): ReactNo
         inputMode="numeric"
       />
       <CheckField control={control} name="vat_payer" label={t('common.vatPayer')} />
+      <CheckField control={control} name="private_person" label={t('partners.privatePerson')} />
       <AddressFields control={control} />
       <TextField
         control={control}

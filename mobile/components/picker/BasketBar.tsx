@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import type { Cents } from '@cbq/domain/money';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/hooks/core/useFormat';
-import type { BasketState } from '@/hooks/picker/useBasket';
 import { layout, palette, space } from '@/styles/theme';
 
 import { PushButton } from '../buttons/PushButton';
@@ -12,16 +12,24 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 interface BasketBarProps {
-  basket: BasketState;
+  count: number;
+  sum: Cents;
+  newTotal: Cents;
   reviewing: boolean;
   onReview: () => void;
   onInsert: () => void;
 }
 
-export function BasketBar({ basket, reviewing, onReview, onInsert }: BasketBarProps): ReactNode {
+export const BasketBar = memo(function BasketBar({
+  count,
+  sum,
+  newTotal,
+  reviewing,
+  onReview,
+  onInsert,
+}: BasketBarProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const count = basket.lines.length;
   return (
     <View style={[layout.row, styles.bar]}>
       <Tappable
@@ -33,10 +41,10 @@ export function BasketBar({ basket, reviewing, onReview, onInsert }: BasketBarPr
         <Icon name={reviewing ? 'expand-more' : 'shopping-basket'} />
         <View style={layout.fill}>
           <AppText variant="title" tone="primary">
-            {t('picker.count', { count, sum: format.euro(basket.sum) })}
+            {t('picker.count', { count, sum: format.euro(sum) })}
           </AppText>
           <AppText variant="small" tone="neutral">
-            {t('picker.newTotal', { total: format.euro(basket.newTotal) })}
+            {t('picker.newTotal', { total: format.euro(newTotal) })}
           </AppText>
         </View>
       </Tappable>
@@ -49,7 +57,7 @@ export function BasketBar({ basket, reviewing, onReview, onInsert }: BasketBarPr
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

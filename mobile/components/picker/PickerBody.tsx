@@ -1,7 +1,8 @@
-import { type ReactNode, useDeferredValue, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
+import { useStableCallback } from '@/hooks/core/useStableCallback';
 import type { BasketState } from '@/hooks/picker/useBasket';
 import { usePicker } from '@/hooks/picker/usePicker';
 import { layout, space } from '@/styles/theme';
@@ -28,8 +29,6 @@ export function PickerBody({ boqId, basket, ...ends }: PickerBodyProps): ReactNo
   const search = useRef<TextInput>(null);
   const picker = usePicker(boqId, basket, search, ends);
   const { filter, measured, reviewing } = picker;
-  // The search takes typing a frame before the list is drawn.
-  const drawn = useDeferredValue(true, false);
 
   return (
     <>
@@ -61,17 +60,19 @@ export function PickerBody({ boqId, basket, ...ends }: PickerBodyProps): ReactNo
       )}
       {reviewing ? (
         <BasketLines basket={basket} openId={measured?.key} onEdit={picker.measure} />
-      ) : drawn ? (
+      ) : picker.offers.ready ? (
         <ResultList picker={picker} basket={basket} />
       ) : (
         <View style={layout.fill} />
       )}
       {measured && <QuantityPad key={measured.key} measured={measured} onNext={picker.next} />}
       <BasketBar
-        basket={basket}
+        count={basket.lines.length}
+        sum={basket.sum}
+        newTotal={basket.newTotal}
         reviewing={reviewing}
-        onInsert={picker.insert}
-        onReview={() => picker.review(!reviewing)}
+        onInsert={useStableCallback(picker.insert)}
+        onReview={useStableCallback(() => picker.review(!reviewing))}
       />
     </>
   );

@@ -18,6 +18,8 @@ const WORD_LENGTH = 3;
 /** Results are told apart from their neighbours, which keeps a long list cheap. */
 const COMPARED_TOGETHER = 24;
 
+const NOT_YET = { items: [], previews: [], more: false, complete: true };
+
 export interface LibraryResults {
   items: LibraryItem[];
   previews: Preview[];
@@ -44,10 +46,11 @@ export function useLibraryResults(
   const favourites = useFavourites().ids;
   const usage = useUsage();
   const uses = useMemo(() => new Map(Object.entries(usage).map(([id, { count }]) => [id, count])), [usage]);
-  const [more, setMore] = useState({ query, limit: page });
-  const limit = more.query === query ? more.limit : page;
+  const [more, setMore] = useState<{ query: string; limit: number }>();
+  const limit = more?.query === query ? more.limit : page;
 
   const found = useMemo(() => {
+    if (limit === 0) return { ...NOT_YET, ...state };
     const passes = itemTest(filter ?? {}, favourites);
     const result = search.index.search(query, { limit, filter: passes, uses });
     const leading = [...(first?.keys() ?? [])].flatMap((id) => library.get(id) ?? []).filter(passes);

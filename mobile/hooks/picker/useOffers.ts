@@ -1,7 +1,7 @@
 import type { LibraryFilter } from '@cbq/domain/library/filter';
 import { landingOf } from '@cbq/domain/library/target';
 import { latestIn, type Reason, suggestionsFor } from '@cbq/domain/library/usage';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useOutline } from '../boq/useOutline';
 import { useFavourites } from '../library/useFavourites';
@@ -13,6 +13,8 @@ const PAGE = 8;
 const NOTHING: ReadonlyMap<string, Reason> = new Map();
 
 export interface Offers extends LibraryResults {
+  /** False for the first frame, in which the search box takes typing before any list is worked out. */
+  ready: boolean;
   reasons: ReadonlyMap<string, Reason>;
   /** By library item, the number of its row in this bill. */
   alreadyAt: ReadonlyMap<string | null, string>;
@@ -28,6 +30,7 @@ export function useOffers(
   const outline = useOutline(boqId);
   const usage = useUsage();
   const favourites = useFavourites().ids;
+  const ready = useDeferredValue(true, false) || query !== '';
   const untyped = query.trim() === '';
 
   function suggest(): ReadonlyMap<string, Reason> {
@@ -44,12 +47,13 @@ export function useOffers(
   const reasons = untyped ? suggested.reasons : NOTHING;
 
   return {
-    ...useLibraryResults(query, filter, PAGE, reasons),
+    ...useLibraryResults(query, filter, ready ? PAGE : 0, reasons),
+    ready,
     reasons,
     alreadyAt: useMemo(() => {
       const numbers = new Map<string | null, string>();
-      for (const { node, number } of outline.rows) numbers.set(node.library_item_id, number);
+      if (ready) for (const { node, number } of outline.rows) numbers.set(node.library_item_id, number);
       return numbers;
-    }, [outline]),
+    }, [outline, ready]),
   };
 }
