@@ -5,7 +5,7 @@ export interface TextRange {
   end: number;
 }
 
-export interface SelectedText {
+interface SelectedText {
   source: string;
   selection: TextRange;
 }

@@ -1,11 +1,11 @@
 /** A specification is a small subset of Markdown. Anything else in it, HTML included, is plain text. */
-export interface Span {
+interface Span {
   text: string;
   bold: boolean;
   italic: boolean;
 }
 
-export interface Block {
+interface Block {
   kind: 'heading' | 'bullet' | 'paragraph';
   spans: Span[];
 }

@@ -5,7 +5,7 @@ import { type AnyRow, entityOf, linksFrom, type Resource } from './models';
 import { Refusal } from './refusal';
 import type { Actor } from './roles';
 
-export interface RowSave {
+interface RowSave {
   resource: Resource;
   id: string;
   /** Parsed by the entity's `input` schema, or by `patch` when the row exists. */
@@ -13,7 +13,7 @@ export interface RowSave {
   before: AnyRow | undefined;
 }
 
-export type FindRow = (resource: Resource, id: string) => AnyRow | undefined;
+type FindRow = (resource: Resource, id: string) => AnyRow | undefined;
 
 export const fixedFields = (resource: Resource): string[] => [
   'project_id',

@@ -10,7 +10,7 @@ import type { BoqDraft, DraftNode } from './draft';
 import { numberAfter, numberBefore } from './numbering';
 import type { NewNode, NodePatch, Operation, OperationOf } from './operations';
 
-export interface BoqContext {
+interface BoqContext {
   boq: Pick<Boq, 'id' | 'company_id' | 'project_id' | 'locked'>;
   actor: Pick<Actor, 'role'>;
   libraryPrice: (libraryItemId: string) => Decimal | null | undefined;

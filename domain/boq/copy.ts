@@ -2,7 +2,7 @@ import type { BoqNode } from '../models';
 import { NO_PRICE } from '../money';
 import type { NewNode } from './operations';
 
-export interface CopyOptions {
+interface CopyOptions {
   newId: () => string;
   withPrices: boolean;
   /** Contract numbers belong to their place, so only a copy of a whole bill keeps them. */

@@ -5,7 +5,7 @@ import { type OutlineRow, withDescendants } from './outline';
 
 type Rows = readonly OutlineRow[];
 
-export const placeBelow = (node: BoqNode): Place => ({ parent_id: node.parent_id, after_id: node.id });
+const placeBelow = (node: BoqNode): Place => ({ parent_id: node.parent_id, after_id: node.id });
 
 /** Where a row's own menu adds rows: below an item, or last in a section. */
 export const placeAt = (node: BoqNode): Place =>

@@ -4,7 +4,7 @@ import type { BoqNode } from '../models';
 /** The fields that place a row. The server loads no more than these for rows that it does not change. */
 export type NodePlace = Pick<BoqNode, 'id' | 'parent_id' | 'kind' | 'position' | 'number'>;
 
-export type ChildLists<N> = Map<string | null, N[]>;
+type ChildLists<N> = Map<string | null, N[]>;
 
 /** Each section's rows in order. The top level is under `null`. */
 export function childLists<N extends NodePlace>(nodes: Iterable<N>): ChildLists<N> {

@@ -1,7 +1,7 @@
 import { columnIndex } from '../sheets/grid';
 import { type ColumnRole, type ImportTarget, ROLES, type SheetMapping } from '../sheets/mapping';
 
-export type ColumnUse = ColumnRole | 'number';
+type ColumnUse = ColumnRole | 'number';
 
 const BILL_USES = ['number', 'short_text', 'description', 'unit', 'quantity', 'price', 'amount'] as const;
 

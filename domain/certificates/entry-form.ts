@@ -43,7 +43,7 @@ export const filledLines = (lines: readonly TypedLine[]): ProofSheet['lines'] =>
     .map(({ text, formula }) => ({ text, formula, result: countedResult({ formula }) }));
 
 /** A row to save: as the form opened on it, or only the id for a new one. */
-export interface Target<T> {
+interface Target<T> {
   id: string;
   opened?: T;
 }

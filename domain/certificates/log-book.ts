@@ -7,7 +7,7 @@ import { dayInMessage, type Period } from './periods';
 
 type Dated = Pick<LogEntry, 'node_id' | 'date'>;
 type Measured = Pick<LogEntry, 'proof_sheet_id' | 'quantity'>;
-export type ItemPlace = Pick<BoqNode, 'boq_id' | 'kind'>;
+type ItemPlace = Pick<BoqNode, 'boq_id' | 'kind'>;
 
 /** A sheet's total overrides a typed quantity, on the device even before the server has copied it. */
 export const quantityOf = (entry: Measured, sheets: ReadonlyMap<string, ProofSheet>): Decimal =>

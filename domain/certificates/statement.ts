@@ -10,7 +10,7 @@ import { covers, dayInMessage, type Period } from './periods';
 import { hasInvalidFormula } from './proof-lines';
 
 /** What a bill's certificates are worked out from. Entries of other bills are passed over. */
-export interface Measurements {
+interface Measurements {
   outline: Outline;
   series: readonly Period[];
   entries: Iterable<LogEntry>;

@@ -1,7 +1,7 @@
 import type { Decimal } from '../decimal';
 import { type Cents, lineAmount } from '../money';
 
-export interface HoursCost {
+interface HoursCost {
   amount: Cents;
   /** Some of the hours have no rate, and count as nothing. */
   partial: boolean;

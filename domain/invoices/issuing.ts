@@ -3,7 +3,7 @@ import { negated } from '../decimal';
 import type { Invoice, Parties } from '../models/invoice';
 import { DAYS_TO_PAY, readPaymentRef } from './payment';
 
-export interface ZagrebTime {
+interface ZagrebTime {
   day: Day;
   /** `hh:mm:ss` */
   time: string;

@@ -1,6 +1,6 @@
 import type { Day } from '../days';
 
-export interface PriceAge {
+interface PriceAge {
   unit: 'days' | 'months' | 'years';
   count: number;
 }

@@ -13,7 +13,7 @@ export interface Target {
   byCategory?: boolean;
 }
 
-export interface Landing {
+interface Landing {
   place: Place;
   section?: OutlineRow;
   after?: OutlineRow;

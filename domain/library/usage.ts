@@ -7,7 +7,7 @@ import { toCents } from '../money';
 import { unifyUnit } from '../units';
 
 /** One row of a bill that came from the library. */
-export interface Use {
+interface Use {
   library_item_id: string;
   /** Identifies the row's section, or its bill at the top level. */
   section: string;
@@ -67,7 +67,7 @@ export function usageOf(uses: readonly Use[]): LibraryUsage {
   return Object.fromEntries(items);
 }
 
-export interface SourcedPrice {
+interface SourcedPrice {
   unit_price: Decimal;
   date: Day | null;
   /** Where it was last used. The library's own price has none. */

@@ -33,7 +33,7 @@ const company = defineEntity(
 );
 
 /** What every member may set on their own row. An e-invoice names whoever issued it by these. */
-export const profileFields = { name: field.optionalText(), oib: field.optionalOib };
+const profileFields = { name: field.optionalText(), oib: field.optionalOib };
 
 const member = defineEntity(
   {

@@ -25,7 +25,7 @@ type Flat<T> = { [K in keyof T]: T[K] } & {};
 type RowOf<F extends Shape, O extends Shape> = Flat<RowMeta & Values<F> & Values<O>>;
 
 /** The part of a declaration that holds rules. `admin` is implied in every list of roles. */
-export interface EntityRules<R> {
+interface EntityRules<R> {
   /** Which cache on the device holds the rows. A project's rows have a `project_id`. */
   scope: 'company' | 'project';
   write: readonly Role[];

@@ -9,7 +9,7 @@ import { Refusal } from '../refusal';
 import { defineEntity } from './entity';
 import * as field from './fields';
 
-export const INVOICE_STATUSES = ['draft', 'issued', 'exported'] as const;
+const INVOICE_STATUSES = ['draft', 'issued', 'exported'] as const;
 
 export const lineFields = {
   text: field.requiredText(4096).refine((text) => printable(text) !== '', 'required'),

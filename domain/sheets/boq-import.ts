@@ -16,7 +16,7 @@ import { statedTotal } from './stated-total';
 import { paragraphs, titled } from './titles';
 import { opensConditions } from './wording';
 
-export interface BoqImportOptions {
+interface BoqImportOptions {
   language: Language;
   withPrices: boolean;
   newId: () => string;

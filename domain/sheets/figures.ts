@@ -64,7 +64,7 @@ export interface Doubt {
   text: string;
 }
 
-export interface MarkEvidence {
+interface MarkEvidence {
   marks: Set<DecimalMark>;
   /** The first figure that needs the mark. */
   doubt?: Doubt;

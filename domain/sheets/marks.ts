@@ -29,7 +29,7 @@ export function markColumnIn(header: SheetRow | undefined): number | undefined {
   return column < 0 ? undefined : column;
 }
 
-export interface Piece {
+interface Piece {
   gap: string;
   text: string;
 }

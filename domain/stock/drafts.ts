@@ -4,7 +4,7 @@ import { type Actor, hasRole } from '../roles';
 
 type Draft = StockDocHeader & { status: 'draft' | 'posted'; number: string; lines: StockLine[] };
 
-export type StoreField = 'store_from' | 'store_to';
+type StoreField = 'store_from' | 'store_to';
 
 export const STORE_FIELDS: Record<StockDocKind, readonly StoreField[]> = {
   receipt: ['store_to'],

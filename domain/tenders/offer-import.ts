@@ -18,7 +18,7 @@ const listedRow = z.object({
   code: z.string(),
   reason: z.string(),
 });
-export type ListedRow = z.output<typeof listedRow>;
+type ListedRow = z.output<typeof listedRow>;
 
 export const offerImportResult = z.object({
   imported: z.int().describe('Prices taken from the file'),
@@ -29,7 +29,7 @@ export const offerImportResult = z.object({
 });
 export type OfferImportResult = z.output<typeof offerImportResult>;
 
-export interface OfferPlan extends Omit<OfferImportResult, 'total' | 'missing'> {
+interface OfferPlan extends Omit<OfferImportResult, 'total' | 'missing'> {
   /** By item. Null where the bidder left it blank; an item that the file lacks is absent. */
   prices: Map<string, Decimal | null>;
 }

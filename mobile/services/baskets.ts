@@ -9,7 +9,7 @@ const EMPTY_BASKET: Basket = { lines: [], target: {}, percent: null };
 const KEY = 'baskets';
 
 /** Each bill's basket, kept on the device. It takes back the inserts that the server refuses. */
-export class Baskets {
+class Baskets {
   private all: Record<string, Basket> = {};
   private takingBack = false;
   private writes = Promise.resolve();

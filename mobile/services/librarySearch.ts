@@ -9,7 +9,7 @@ const SLICE_MS = 12;
 const FEW_ITEMS = 200;
 
 /** Keeps a search index in step with the store's library, a slice at a time. */
-export class LibrarySearch {
+class LibrarySearch {
   readonly index = new LibraryIndex<LibraryItem>();
   /** Replaced whenever a search could give another answer. */
   state = { progress: 0 };

@@ -23,7 +23,7 @@ interface Scope {
 }
 
 /** What a caller would rather fetch when it is needed. */
-export interface Omissions {
+interface Omissions {
   without?: Resource;
   /** False leaves posted stock documents out, and reports a draft that was posted as deleted. */
   posted?: boolean;

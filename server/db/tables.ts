@@ -7,7 +7,7 @@ type TableName<R extends string> = R extends `${infer Head}-${infer Tail}` ? `${
 type Column<V> = V extends boolean ? number : V extends object ? string : V;
 
 /** `deleted` is 0 for a live row, else the revision at which its deleting write began. */
-export type Stored<R extends Resource> = { [K in keyof Row<R>]: Column<Row<R>[K]> } & { deleted: number };
+type Stored<R extends Resource> = { [K in keyof Row<R>]: Column<Row<R>[K]> } & { deleted: number };
 
 type EntityTables = { [R in Resource as TableName<R>]: Stored<R> };
 

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { Refusal } from '@cbq/domain/refusal';
 import type { FastifyRequest } from 'fastify';
 
-export interface Upload {
+interface Upload {
   file: Buffer;
   fileName: string;
   mime: string;

@@ -6,7 +6,7 @@ import { filtered } from './filters';
 
 const PAGE_ROWS = 1000;
 
-export interface RowPage {
+interface RowPage {
   items: AnyRow[];
   next?: string;
 }

@@ -7,8 +7,8 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { languageOf } from '../plugins/errors';
+import { readMultipart } from '../plugins/multipart';
 import type { JobInput } from './reader.worker';
-import { readUpload } from './upload';
 
 const form = z.object({
   sheet: z.array(z.string()).default([]),
@@ -38,7 +38,7 @@ export async function readImportForm(
   request: FastifyRequest,
   target: ImportTarget,
 ): Promise<JobInput & { parentId: string | null }> {
-  const { file, fields } = await readUpload(request);
+  const { file, fields } = await readMultipart(request, LIMITS.spreadsheetBytes, 'spreadsheet_too_large');
   const { sheet, mapping, recognise, encoding, parent_id } = parseOrRefuse(form, {
     ...Object.fromEntries(Object.entries(fields).map(([name, values]) => [name, values.at(-1)])),
     sheet: fields.sheet,

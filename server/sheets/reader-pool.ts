@@ -1,5 +1,4 @@
 import { Refusal } from '@cbq/domain/refusal';
-import type { Sheet } from '@cbq/domain/sheets/grid';
 
 import type { JobAnswer, JobInput, JobName, JobResult } from './reader.worker';
 import { WorkerPool } from './worker-pool';
@@ -16,7 +15,3 @@ export async function runReader<N extends JobName>(name: N, input: JobInput): Pr
   if ('code' in answer) throw new Refusal(answer.code, answer.params);
   return answer.result;
 }
-
-/** An .xlsx, .xls or CSV file as sheets of cells. `readSheets` in domain/sheets turns those into entries. */
-export const readWorkbook = (file: Uint8Array): Promise<Sheet[]> =>
-  runReader('cells', { file, language: 'en' });

@@ -21,7 +21,6 @@ export interface JobInput extends ReadOptions {
 }
 
 const JOBS = {
-  cells: (sheets: Sheet[]) => sheets,
   preview: (sheets: Sheet[], input: JobInput) =>
     // Among several sheets, the preview is where an overlong one gets unticked.
     previewOf(

@@ -96,7 +96,7 @@ function readSpreadsheet(bytes: Uint8Array, open: Opener): Sheet[] {
   });
 }
 
-/** Turns a file into sheets of cells. It blocks, so a request calls `readWorkbook`, which runs it in a worker. */
+/** Turns a file into sheets of cells. It blocks, so a request calls `runReader`, which runs it in a worker. */
 export function parseWorkbook(file: Uint8Array, encoding?: Encoding): Sheet[] {
   const bytes = Buffer.from(file.buffer, file.byteOffset, file.byteLength);
   if (bytes.length === 0) throw new Refusal('file_empty');

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { Refusal } from '@cbq/domain/refusal';
 import { Piscina } from 'piscina';
 
-export interface Caps {
+interface Caps {
   seconds: number;
   megabytes: number;
 }

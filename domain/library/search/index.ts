@@ -6,7 +6,7 @@ import { type Searchable, TextIndex } from './text-index';
 
 export type { Matcher, Searchable, SearchOptions };
 
-export interface SearchResult<T> {
+interface SearchResult<T> {
   items: T[];
   /** The limit left some out. */
   more: boolean;

@@ -4,7 +4,7 @@ import items from './items.json';
 import sampleBill from './sample-bill.json';
 import sets from './sets.json';
 
-export interface StarterItem {
+interface StarterItem {
   code: string;
   category: string;
   short_text: string;
@@ -14,13 +14,13 @@ export interface StarterItem {
   classification_code: string;
 }
 
-export interface StarterSet {
+interface StarterSet {
   name: string;
   unit: string;
   lines: { code: string; factor: string }[];
 }
 
-export interface SampleSection {
+interface SampleSection {
   section: string;
   lines: { code: string; quantity: string; unit_price: string }[];
 }

@@ -16,7 +16,7 @@ import {
 } from './api';
 import { callFor, conflictsIn, firstCalls, type Saved } from './editCalls';
 
-export interface Connection {
+interface Connection {
   serverUrl: string;
   token?: string;
   language: () => Language;

@@ -7,7 +7,7 @@ import { formWith, type PickedFile } from '../device/pickFile';
 export const pricesPath = (tenderId: string): string => `/tenders/${tenderId}/prices`;
 export const biddersSheetPath = (tenderId: string): string => `/tenders/${tenderId}/sheet.xlsx`;
 
-export interface ReturnedSheet {
+interface ReturnedSheet {
   tenderId: string;
   partnerId: string;
   file: PickedFile;

@@ -1,4 +1,4 @@
-export type FieldKind = 'link' | 'choice' | 'decimal' | 'day' | 'text';
+type FieldKind = 'link' | 'choice' | 'decimal' | 'day' | 'text';
 
 const KINDS: [RegExp, FieldKind][] = [
   [/(^|_)ids?$|^store_(from|to)$/, 'link'],

@@ -9,7 +9,7 @@ export interface Entry {
   at: number;
 }
 
-export interface LedgerHooks {
+interface LedgerHooks {
   /** Deletes some of what the server can give again. False when nothing is left to delete. */
   makeRoom: () => Promise<boolean>;
   /** Storage started or stopped failing. */
