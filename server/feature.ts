@@ -34,15 +34,13 @@ export type Api = FastifyInstance<
 
 /** A resource's rules that need the database. They run inside the write, and refuse by throwing. */
 export interface Guards<T> {
-  /** May set the row's owned fields. */
+  /** May set the row's owned fields. With this or `afterSave`, rows are stored one by one, so each sees the last. */
   beforeSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
+  afterSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
   /** As `beforeSave`, for a whole run in few queries. `stored` has the rows that it replaces, by id. */
   beforeSaveAll?: (writer: CompanyWriter, rows: T[], stored: ReadonlyMap<string, T>) => Promise<void>;
-  afterSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
-  /** Sees a run of saved rows together, for a resource that is written by the thousand. May report conflicts. */
-  afterSaving?: (writer: CompanyWriter, rows: T[]) => Promise<Conflict[]>;
-  /** Runs once after a run of saves that created rows. */
-  afterCreating?: (writer: CompanyWriter) => Promise<void>;
+  /** Runs once, when the whole run is stored, and returns the conflicts that it found. */
+  afterSaveAll?: (writer: CompanyWriter, rows: T[], stored: ReadonlyMap<string, T>) => Promise<Conflict[]>;
   /** Not run for rows that go because their owner does. */
   beforeDelete?: (writer: CompanyWriter, rows: T[]) => Promise<void>;
   /** Run for every deleted row, whatever it went with. */

@@ -49,11 +49,16 @@ export class CompanyReader {
     return Number((await query.select(({ fn }) => fn.countAll().as('rows')).executeTakeFirstOrThrow()).rows);
   }
 
-  /** Live rows whose `field` is any of `values`. */
-  async listBy<R extends Resource>(resource: R, field: string, values: Iterable<string>): Promise<Row<R>[]> {
+  /** Live rows whose `field` is any of `values`, among those that match `within`. */
+  async listBy<R extends Resource>(
+    resource: R,
+    field: string,
+    values: Iterable<string>,
+    within?: Partial<Row<R>>,
+  ): Promise<Row<R>[]> {
     const found: Row<R>[][] = [];
     for (const chunk of inChunks([...new Set(values)], IDS_A_QUERY)) {
-      found.push(await this.run(resource, this.matching(resource).where(field, 'in', chunk)));
+      found.push(await this.run(resource, this.matching(resource, within).where(field, 'in', chunk)));
     }
     return found.flat();
   }

@@ -1,7 +1,6 @@
-import { groupBy, inChunks } from '@cbq/domain/collections';
+import { groupBy } from '@cbq/domain/collections';
 import { checkDailyHours } from '@cbq/domain/diary/hours';
 
-import { IDS_A_QUERY } from '../db/reader';
 import type { Feature } from '../feature';
 
 export const diary: Feature = {
@@ -11,11 +10,10 @@ export const diary: Feature = {
       async beforeSaveAll(writer, entries) {
         const byWorker = groupBy(entries, ({ worker_id }) => worker_id);
         const stored = [];
-        for (const [worker_id, own] of byWorker)
-          for (const dates of inChunks([...new Set(own.map(({ date }) => date))], IDS_A_QUERY)) {
-            const query = writer.matching('time-entries', { worker_id }).where('date', 'in', dates);
-            stored.push(await writer.run('time-entries', query));
-          }
+        for (const [worker_id, own] of byWorker) {
+          const dates = own.map(({ date }) => date);
+          stored.push(await writer.listBy('time-entries', 'date', dates, { worker_id }));
+        }
         checkDailyHours(entries, stored.flat(), await writer.byId('workers', byWorker.keys()));
       },
     },

@@ -19,9 +19,11 @@ export const library: Feature = {
 
   guards: {
     'library-items': {
-      async afterCreating(writer) {
+      async afterSaveAll(writer, items, stored) {
         const max = LIMITS.libraryItems;
-        if ((await writer.count('library-items')) > max) throw new Refusal('library_full', { max });
+        const grew = items.length > stored.size;
+        if (grew && (await writer.count('library-items')) > max) throw new Refusal('library_full', { max });
+        return [];
       },
     },
   },

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { MEGABYTE } from '@cbq/domain/limits';
 import { Refusal } from '@cbq/domain/refusal';
 import type { FastifyRequest } from 'fastify';
 
@@ -32,7 +33,7 @@ export async function readMultipart(
     }
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
-    if (code === 'FST_REQ_FILE_TOO_LARGE') throw new Refusal(tooLarge, { max: limits.fileSize / 2 ** 20 });
+    if (code === 'FST_REQ_FILE_TOO_LARGE') throw new Refusal(tooLarge, { max: limits.fileSize / MEGABYTE });
     throw new Refusal('bad_request', { cause: message });
   }
   if (!found) throw new Refusal('file_missing');

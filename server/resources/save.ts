@@ -81,7 +81,7 @@ export async function saveRows(
 
   const rows = [...saved.values()];
   if (!oneByOne) await store(rows);
-  for (const { afterSaving } of guards) conflicts.push(...((await afterSaving?.(writer, rows)) ?? []));
-  if (saved.size > stored.size) for (const { afterCreating } of guards) await afterCreating?.(writer);
+  for (const { afterSaveAll } of guards)
+    conflicts.push(...((await afterSaveAll?.(writer, rows, stored)) ?? []));
   return { rows, conflicts };
 }

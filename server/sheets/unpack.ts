@@ -1,4 +1,4 @@
-import { LIMITS } from '@cbq/domain/limits';
+import { LIMITS, MEGABYTE } from '@cbq/domain/limits';
 import { Refusal } from '@cbq/domain/refusal';
 import * as XLSX from '@e965/xlsx';
 import { type Unzipped, unzipSync } from 'fflate';
@@ -12,7 +12,7 @@ function unzip(bytes: Uint8Array): Unzipped {
   try {
     let size = 0;
     unzipSync(bytes, { filter: ({ originalSize }) => (size += originalSize) < 0 });
-    if (size > max) throw new Refusal('spreadsheet_unpacks_too_large', { max: max / 2 ** 20 });
+    if (size > max) throw new Refusal('spreadsheet_unpacks_too_large', { max: max / MEGABYTE });
     return unzipSync(bytes, { filter: ({ name }) => !UNUSED.test(name) });
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('spreadsheet_damaged');

@@ -1,10 +1,9 @@
-import { groupBy, inChunks } from '@cbq/domain/collections';
+import { groupBy } from '@cbq/domain/collections';
 import type { Row } from '@cbq/domain/models';
 import { Refusal } from '@cbq/domain/refusal';
 import type { Conflict } from '@cbq/domain/sync';
 import { checkNotAwarded } from '@cbq/domain/tenders/status';
 
-import { IDS_A_QUERY } from '../db/reader';
 import type { CompanyWriter } from '../db/writer';
 import type { Guards } from '../feature';
 import { touchBidder } from './bidders';
@@ -35,24 +34,20 @@ async function dropReplaced(writer: CompanyWriter, { tender, partner_id, offers 
   const latest = new Map(offers.map((offer) => [offer.node_id, offer]));
   const replaced: string[] = [];
   const conflicts: Conflict[] = [];
-  for (const chunk of inChunks([...latest.keys()], IDS_A_QUERY)) {
-    const query = writer
-      .matching('offers', { tender_id: tender.id, partner_id })
-      .where('node_id', 'in', chunk);
-    for (const { id, node_id, unit_price } of await writer.run('offers', query)) {
-      const winner = latest.get(node_id);
-      if (!winner || winner.id === id) continue;
-      replaced.push(id);
-      if (winner.base_price !== null && winner.base_price !== (unit_price ?? ''))
-        conflicts.push({ resource: 'offers', id: winner.id, overwritten: { unit_price } });
-    }
+  const bid = { tender_id: tender.id, partner_id };
+  for (const { id, node_id, unit_price } of await writer.listBy('offers', 'node_id', latest.keys(), bid)) {
+    const winner = latest.get(node_id);
+    if (!winner || winner.id === id) continue;
+    replaced.push(id);
+    if (winner.base_price !== null && winner.base_price !== (unit_price ?? ''))
+      conflicts.push({ resource: 'offers', id: winner.id, overwritten: { unit_price } });
   }
   await writer.markDeleted('offers', replaced);
   return conflicts;
 }
 
 export const offerGuards: Guards<Offer> = {
-  async afterSaving(writer, offers) {
+  async afterSaveAll(writer, offers) {
     const conflicts: Conflict[] = [];
     for (const bid of await openBids(writer, offers)) {
       const ids = bid.offers.map(({ node_id }) => node_id);
