@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
@@ -17,6 +19,12 @@ const forbidImports = (files, group) => ({
 const layersAbove = (index) =>
   APP_LAYERS.slice(0, index).flatMap((layer) => [`@/${layer}/*`, `../**/${layer}/*`]);
 const CALLS = ['@/services/entities/*', '@/services/core/httpApi', 'axios'];
+
+const NOT_ON_SERVER = ['react*', 'expo', 'expo-*', '@/*', '@cbq/mobile/*', '**/mobile/*'];
+const SERVER_BASE = ['db', 'plugins', 'resources'];
+const SERVER_FEATURES = readdirSync(new URL('server', import.meta.url))
+  .filter((name) => !name.includes('.') && !SERVER_BASE.includes(name))
+  .map((name) => `../**/${name}/*`);
 
 // What works in a browser and fails on a phone. docs/phone.md gives the reasons.
 const NOT_ON_HERMES = [
@@ -96,7 +104,8 @@ export default defineConfig([
     },
   },
   forbidImports(['domain/**'], ['node:*', 'react*', 'expo*', '@/*', '@cbq/*', '**/server/*', '**/mobile/*']),
-  forbidImports(['server/**'], ['react*', 'expo', 'expo-*', '@/*', '@cbq/mobile/*', '**/mobile/*']),
+  forbidImports(['server/**'], NOT_ON_SERVER),
+  forbidImports([`server/{${SERVER_BASE}}/**`], [...NOT_ON_SERVER, ...SERVER_FEATURES]),
   ...APP_LAYERS.map((layer, index) =>
     forbidImports(
       [`mobile/${layer}/**`],

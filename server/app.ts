@@ -2,14 +2,13 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 
-import { createMailer } from './auth/mailer';
 import { auth } from './auth/routes';
 import { boqs } from './boqs/routes';
 import { certificates } from './certificates/routes';
 import { changes } from './changes/routes';
 import { companies } from './companies/routes';
 import { openDatabase } from './db/open';
-import { diary } from './diary/routes';
+import { diary } from './diary/guards';
 import { documents } from './documents/routes';
 import { exporting } from './exports/routes';
 import type { Api } from './feature';
@@ -19,10 +18,11 @@ import { requireSignIn } from './plugins/authentication';
 import { answerError } from './plugins/errors';
 import { rememberRefusals } from './plugins/idempotency';
 import { handleJson } from './plugins/json';
+import { createMailer } from './plugins/mailer';
 import { registerThirdPartyPlugins } from './plugins/third-party';
 import { serveWebApp } from './plugins/web-app';
 import { projects } from './projects/guards';
-import { installGuards } from './resources/guards';
+import { installFeatures } from './resources/installed';
 import { resources } from './resources/routes';
 import type { Settings } from './settings';
 import { sheets } from './sheets/routes';
@@ -70,7 +70,7 @@ export async function buildApp(settings: Settings, webRoot?: string): Promise<Fa
   const db = await openDatabase(settings);
   app.decorate('db', db).decorate('settings', settings).decorate('mailer', createMailer(settings, app.log));
   app.addHook('onClose', () => db.destroy());
-  installGuards(FEATURES);
+  installFeatures(FEATURES);
 
   app.setErrorHandler(answerError);
   handleJson(app);

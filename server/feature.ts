@@ -1,6 +1,6 @@
-import type { Resource, Row } from '@cbq/domain/models';
+import type { AnyRow, Resource, Row } from '@cbq/domain/models';
 import * as field from '@cbq/domain/models/fields';
-import type { Conflict } from '@cbq/domain/sync';
+import type { Conflict, RowWrite } from '@cbq/domain/sync';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -11,9 +11,9 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import type { Mailer } from './auth/mailer';
 import type { Database } from './db/tables';
 import type { CompanyWriter } from './db/writer';
+import type { Mailer } from './plugins/mailer';
 import type { Settings } from './settings';
 
 declare module 'fastify' {
@@ -47,9 +47,18 @@ export interface Guards<T> {
   afterDelete?: (writer: CompanyWriter, ids: string[]) => void;
 }
 
+export interface Saved {
+  rows: AnyRow[];
+  conflicts: Conflict[];
+}
+
+export type RowWriter = (writer: CompanyWriter, write: RowWrite) => Promise<Saved>;
+
 export interface Feature {
   routes?: (api: Api) => void;
   guards?: { [R in Resource]?: Guards<Row<R>> };
+  /** Does a resource's REST writes in place of `resources/`. */
+  rowWriters?: { [R in Resource]?: RowWriter };
 }
 
 export const idParams = z.object({ id: field.id });

@@ -5,7 +5,7 @@ import dayjs from 'dayjs';
 import { sql } from 'kysely';
 
 import type { Database } from '../db/tables';
-import { sha256 } from './hash';
+import { sha256 } from '../hash';
 
 export const CODE_MINUTES = 10;
 const MAX_ATTEMPTS = 5;

@@ -3,13 +3,13 @@ import { SIGN_IN_MAIL } from '@cbq/domain/locales/mail';
 import { Refusal } from '@cbq/domain/refusal';
 import { z } from 'zod';
 
+import { closeSession, openSession, userIdFor } from '../db/sessions';
 import type { Database } from '../db/tables';
 import type { Feature } from '../feature';
 import { tokenOf } from '../plugins/authentication';
-import { languageOf } from '../plugins/errors';
 import { forgetOldReceipts } from '../plugins/idempotency';
+import { languageOf } from '../plugins/language';
 import { CODE_MINUTES, issueCode, redeemCode } from './codes';
-import { closeSession, openSession, userIdFor } from './sessions';
 
 async function accountOf(db: Database, userId: string): Promise<Account> {
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();

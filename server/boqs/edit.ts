@@ -10,7 +10,7 @@ import { type Conflict, conflictOf } from '@cbq/domain/sync';
 
 import { IDS_A_QUERY } from '../db/reader';
 import type { CompanyWriter } from '../db/writer';
-import { guardsOf } from '../resources/guards';
+import { guardsOf } from '../resources/installed';
 import { removeWithDependants } from '../resources/remove';
 import { asLastStored } from './restore';
 

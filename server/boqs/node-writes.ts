@@ -6,8 +6,8 @@ import type { RowWrite } from '@cbq/domain/sync';
 import { parseOrRefuse } from '@cbq/domain/validation';
 
 import type { CompanyWriter } from '../db/writer';
+import type { Saved } from '../feature';
 import { deleteRows } from '../resources/remove';
-import type { Saved } from '../resources/save';
 import { editBoq } from './edit';
 
 const entity = ENTITIES['boq-nodes'];

@@ -12,6 +12,7 @@ import { type Feature, idParams } from '../feature';
 import { readRow, writeRow } from '../plugins/company-access';
 import { editBoq } from './edit';
 import { freezeNumbers } from './lock';
+import { writeNode } from './node-writes';
 import { totalledJson } from './totalled';
 import { createVersion } from './versions';
 
@@ -33,6 +34,8 @@ const insertion = z.object({
 });
 
 export const boqs: Feature = {
+  rowWriters: { 'boq-nodes': writeNode },
+
   guards: {
     boqs: {
       async afterSave(writer, boq, before) {

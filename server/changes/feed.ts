@@ -3,11 +3,10 @@ import { type AnyRow, entityOf, type Resource, resourcesIn } from '@cbq/domain/m
 import type { ChangePage } from '@cbq/domain/sync';
 import { type RawBuilder, sql } from 'kysely';
 
-import { sha256 } from '../auth/hash';
 import { COLUMNS } from '../db/codec';
 import type { CompanyReader } from '../db/reader';
 import { tableOf } from '../db/tables';
-import { heldAsDraft } from '../stock/feed';
+import { sha256 } from '../hash';
 
 /** A page ends at the revision where one resource reaches this many rows. */
 const PAGE_ROWS = 5000;
@@ -28,6 +27,9 @@ interface Omissions {
   /** False leaves posted stock documents out, and reports a draft that was posted as deleted. */
   posted?: boolean;
 }
+
+/** The stock documents that matter to a device which keeps only drafts: drafts, and those it had as drafts at `since`. */
+const heldAsDraft = (since: number): RawBuilder<boolean> => sql`(status = 'draft' or first_rev <= ${since})`;
 
 /** In one query: which resources changed after `since`, and how far a page may reach in each. */
 async function changedResources(

@@ -12,8 +12,8 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { CompanyReader } from '../db/reader';
-import { attachment } from '../exports/workbook';
 import { type Feature, idParams } from '../feature';
+import { attachment } from '../plugins/attachment';
 import { readIn, readRow, visibleRow, writeAs } from '../plugins/company-access';
 import { readMultipart } from '../plugins/multipart';
 import { openFile, removeFile, withNewFile } from './files';

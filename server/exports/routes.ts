@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { companyParams, type Feature, idParams } from '../feature';
 import { readIn, readRow } from '../plugins/company-access';
-import { languageOf } from '../plugins/errors';
+import { languageOf } from '../plugins/language';
 import { readPacked } from './packed-rows';
 import { sendWorkbook } from './workbook';
 

@@ -1,8 +1,8 @@
 import { safeFileName } from '@cbq/domain/file-name';
-import { foldText } from '@cbq/domain/text';
 import type { FastifyReply } from 'fastify';
 
-import { WorkerPool } from '../sheets/worker-pool';
+import { attachment } from '../plugins/attachment';
+import { WorkerPool } from '../worker-pool';
 import type { Contents } from './writer.worker';
 
 export * from './table';
@@ -14,15 +14,6 @@ const writers = new WorkerPool(
   { seconds: 110, megabytes: 2048 },
   'export_too_heavy',
 );
-
-/** A Content-Disposition header, with a plain name for the clients that do not read UTF-8. */
-export function attachment(fileName: string): string {
-  const encoded = encodeURIComponent(fileName).replace(
-    /['()]/g,
-    (mark) => `%${mark.charCodeAt(0).toString(16)}`,
-  );
-  return `attachment; filename="${foldText(fileName).replace(/[^\w .()-]/g, '_')}"; filename*=UTF-8''${encoded}`;
-}
 
 /** Writes the tables, one a sheet, off the main thread, and answers with the file `name`.xlsx. */
 export async function sendWorkbook(

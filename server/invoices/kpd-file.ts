@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { KpdCode } from '@cbq/domain/invoices/kpd';
 import { parse } from 'csv-parse/sync';
 
-import { decode, LENIENT } from '../sheets/delimited';
+import { decode, LENIENT } from '../csv';
 
 const CODE = /^\d\d\.\d\d\.\d\d$/;
 /** The official list also has headings (`F`, `41`, `41.00.1`), column names and a credit. */
@@ -27,7 +27,7 @@ function codesIn(text: string): KpdCode[] {
 
 export function readKpdFile(path: string): KpdCode[] {
   try {
-    return codesIn(decode(readFileSync(path), undefined));
+    return codesIn(decode(readFileSync(path)));
   } catch (error) {
     throw new Error(`Bad settings. KPD_FILE: ${(error as Error).message}`);
   }

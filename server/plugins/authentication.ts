@@ -1,7 +1,7 @@
 import { Refusal } from '@cbq/domain/refusal';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { userOfToken } from '../auth/sessions';
+import { userOfToken } from '../db/sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -1,11 +1,7 @@
-import { type Language, LANGUAGES } from '@cbq/domain/language';
 import { Refusal } from '@cbq/domain/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import Negotiator from 'negotiator';
 
-export function languageOf(request: FastifyRequest): Language {
-  return (new Negotiator(request).language([...LANGUAGES]) ?? 'en') as Language;
-}
+import { languageOf } from './language';
 
 /** As the file system, SQLite and PostgreSQL say it. */
 const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);

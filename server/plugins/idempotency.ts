@@ -3,8 +3,8 @@ import { isEditCall, isRefusal } from '@cbq/domain/sync';
 import dayjs from 'dayjs';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { sha256 } from '../auth/hash';
 import type { Database, Tables } from '../db/tables';
+import { sha256 } from '../hash';
 
 type Receipt = Tables['write_receipts'];
 type Ticket = Pick<Receipt, 'user_id' | 'key' | 'fingerprint'>;

@@ -1,10 +1,11 @@
 import { requireWrite } from '@cbq/domain/access';
 import type { RowWrite } from '@cbq/domain/sync';
 
-import { writeNode } from '../boqs/node-writes';
 import type { CompanyWriter } from '../db/writer';
+import type { Saved } from '../feature';
+import { rowWriterOf } from './installed';
 import { deleteRows } from './remove';
-import { type Saved, saveRows } from './save';
+import { saveRows } from './save';
 
 /** Neighbouring writes of one kind are done together, which makes a large batch quick. */
 function runsOf(writes: RowWrite[]): [RowWrite, ...RowWrite[]][] {
@@ -13,7 +14,7 @@ function runsOf(writes: RowWrite[]): [RowWrite, ...RowWrite[]][] {
     const run = runs.at(-1);
     const alike =
       run?.[0].resource === write.resource && (run[0].method === 'delete') === (write.method === 'delete');
-    if (alike && write.resource !== 'boq-nodes') run.push(write);
+    if (alike && !rowWriterOf(write.resource)) run.push(write);
     else runs.push([write]);
   }
   return runs;
@@ -23,7 +24,8 @@ export async function applyWrites(writer: CompanyWriter, writes: RowWrite[]): Pr
   const results: Saved[] = [];
   for (const run of runsOf(writes)) {
     const [{ resource, method }] = run;
-    if (resource === 'boq-nodes') results.push(await writeNode(writer, run[0]));
+    const ownWriter = rowWriterOf(resource);
+    if (ownWriter) results.push(await ownWriter(writer, run[0]));
     else if (method === 'delete') {
       requireWrite(writer.actor, resource);
       await deleteRows(

@@ -4,7 +4,7 @@ import { Refusal } from '@cbq/domain/refusal';
 import { checkDeletable, inUse } from '@cbq/domain/row-rules';
 
 import type { CompanyWriter } from '../db/writer';
-import { guardsOf } from './guards';
+import { guardsOf } from './installed';
 
 /** Deletes rows with all that belongs to them, unless something that stays still uses one. */
 export async function removeWithDependants(

@@ -6,14 +6,10 @@ import { type Conflict, conflictOf, type RowWrite } from '@cbq/domain/sync';
 import { parseOrRefuse } from '@cbq/domain/validation';
 
 import type { CompanyWriter } from '../db/writer';
-import { guardsOf } from './guards';
+import type { Saved } from '../feature';
+import { guardsOf } from './installed';
 
 export type SaveWrite = Exclude<RowWrite, { method: 'delete' }>;
-
-export interface Saved {
-  rows: AnyRow[];
-  conflicts: Conflict[];
-}
 
 /** The rows that these values point at, and the projects of those rows, by id. */
 async function linkTargets(

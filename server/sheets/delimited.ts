@@ -4,22 +4,14 @@ import type { Cell, SheetRow } from '@cbq/domain/sheets/grid';
 import { headingOf } from '@cbq/domain/sheets/headings';
 import type { Encoding } from '@cbq/domain/sheets/mapping';
 import { isKnownUnit } from '@cbq/domain/units';
+import { type CsvError, parse } from 'csv-parse/sync';
 
-import { type CsvError, type Options, parse } from 'csv-parse/sync';
-import { detect } from 'jschardet';
+import { decode, LENIENT } from '../csv';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 30_000;
 /** Room for the largest price list with an empty row after each item. */
 const MOST_ROWS = 120_000;
-export const LENIENT: Options = {
-  relax_quotes: true,
-  relax_column_count: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-};
-
-// Croatian č is è in windows-1252, and a short file cannot tell them apart, so that one is only ever chosen.
-const DETECTED = { detectEncodings: ['UTF-8', 'windows-1250', 'UTF-16LE', 'UTF-16BE'] };
 
 export function cleanText(text: string): Cell {
   return (
@@ -29,11 +21,6 @@ export function cleanText(text: string): Cell {
       .trim()
       .normalize() || undefined
   );
-}
-
-export function decode(bytes: Uint8Array, encoding: Encoding | undefined): string {
-  const name = encoding ?? detect(bytes, DETECTED).encoding?.replace(/-sig$|-(?=[lb]e$)/i, '');
-  return new TextDecoder(name).decode(bytes);
 }
 
 /** The separator that leaves the most whole figures, units and headings. Counting commas would fall for `3,5`. */

@@ -6,7 +6,7 @@ import { parseOrRefuse } from '@cbq/domain/validation';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { languageOf } from '../plugins/errors';
+import { languageOf } from '../plugins/language';
 import { readMultipart } from '../plugins/multipart';
 import type { JobInput } from './reader.worker';
 

@@ -1,7 +1,7 @@
 import { Refusal } from '@cbq/domain/refusal';
 
+import { WorkerPool } from '../worker-pool';
 import type { JobAnswer, JobInput, JobName, JobResult } from './reader.worker';
-import { WorkerPool } from './worker-pool';
 
 const readers = new WorkerPool(
   new URL('./reader.worker', import.meta.url),

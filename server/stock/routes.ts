@@ -7,7 +7,7 @@ import type { CompanyReader } from '../db/reader';
 import { sendWorkbook } from '../exports/workbook';
 import { companyParams, type Feature, idParams } from '../feature';
 import { readAtOnce, readIn, writeRow } from '../plugins/company-access';
-import { languageOf } from '../plugins/errors';
+import { languageOf } from '../plugins/language';
 import { stockGuards } from './guards';
 import { stockOnHand } from './ledger';
 import { post, reverse } from './post';

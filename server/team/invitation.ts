@@ -2,7 +2,7 @@ import { INVITATION_MAIL } from '@cbq/domain/locales/mail';
 import type { FastifyRequest } from 'fastify';
 
 import { CompanyWriter } from '../db/writer';
-import { languageOf } from '../plugins/errors';
+import { languageOf } from '../plugins/language';
 
 /** Mails the member once the write is committed. A mail that fails undoes nothing, and is marked on the member. */
 export async function invite(

@@ -4,7 +4,7 @@ import { Refusal } from '@cbq/domain/refusal';
 import { checkAnAdminStays, checkMember, checkNameFree } from '@cbq/domain/team';
 import type { z } from 'zod';
 
-import { userIdFor } from '../auth/sessions';
+import { userIdFor } from '../db/sessions';
 import type { CompanyWriter } from '../db/writer';
 import { type Feature, idParams } from '../feature';
 import { readRow, writeRow } from '../plugins/company-access';

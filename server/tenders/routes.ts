@@ -8,7 +8,7 @@ import { checkNotAwarded } from '@cbq/domain/tenders/status';
 import { sendWorkbook } from '../exports/workbook';
 import { type Feature, idParams } from '../feature';
 import { readRow, writeRow } from '../plugins/company-access';
-import { languageOf } from '../plugins/errors';
+import { languageOf } from '../plugins/language';
 import { readImportForm } from '../sheets/import-form';
 import { runReader } from '../sheets/reader-pool';
 import { bidderGuards, touchBidder } from './bidders';

@@ -9,7 +9,7 @@ import { expect } from 'vitest';
 
 import { atEndOfBill } from '../../../mobile/services/store/steps';
 import { buildApp } from '../../app';
-import { closeSession, openSession, userIdFor } from '../../auth/sessions';
+import { closeSession, openSession, userIdFor } from '../../db/sessions';
 import { readSettings } from '../../settings';
 import { VALID_OIB } from '../../test/api-user';
 import { Device, type Tab } from './device';

@@ -2,8 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import dayjs from 'dayjs';
 
-import type { Database } from '../db/tables';
-import { sha256 } from './hash';
+import { sha256 } from '../hash';
+import type { Database } from './tables';
 
 const SESSION_DAYS = 90;
 
