@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { openYard } from '../server/stock/test/yard';
-import { button, openApp, PHONE, shown, textbox } from './support/app';
+import { button, chip, openApp, PHONE, shown, textbox } from './support/app';
 import { choose } from './support/choose';
 import { expect, test } from './support/fixtures';
 
 const SYNCED = { timeout: 15_000 };
-const part = (page: Page, name: RegExp) => page.getByRole('checkbox', { name });
 
 /** A project with one item and one worker. `open` puts a new site manager on its diary. */
 async function diaryOf(server, admin) {
@@ -111,7 +110,7 @@ test('materials used stay a draft offline, and posting makes a warehouse issue',
   };
 
   await page.context().setOffline(true);
-  await part(page, /^Materials/).click();
+  await chip(page, /^Materials/).click();
   await button(page, 'Add a material used').click();
   await choose(page, 'Material', 'Cement');
   await textbox(page, 'Quantity').fill('2');
@@ -135,7 +134,7 @@ test('materials used stay a draft offline, and posting makes a warehouse issue',
 
 test('machine hours are entered with a new machine, changed and deleted', async ({ page, server, admin }) => {
   await (await diaryOf(server, admin)).open(page);
-  await part(page, /^Machines/).click();
+  await chip(page, /^Machines/).click();
   await button(page, 'Add hours').click();
   await button(page, /^Machine:/).click();
   await page.getByRole('searchbox').fill('Bager');

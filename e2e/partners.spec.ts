@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { VALID_OIB } from '../server/test/api-user';
-import { button, openApp, shown, textbox } from './support/app';
+import { button, chip, openApp, shown, textbox } from './support/app';
 import { expect, test } from './support/fixtures';
-
-const chip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 
 async function deleteOpenPartner(page: Page) {
   await button(page, 'More actions').click();

@@ -4,11 +4,10 @@ import * as XLSX from '@e965/xlsx';
 import type { Page } from '@playwright/test';
 
 import { openYard } from '../server/stock/test/yard';
-import { boqPath, button, openApp, shown, textbox } from './support/app';
+import { boqPath, button, chip, openApp, shown, textbox } from './support/app';
 import { choose } from './support/choose';
 import { expect, test } from './support/fixtures';
 
-const view = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const confirmed = async (page: Page, name: string) => {
   await button(page, name).click();
   await button(page, name).last().click();
@@ -21,7 +20,7 @@ test('acceptance check 8: an issue of 8 against a stock of 5 is blocked', async 
   await expect(page.getByTestId('stock-level')).toHaveText('Glavno skladište5.00 kg');
 
   await button(page, 'New document').click();
-  await view(page, 'Issue').click();
+  await chip(page, 'Issue').click();
   await choose(page, 'From store', 'Glavno');
   await button(page, 'Save').click();
   await button(page, 'Add line').click();
@@ -76,7 +75,7 @@ test('a keeper starts from nothing, receives, exports and reverses', async ({ pa
     { Store: 'Deponij', Material: 'Armatura Ø12', Quantity: 120 },
   ]);
 
-  await view(page, 'Documents').click();
+  await chip(page, 'Documents').click();
   await button(page, /^Receipt PR-1/).click();
   await confirmed(page, 'Reverse');
   await button(page, 'Open the reversed document').click();

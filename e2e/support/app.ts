@@ -26,6 +26,7 @@ export async function openApp(page: Page, server: People, user: ApiUser, path = 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const textbox = (page: Page, name: string | RegExp) =>
   page.getByRole('textbox', { name, exact: true });
+export const chip = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name, exact: true });
 
 /** Screens lower in the stack stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });

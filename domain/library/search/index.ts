@@ -4,7 +4,7 @@ import { rank, type SearchOptions } from './ranking';
 import { scoreClauses, withCodes } from './scoring';
 import { type Searchable, TextIndex } from './text-index';
 
-export type { Matcher, Searchable, SearchOptions };
+export type { Searchable };
 
 interface SearchResult<T> {
   items: T[];
