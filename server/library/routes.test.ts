@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { LIMITS } from '@cbq/domain/limits';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { startTestServer } from '../test/test-server';
 
@@ -21,4 +22,16 @@ test('usage gives the last price and companions, within the projects that the us
   });
   const estimator = await server.colleague(admin, 'estimator', [shared.project_id]);
   expect((await estimator.ok('GET', '~/library-usage'))[concrete].last.unit_price).toBe('100.00');
+});
+
+test('a full library takes no new item, and its items can still change', async () => {
+  const { libraryItems } = LIMITS;
+  onTestFinished(() => void Object.assign(LIMITS, { libraryItems }));
+  Object.assign(LIMITS, { libraryItems: 1 });
+  const admin = await server.founder();
+  const { id } = await admin.create('library-items', { short_text: 'Beton' });
+
+  await expect(admin.create('library-items', { short_text: 'Oplata' })).rejects.toThrow('library_full');
+  await admin.ok('PATCH', `~/library-items/${id}`, { short_text: 'Beton C25/30' });
+  expect(await admin.list('library-items')).toMatchObject([{ short_text: 'Beton C25/30' }]);
 });
