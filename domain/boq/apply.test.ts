@@ -98,9 +98,10 @@ test('any run of edits leaves a correctly totalled tree, and undo and redo retra
         }
         history.push({ before: reading(nodes), after: reading(result.nodes), undo: result.undo });
         if (next.type === 'update' && nodes.size > 0) {
-          const changed = new Map([...result.written].map((id) => [nodes.get(id)!, result.nodes.get(id)!]));
-          const renumbered = [...changed].some(([before, after]) => before.number !== after.number);
-          expect(revisedOutline(outlineOf(nodes.values()), changed)).toEqual(
+          const [id] = result.written;
+          const [before, after] = [nodes.get(id)!, result.nodes.get(id)!];
+          const renumbered = before.number !== after.number;
+          expect(revisedOutline(outlineOf(nodes.values()), before, after)).toEqual(
             renumbered ? undefined : outlineOf(result.nodes.values()),
           );
         }

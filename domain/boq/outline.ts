@@ -20,6 +20,9 @@ export interface OutlineRow<N = BoqNode> {
 export interface Outline<N = BoqNode> {
   rows: OutlineRow<N>[];
   total: Cents;
+  /** How many items have no price, and how many no quantity. */
+  unpriced: number;
+  unmeasured: number;
 }
 
 // Rows are immutable, so an edit multiplies only the row that it changed.
@@ -34,6 +37,7 @@ function itemAmount(node: NodeFigures): Cents {
 export function outlineOf<N extends NodeFigures = BoqNode>(nodes: Iterable<N>): Outline<N> {
   const children = childLists(nodes);
   const rows: OutlineRow<N>[] = [];
+  let [unpriced, unmeasured] = [0, 0];
 
   const visit = (parentId: string | null, parentNumber: string, depth: number): Cents => {
     const siblings = children.get(parentId) ?? [];
@@ -45,46 +49,45 @@ export function outlineOf<N extends NodeFigures = BoqNode>(nodes: Iterable<N>): 
       row.amount = node.kind === 'section' ? visit(node.id, row.number, depth + 1) : itemAmount(node);
       row.descendants = rows.length - count;
       sum += row.amount;
+      unpriced += Number(isUnpriced(node));
+      unmeasured += Number(lacksQuantity(node));
     });
     return sum;
   };
 
-  return { rows, total: visit(null, '', 0) };
+  const total = visit(null, '', 0);
+  return { rows, total, unpriced, unmeasured };
 }
 
-/** The outline after some rows changed, without a new walk. Nothing if one changed its place or number. */
-export function revisedOutline(
-  outline: Outline,
-  changed: ReadonlyMap<BoqNode, BoqNode>,
-): Outline | undefined {
-  const rows = [...outline.rows];
-  // Going backwards, a section is reached after all of its rows.
-  const gains = new Map<string | null, Cents>();
-  for (let index = rows.length - 1; index >= 0; index--) {
+/** The outline after one row changed, without a new walk. Nothing if it changed its place or number. */
+export function revisedOutline(outline: Outline, before: BoqNode, node: BoqNode): Outline | undefined {
+  const { parent_id, position, number } = before;
+  const at = outline.rows.findIndex((row) => row.node === before);
+  if (at < 0 || node.parent_id !== parent_id || node.position !== position || node.number !== number)
+    return undefined;
+
+  const rows = outline.rows.slice();
+  const own = rows[at] as OutlineRow;
+  const gain = node.kind === 'item' ? itemAmount(node) - own.amount : 0n;
+  rows[at] = { ...own, node, amount: own.amount + gain };
+  // The sections around a row are the nearest earlier rows of each lesser depth.
+  for (let index = at - 1, depth = own.depth; depth > 0 && gain !== 0n; index--) {
     const row = rows[index] as OutlineRow;
-    const before = row.node;
-    const node = changed.get(before) ?? before;
-    const gain =
-      node.kind === 'section'
-        ? gains.get(node.id)
-        : node === before
-          ? undefined
-          : itemAmount(node) - row.amount;
-    if (node === before && !gain) continue;
-    if (
-      node.parent_id !== before.parent_id ||
-      node.position !== before.position ||
-      node.number !== before.number
-    )
-      return undefined;
-    rows[index] = { ...row, node, amount: row.amount + (gain ?? 0n) };
-    gains.set(node.parent_id, (gains.get(node.parent_id) ?? 0n) + (gain ?? 0n));
+    if (row.depth >= depth) continue;
+    rows[index] = { ...row, amount: row.amount + gain };
+    depth = row.depth;
   }
-  return { rows, total: outline.total + (gains.get(null) ?? 0n) };
+  return {
+    rows,
+    total: outline.total + gain,
+    unpriced: outline.unpriced + Number(isUnpriced(node)) - Number(isUnpriced(before)),
+    unmeasured: outline.unmeasured + Number(lacksQuantity(node)) - Number(lacksQuantity(before)),
+  };
 }
 
-export const isUnpriced = (node: BoqNode): boolean => node.kind === 'item' && node.unit_price === NO_PRICE;
-export const lacksQuantity = (node: BoqNode): boolean =>
+export const isUnpriced = (node: NodeFigures): boolean =>
+  node.kind === 'item' && node.unit_price === NO_PRICE;
+export const lacksQuantity = (node: NodeFigures): boolean =>
   node.kind === 'item' && node.quantity === NO_QUANTITY;
 
 /** "2.4. Iskop temelja" */

@@ -1,6 +1,6 @@
 import { nextRow } from '@cbq/domain/boq/finding';
 import { isUnpriced, lacksQuantity, type Outline } from '@cbq/domain/boq/outline';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,13 +27,13 @@ interface BillBarProps {
 }
 
 const GAPS = [
-  { label: 'boq.unpriced', passes: isUnpriced },
-  { label: 'boq.noQuantity', passes: lacksQuantity },
+  { label: 'boq.unpriced', passes: isUnpriced, counted: 'unpriced' },
+  { label: 'boq.noQuantity', passes: lacksQuantity, counted: 'unmeasured' },
 ] as const;
 
 /** The grand total, what is still missing, and the main actions. */
 export function BillBar({
-  outline: { rows, total },
+  outline: { rows, total, ...counts },
   view,
   edits,
   selection,
@@ -44,10 +44,7 @@ export function BillBar({
 }: BillBarProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const gaps = useMemo(
-    () => GAPS.map((gap) => ({ ...gap, count: rows.filter(({ node }) => gap.passes(node)).length })),
-    [rows],
-  );
+  const gaps = GAPS.map((gap) => ({ ...gap, count: counts[gap.counted] }));
 
   return (
     <View style={[styles.bar, inOneLine && styles.line]}>

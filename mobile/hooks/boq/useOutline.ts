@@ -11,20 +11,23 @@ type Outlines = ReadonlyMap<string, Outline>;
 let latest: { nodes: NodeTable; outlines: Outlines } = { nodes: new Map(), outlines: new Map() };
 const NO_ROWS = outlineOf([]);
 
-/** Most edits only change figures or text, and then the last outlines are revised. */
+/** Past this many changed rows, one new walk is quicker than revising for each. */
+const FEW_ROWS = 20;
+
+/** Most edits only change a row's figures or text, and then the last outlines are revised. */
 function revised(nodes: NodeTable): Outlines | undefined {
   if (nodes.size !== latest.nodes.size) return undefined;
-  const changed = new Map<BoqNode, BoqNode>();
-  for (const node of nodes.values()) {
-    const before = latest.nodes.get(node.id);
-    if (!before) return undefined;
-    if (before !== node) changed.set(before, node);
-  }
   const outlines = new Map(latest.outlines);
-  for (const boqId of new Set(Array.from(changed.keys(), (node) => node.boq_id))) {
-    const outline = revisedOutline(outlines.get(boqId) ?? NO_ROWS, changed);
+  // A table keeps its order through such edits, so the two can be read side by side.
+  const earlier = latest.nodes.values();
+  let changed = 0;
+  for (const node of nodes.values()) {
+    const before = earlier.next().value as BoqNode;
+    if (before === node) continue;
+    if (before.id !== node.id || ++changed > FEW_ROWS) return undefined;
+    const outline = revisedOutline(outlines.get(node.boq_id) ?? NO_ROWS, before, node);
     if (!outline) return undefined;
-    outlines.set(boqId, outline);
+    outlines.set(node.boq_id, outline);
   }
   return outlines;
 }

@@ -2,6 +2,7 @@ import { applyOperations } from '@cbq/domain/boq/apply';
 import { BoqDraft } from '@cbq/domain/boq/draft';
 import type { Operation } from '@cbq/domain/boq/operations';
 import { changesTerms, checkTermsOpen } from '@cbq/domain/certificates/certified';
+import { indexById } from '@cbq/domain/collections';
 import {
   type AnyRow,
   type Boq,
@@ -68,8 +69,13 @@ export class Overlay extends TablesDraft {
     }
   }
 
-  private billOf(boqId: string): BoqDraft {
+  private billOf(boqId: string, operations: Operation[]): BoqDraft {
     let bill = this.bills.get(boqId);
+    // Updates need only their own rows, which spares a long bill a copy on every edit.
+    if (!bill && operations.every((operation) => operation.type === 'update')) {
+      const updated = operations.flatMap(({ id }) => this.read('boq-nodes').get(id) ?? []) as BoqNode[];
+      return new BoqDraft(indexById(updated.filter((node) => node.boq_id === boqId)));
+    }
     if (!bill) {
       const nodes = new Map<string, BoqNode>();
       for (const node of this.read('boq-nodes').values())
@@ -83,7 +89,7 @@ export class Overlay extends TablesDraft {
     requireWrite(this.actor, 'boq-nodes');
     const boq = this.read('boqs').get(boqId) as Boq | undefined;
     if (!boq) throw new Refusal('deleted');
-    const bill = this.billOf(boqId);
+    const bill = this.billOf(boqId, operations);
     const libraryPrice = (id: string): string | null | undefined =>
       (this.read('library-items').get(id) as LibraryItem | undefined)?.default_price;
     const undo = applyOperations(bill, operations, { boq, actor: this.actor, libraryPrice });
