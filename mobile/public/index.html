@@ -20,6 +20,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size. Its lists would otherwise find that every row fits, and draw them all. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -8,6 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { isStrayTap } from '@/utils/doubleTaps';
+
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -15,11 +17,12 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 }
 
 /** Anything that can be tapped. It shows the press, and fades when disabled. */
-export function Tappable({ style, ...rest }: TappableProps): ReactNode {
+export function Tappable({ style, onPress, ...rest }: TappableProps): ReactNode {
   return (
     <Pressable
       role="button"
       {...rest}
+      onPress={(event) => isStrayTap(event) || onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />
   );

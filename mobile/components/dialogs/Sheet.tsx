@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '@/hooks/core/useIsWide';
 import { layout, palette, radius, space } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
+import { Tappable } from '../buttons/Tappable';
 import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { TitleBar } from '../layout/TitleBar';
 import { Overlay } from './Overlay';
@@ -60,7 +61,7 @@ export function Sheet({
           )}
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
-        <Pressable
+        <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}

@@ -63,7 +63,7 @@ export function TextBox({
           }}
           style={[layout.bareInput, input.multiline && styles.multiline]}
         />
-        {!!suffix && <AppText tone="neutral">{suffix}</AppText>}
+        {!!suffix && <AppText selectable={false} tone="neutral">{suffix}</AppText>}
       </View>
       {children}
     </FieldFrame>

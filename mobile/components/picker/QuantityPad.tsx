@@ -11,6 +11,7 @@ import type { Measured } from '@/hooks/picker/useMeasuring';
 import { type PadField, usePad } from '@/hooks/picker/usePad';
 import { dropAndroidKeyboard } from '@/services/device/keyboard';
 import { layout, palette, space } from '@/styles/theme';
+import { justTapped } from '@/utils/doubleTaps';
 
 import { IconButton } from '../buttons/IconButton';
 import { PushButton } from '../buttons/PushButton';
@@ -31,6 +32,10 @@ export function QuantityPad({ measured, onNext }: { measured: Measured; onNext: 
   const title = useMemo(() => shortTitle(measured.title), [measured.title]);
   const { unread } = pad;
   useLayoutEffect(() => dropAndroidKeyboard(), []);
+
+  // The price box may rise under a double tap on a result, and the quantity would then be typed into it.
+  const enterPrice = (): void =>
+    justTapped() && measured.quantity.text === '' ? quantityBox.current?.focus() : pad.enter('price');
 
   const box = (field: PadField, label: string): TextBoxProps => ({
     label,
@@ -72,7 +77,8 @@ export function QuantityPad({ measured, onNext }: { measured: Measured; onNext: 
         {measured.price && (
           <TextBox
             {...box('price', t('picker.price'))}
-            {...(!mayPrice && { readOnly: true, onFocus: undefined })}
+            readOnly={!mayPrice}
+            onFocus={mayPrice ? enterPrice : undefined}
             selectTextOnFocus={mayPrice}
             suffix="€"
             style={styles.price}
