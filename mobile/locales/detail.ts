@@ -32,7 +32,6 @@ export const detail = defineTexts({
     italic: 'Italic',
     heading: 'Heading',
     bullet: 'Bulleted list',
-    saveToLibrary: 'Save to library',
     saveFirst: 'Save your changes first.',
   },
   hr: {
@@ -67,7 +66,6 @@ export const detail = defineTexts({
     italic: 'Kurziv',
     heading: 'Podnaslov',
     bullet: 'Popis',
-    saveToLibrary: 'Spremi u knjižnicu',
     saveFirst: 'Najprije spremite promjene.',
   },
 });

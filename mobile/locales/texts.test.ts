@@ -2,7 +2,7 @@ import { REFUSALS } from '@cbq/domain/locales';
 
 import { TEXTS } from '.';
 
-const placeholders = (text: string) => [...new Set(text.match(/\{+\w+\}+/g))].sort();
+const placeholders = (text: string) => [...new Set(text.match(/\{+[\w, ]+\}+/g))].sort();
 
 test.each(Object.entries(TEXTS))(
   '%s has the same placeholders in both languages, and all Croatian plurals',

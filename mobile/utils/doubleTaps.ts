@@ -34,7 +34,14 @@ export function isStrayTap(event: GestureResponderEvent | undefined): boolean {
   if (!event?.nativeEvent?.pageX) return false;
   const { pageX: x, pageY: y, pointerType, detail } = event.nativeEvent as unknown as PointerEvent;
   const control = event.currentTarget;
-  const tap = { at: Date.now(), x, y, control, box: control.getBoundingClientRect(), byMouse: pointerType === 'mouse' };
+  const tap = {
+    at: Date.now(),
+    x,
+    y,
+    control,
+    box: control.getBoundingClientRect(),
+    byMouse: pointerType === 'mouse',
+  };
   const stray =
     !!last &&
     (tap.byMouse ? detail > 1 : justTapped()) &&

@@ -89,7 +89,7 @@ export function BillBar({
           )}
           {selection.active ? (
             <>
-              <PushButton label={t('boq.done')} variant="quiet" onPress={selection.end} />
+              <PushButton label={t('common.done')} variant="quiet" onPress={selection.end} />
               <PushButton
                 label={`${t('boq.actions')} (${selection.ids.size})`}
                 disabled={selection.ids.size === 0}

@@ -89,7 +89,7 @@ export function BillEditor({ boq }: { boq: Boq }): ReactNode {
                   ? t('boq.dragHint')
                   : t('boq.selected', { count: selection.ids.size })
               }
-              action={{ label: t('boq.selectAll'), onPress: selectAll }}
+              action={{ label: t('common.all'), onPress: selectAll }}
             />
           )}
           <BillBar

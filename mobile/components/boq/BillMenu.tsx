@@ -27,7 +27,7 @@ export function BillMenu({ boq, rows, view, selection, edits, show }: EditorPart
   };
   const actions: MenuAction[] = [
     {
-      label: t('boq.recap'),
+      label: t('detail.recap'),
       icon: 'bar-chart',
       onPress: () => router.push(`/projects/${boq.project_id}/boqs/recap/${boq.id}`),
     },
@@ -45,7 +45,7 @@ export function BillMenu({ boq, rows, view, selection, edits, show }: EditorPart
         onPress: renumber,
       },
     maySave && { label: t('boq.saveBill'), icon: 'bookmark-add', onPress: () => show({ type: 'library' }) },
-    { label: t('boq.export'), icon: 'ios-share', onPress: () => show({ type: 'export' }) },
+    { label: t('exporting.export'), icon: 'ios-share', onPress: () => show({ type: 'export' }) },
   ];
   return (
     <>

@@ -39,7 +39,7 @@ export function CellProblem({ text, column, cells }: CellProblemProps): ReactNod
       message={t(isFigure && reading?.kind === 'invalid' ? `boq.unreadable_${column}` : 'boq.notSaved', {
         text,
       })}
-      action={{ label: t('boq.discard'), onPress: cells.cancel }}
+      action={{ label: t('common.discard'), onPress: cells.cancel }}
     />
   );
 }

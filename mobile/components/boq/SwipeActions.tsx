@@ -18,7 +18,7 @@ interface SwipeActionsProps {
 }
 
 const ACTIONS = [
-  { command: 'insert', label: 'boq.insert', icon: 'library-add', ground: palette.successDark },
+  { command: 'insert', label: 'picker.insert', icon: 'library-add', ground: palette.successDark },
   { command: 'duplicate', label: 'boq.duplicate', icon: 'content-copy', ground: palette.primaryDark },
   { command: 'delete', label: 'common.delete', icon: 'delete', ground: palette.dangerDark },
 ] as const;

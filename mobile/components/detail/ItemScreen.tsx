@@ -46,7 +46,7 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
     title: t(node.kind === 'item' ? 'detail.item' : 'detail.sectionNumber', { number: row?.number ?? '' }),
     subtitle: bill?.title,
     actions: canSaveToLibrary && (
-      <IconButton icon="library-add" label={t('detail.saveToLibrary')} onPress={saveToLibrary} />
+      <IconButton icon="library-add" label={t('boq.saveToLibrary')} onPress={saveToLibrary} />
     ),
   };
   const summary = (

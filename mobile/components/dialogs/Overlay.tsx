@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
-import { Modal, type ModalProps } from 'react-native';
+import { Modal, type ModalProps, Platform } from 'react-native';
 
 import { dropAndroidKeyboard, raiseAndroidKeyboard } from '@/services/device/keyboard';
 import { handNoticesDown } from '@/utils/notices';
@@ -15,6 +15,9 @@ interface OverlayProps extends Pick<ModalProps, 'transparent' | 'visible' | 'onD
 /** An iPhone would otherwise turn every overlay upright. */
 const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
 
+/** React Native for Web takes the role from a covered overlay, and leaves its `aria-modal` without one. */
+const WEB_ROLE = Platform.select<object>({ web: { accessibilityRole: 'dialog' } });
+
 /** The notices of the screen beneath would be hidden. */
 function OwnNotices(): ReactNode {
   useEffect(() => handNoticesDown(), []);
@@ -27,6 +30,7 @@ export function Overlay({ label, onClose, children, ...modal }: OverlayProps): R
   return (
     <Modal
       {...modal}
+      {...WEB_ROLE}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}

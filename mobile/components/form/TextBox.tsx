@@ -63,7 +63,11 @@ export function TextBox({
           }}
           style={[layout.bareInput, input.multiline && styles.multiline]}
         />
-        {!!suffix && <AppText selectable={false} tone="neutral">{suffix}</AppText>}
+        {!!suffix && (
+          <AppText selectable={false} tone="neutral">
+            {suffix}
+          </AppText>
+        )}
       </View>
       {children}
     </FieldFrame>

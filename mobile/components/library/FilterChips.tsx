@@ -19,7 +19,7 @@ export function FilterChips({ filter, views, onChange }: FilterChipsProps): Reac
   const { t } = useTranslation();
   const items = useTable('library-items');
   const [choosing, setChoosing] = useState<'category' | 'unit'>();
-  const names = { category: t('library.category'), unit: t('library.unit') };
+  const names = { category: t('library.category'), unit: t('common.unit') };
 
   return (
     <View style={[layout.wrap, styles.chips]}>

@@ -45,4 +45,6 @@ export function FullText({ item }: { item: LibraryItem }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ full: { gap: space.xs, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  full: { gap: space.xs, paddingHorizontal: space.md, paddingBottom: space.xs },
+});

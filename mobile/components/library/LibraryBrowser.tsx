@@ -37,7 +37,7 @@ export function LibraryBrowser(): ReactNode {
         icon: 'menu-book',
         title: t('library.empty'),
         hint: t('library.emptyHint'),
-        children: <EmptyLibraryActions />,
+        children: <EmptyLibraryActions withImport />,
       };
   const noted = !isEmpty && (results.progress < 1 || !results.complete);
 

@@ -31,7 +31,7 @@ export function SaveAsSetSheet({ boqId, ids, onClose }: SaveAsSetProps): ReactNo
   const { control } = form;
 
   return (
-    <FormSheet title={t('library.saveSet')} form={form} onClose={onClose}>
+    <FormSheet title={t('boq.saveAsSet')} form={form} onClose={onClose}>
       <TextField control={control} name="name" label={t('common.name')} required autoFocus />
       <UnitField control={control} name="unit" label={t('common.unit')} />
       <DecimalField

@@ -83,13 +83,13 @@ export function BasketLines({ basket, openId, onEdit }: BasketLinesProps): React
         <View style={styles.tools}>
           <IconButton
             icon="arrow-upward"
-            label={t('picker.moveUp')}
+            label={t('boq.moveUp')}
             disabled={!above}
             onPress={() => above && splice(at - 1, 2, line, above)}
           />
           <IconButton
             icon="arrow-downward"
-            label={t('picker.moveDown')}
+            label={t('boq.moveDown')}
             disabled={!below}
             onPress={() => below && splice(at, 2, below, line)}
           />

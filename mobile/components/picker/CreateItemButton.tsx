@@ -26,7 +26,7 @@ function NewItemSheet({ title, onCreated, onClose }: CreateItemProps & { onClose
     <FormSheet title={t('picker.createItem')} form={form} onClose={onClose} onSaved={finish}>
       <TextField control={form.control} name="short_text" label={t('common.shortText')} required />
       <UnitField control={form.control} name="unit" label={t('common.unit')} />
-      <DecimalField control={form.control} name="default_price" label={t('common.unitPrice')} />
+      <DecimalField control={form.control} name="default_price" label={t('common.unitPrice')} suffix="€" />
     </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormat } from '@/hooks/core/useFormat';
 import type { ImportResult, ImportRun } from '@/hooks/sheets/useImportRun';
 import { layout, space } from '@/styles/theme';
 
@@ -26,6 +27,7 @@ export function ResultStep({
   namesSheets: boolean;
 }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const lists = LISTS.filter((name) => result[name].length > 0);
   const [list, setList] = useState(lists[0] ?? 'items');
   const rows = useMemo(() => (list === 'flagged' ? flaggedItems(result) : result[list]), [result, list]);
@@ -50,7 +52,7 @@ export function ResultStep({
         {lists.map((name) => (
           <Chip
             key={name}
-            label={`${t(`sheets.list_${name}`)} (${result[name].length})`}
+            label={`${t(`sheets.list_${name}`)} (${format.decimal(result[name].length)})`}
             selected={name === list}
             onPress={() => setList(name)}
           />
