@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 
-const DOUBLE_TAP_MS = 350;
+const DOUBLE_TAP_MS = 300;
 /** How far a thumb may wander between the two taps. */
 const WANDER = 32;
 
@@ -31,7 +31,7 @@ export const justTapped = (): boolean => !!last && !last.byMouse && Date.now() -
  */
 export function isStrayTap(event: GestureResponderEvent | undefined): boolean {
   // A key or a screen reader presses at no point.
-  if (!event?.nativeEvent?.pageX) return false;
+  if (!event?.nativeEvent?.pageX || !event.currentTarget?.getBoundingClientRect) return false;
   const { pageX: x, pageY: y, pointerType, detail } = event.nativeEvent as unknown as PointerEvent;
   const control = event.currentTarget;
   const tap = {

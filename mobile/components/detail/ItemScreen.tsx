@@ -56,7 +56,11 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
       {saving && <SaveToLibrarySheet boqId={node.boq_id} ids={[node.id]} onClose={() => setSaving(false)} />}
     </>
   );
-  const documents = <DocumentsGroup tag={{ project_id: node.project_id, node_id: node.id }} />;
+  const documents = (
+    <Group title={t('projects.tab_documents')}>
+      <DocumentsGroup tag={{ project_id: node.project_id, node_id: node.id }} />
+    </Group>
+  );
 
   return editable ? (
     <FormScreen {...frame} form={form}>

@@ -2,11 +2,12 @@ import { documentsWith } from '@cbq/domain/documents';
 import type { DocumentTags, StoredDocument } from '@cbq/domain/models/document';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useRows } from '@/hooks/core/useStore';
+import { layout } from '@/styles/theme';
 
 import { PushButton } from '../buttons/PushButton';
-import { Group } from '../layout/Group';
 import { AppText } from '../ui/AppText';
 import { AddDocument } from './AddDocument';
 import { DocumentCard } from './DocumentCard';
@@ -18,7 +19,7 @@ export function DocumentsGroup({ tag }: { tag: Partial<DocumentTags> }): ReactNo
   const rows = documentsWith(useRows('documents'), tag);
   const [opened, open] = useState<StoredDocument>();
   return (
-    <Group title={t('projects.tab_documents')}>
+    <View style={layout.tightStack}>
       {rows.map((row) => (
         <DocumentCard key={row.id} row={row} onOpen={open} />
       ))}
@@ -29,6 +30,6 @@ export function DocumentsGroup({ tag }: { tag: Partial<DocumentTags> }): ReactNo
         )}
       </AddDocument>
       {opened && <DocumentSheet row={opened} onClose={() => open(undefined)} />}
-    </Group>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { palette, space } from '@/styles/theme';
@@ -7,6 +7,8 @@ import { palette, space } from '@/styles/theme';
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+
+const TAB_WIDTH = 70;
 
 export interface TabSpec {
   /** The route's file name. */
@@ -22,17 +24,25 @@ export function TabStrip({
   navigation,
   insets,
 }: BottomTabBarProps & { tabs: TabSpec[] }): ReactNode {
+  const strip = useRef<ScrollView>(null);
+  const selectedAt = tabs.findIndex(({ name }) => name === state.routes[state.index]?.name);
+  // Two neighbours stay in sight on the left, which also uncovers the tabs on the right.
+  const showSelected = (): void =>
+    void strip.current?.scrollTo({ x: Math.max(0, selectedAt - 2) * TAB_WIDTH });
+  useEffect(showSelected, [selectedAt]);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <ScrollView
+        ref={strip}
         horizontal
+        onContentSizeChange={showSelected}
         keyboardShouldPersistTaps="handled"
         role="tablist"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}
       >
-        {tabs.map(({ name, label, icon }) => {
-          const selected = state.routes[state.index]?.name === name;
+        {tabs.map(({ name, label, icon }, at) => {
+          const selected = at === selectedAt;
           return (
             <Tappable
               key={name}
@@ -58,7 +68,7 @@ const styles = StyleSheet.create({
   tabs: { flexGrow: 1, justifyContent: 'center' },
   tab: {
     flexGrow: 1,
-    minWidth: 70,
+    minWidth: TAB_WIDTH,
     maxWidth: 180,
     minHeight: 56,
     alignItems: 'center',

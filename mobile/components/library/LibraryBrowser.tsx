@@ -52,14 +52,14 @@ export function LibraryBrowser(): ReactNode {
         <FilterChips filter={filter} views={VIEWS} onChange={setFilter} />
       </SearchPanel>
       <CardList
-        items={[...results.sets, ...results.items]}
+        items={results.listed}
         renderCard={(row) =>
           'lines' in row ? (
             <SetRow set={row} withParts={ofSets} onPick={editable ? editSet : undefined} />
           ) : (
             <ResultRow
               item={row}
-              preview={results.previews[results.items.indexOf(row)]}
+              preview={results.previews.get(row.id)}
               onPick={editable ? edit : undefined}
             />
           )

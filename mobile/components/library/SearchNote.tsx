@@ -8,9 +8,9 @@ import { Banner } from '../ui/Banner';
 /** Says when the results are not simply the items that match. */
 export function SearchNote({ results }: { results: LibraryResults }): ReactNode {
   const { t } = useTranslation();
-  const { progress, complete, items, sets } = results;
+  const { progress, complete, listed } = results;
   if (progress < 1)
     return <Banner message={t('library.indexing', { percent: Math.round(progress * 100) })} />;
-  const nearest = !complete && items.length > 0 && sets.length === 0;
+  const nearest = !complete && listed.length > 0;
   return nearest && <Banner tone="warning" message={t('library.nearest')} />;
 }

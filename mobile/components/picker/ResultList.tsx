@@ -31,7 +31,7 @@ export function ResultList({ picker, basket }: { picker: Picker; basket: BasketS
 
   const emptyLibrary = useTable('library-items').size === 0;
   const inBasket = new Set(basket.lines.map(({ node }) => node.library_item_id));
-  const nothing = offers.items.length + offers.sets.length === 0;
+  const nothing = offers.listed.length === 0;
   const missed = query.trim() !== '' && offers.progress === 1 && (nothing || !offers.complete);
 
   return (
@@ -57,28 +57,29 @@ export function ResultList({ picker, basket }: { picker: Picker; basket: BasketS
         <SearchNote results={offers} />
       )}
       <CreateItemButton offered={missed} title={query.trim()} onCreated={picker.pick} />
-      {offers.sets.map((set) => (
-        <SetRow
-          key={set.id}
-          set={set}
-          withParts={filter?.only === 'sets'}
-          outlined={set.id === outlined}
-          onPick={picker.pickSet}
-        />
-      ))}
-      {offers.items.map((item, at) => (
-        <ResultRow
-          // By place, so that a keystroke rewrites the rows and does not build new ones.
-          key={at}
-          item={item}
-          preview={offers.previews[at]}
-          alreadyAt={offers.alreadyAt.get(item.id)}
-          inBasket={inBasket.has(item.id)}
-          outlined={item.id === outlined}
-          reason={offers.reasons.get(item.id)}
-          onPick={picker.pick}
-        />
-      ))}
+      {/* Keyed by place, so that a keystroke rewrites the rows and does not build new ones. */}
+      {offers.listed.map((row, at) =>
+        'lines' in row ? (
+          <SetRow
+            key={at}
+            set={row}
+            withParts={filter?.only === 'sets'}
+            outlined={row.id === outlined}
+            onPick={picker.pickSet}
+          />
+        ) : (
+          <ResultRow
+            key={at}
+            item={row}
+            preview={offers.previews.get(row.id)}
+            alreadyAt={offers.alreadyAt.get(row.id)}
+            inBasket={inBasket.has(row.id)}
+            outlined={row.id === outlined}
+            reason={offers.reasons.get(row.id)}
+            onPick={picker.pick}
+          />
+        ),
+      )}
       {offers.more && <PushButton variant="tinted" label={t('picker.showMore')} onPress={offers.showMore} />}
     </ScrollView>
   );

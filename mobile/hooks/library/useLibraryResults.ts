@@ -1,7 +1,7 @@
 import { inChunks } from '@cbq/domain/collections';
 import { isFiltering, itemTest, type LibraryFilter } from '@cbq/domain/library/filter';
 import { type Preview, previewResults } from '@cbq/domain/library/search/preview';
-import { setSearch } from '@cbq/domain/library/set-search';
+import { amongItems, setSearch } from '@cbq/domain/library/set-search';
 import type { LibraryItem, LibrarySet } from '@cbq/domain/models';
 import { useMemo, useState } from 'react';
 
@@ -18,14 +18,14 @@ const WORD_LENGTH = 3;
 /** Results are told apart from their neighbours, which keeps a long list cheap. */
 const COMPARED_TOGETHER = 24;
 
-const NOT_YET = { items: [], previews: [], more: false, complete: true };
+const NOT_YET = { items: [], previews: new Map(), more: false, complete: true };
 
 export interface LibraryResults {
-  items: LibraryItem[];
-  previews: Preview[];
-  sets: LibrarySet[];
+  listed: (LibraryItem | LibrarySet)[];
+  /** By item id. */
+  previews: ReadonlyMap<string, Preview | undefined>;
   more: boolean;
-  /** False when no item has every word, and these are the nearest. */
+  /** False when no item or set has every word, and these are the nearest. */
   complete: boolean;
   /** Below 1 while the library is being indexed. */
   progress: number;
@@ -57,7 +57,7 @@ export function useLibraryResults(
     const items = [...leading, ...result.items.filter(({ id }) => !first?.has(id))].slice(0, limit);
     const match = search.index.matcher(query);
     const previews = inChunks(items, COMPARED_TOGETHER).flatMap((chunk) => previewResults(chunk, match));
-    return { ...result, ...state, items, previews };
+    return { ...result, ...state, items, previews: new Map(items.map(({ id }, at) => [id, previews[at]])) };
   }, [search, state, library, query, limit, filter, favourites, uses, first]);
 
   const findSets = useMemo(() => setSearch(allSets.values()), [allSets]);
@@ -70,5 +70,8 @@ export function useLibraryResults(
   const showMore = (): void => {
     if (found.more) setMore({ query, limit: limit + COMPARED_TOGETHER });
   };
-  return { ...found, sets, showMore };
+  const { items, complete, ...rest } = found;
+  // The nearest items are only a guess, so a set that has every word stands before them.
+  const listed = complete ? amongItems(items, sets, query) : [...sets, ...items];
+  return { ...rest, listed, complete: complete || sets.length > 0, showMore };
 }

@@ -43,7 +43,7 @@ export function usePicker(
   const [cursor, setCursor] = useState(-1);
   const measuring = useMeasuring(basket);
   const offers = useOffers(boqId, basket, query, filter);
-  const listed = [...offers.sets, ...offers.items];
+  const { listed } = offers;
   const pointedAt = listed[cursor];
 
   const insert = (): void => {

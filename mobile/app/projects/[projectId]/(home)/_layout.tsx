@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '@/components/dialogs/ActionMenu';
+import { NotReady } from '@/components/layout/NotReady';
 import { Screen } from '@/components/layout/Screen';
 import { TabStrip } from '@/components/layout/TabStrip';
 import { attempt } from '@/hooks/core/attempt';
@@ -68,6 +69,9 @@ export default function ProjectHome(): ReactNode {
       <Tabs
         backBehavior="none"
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: palette.ground } }}
+        screenLayout={({ route, children }) =>
+          tabs.some(({ name }) => name === route.name) ? children : <NotReady state="missing" />
+        }
         tabBar={(bar) => <TabStrip {...bar} tabs={tabs} />}
       />
     </Screen>
