@@ -188,7 +188,7 @@ test('importing a price list again updates the library, and Undo puts it back', 
     Object.fromEntries((await admin.list('library-items')).map((item) => [item.code, item.default_price]));
   const importFile = async (name, bytes) => {
     await button(page, 'More actions').click();
-    await button(page, 'Import a file').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Import a file' }).click();
     await chooseFile(page, name, bytes);
     await button(page, 'Import').click();
     await button(page, 'Done').waitFor();

@@ -3,7 +3,9 @@ import type { Decimal } from '@cbq/domain/decimal';
 import { showDecimal, showEuro, showMoney, showQuantity } from '@cbq/domain/figures';
 import type { Language } from '@cbq/domain/language';
 import type { Cents } from '@cbq/domain/money';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+
+import { currentLanguage, i18n } from '@/locales';
 
 export interface Format {
   language: Language;
@@ -25,5 +27,10 @@ const formatIn = (language: Language): Format => ({
 
 const FORMATS = { en: formatIn('en'), hr: formatIn('hr') };
 
-/** Figures and dates in the chosen language. */
-export const useFormat = (): Format => FORMATS[useTranslation().i18n.language as Language];
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** Figures and dates in the chosen language. Every row of a list calls it, so it avoids `useTranslation`'s work. */
+export const useFormat = (): Format => FORMATS[useSyncExternalStore(onLanguageChange, currentLanguage)];
