@@ -4,7 +4,7 @@ import { boqPath, button, DESK, openApp, shown, signIn, textbox } from './suppor
 import { chooseForBill, house } from './support/bill';
 import { bringRows, chooseFile } from './support/bring-in';
 import { expect, test } from './support/fixtures';
-import { choose, openPicker } from './support/picker';
+import { openPicker, tapResult } from './support/picker';
 
 const ITEMS = [{ short_text: 'Beton', category: 'Radovi', unit: 'm³', default_price: '120' }];
 
@@ -53,7 +53,7 @@ test('the editor, the picker and the import are accessible', async ({ page, serv
   await page.getByTestId('grand-total').waitFor();
   await expectAccessible(page, 'editor');
   await openPicker(page);
-  await choose(page, 'Beton');
+  await tapResult(page, 'Beton');
   await expectAccessible(page, 'results and keypad');
   await page.getByTestId('basket').click();
   await expectAccessible(page, 'basket');

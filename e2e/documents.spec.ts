@@ -1,15 +1,10 @@
 import { readFileSync } from 'node:fs';
 
 import { button, openApp, shown, textbox } from './support/app';
+import { giveFile } from './support/choose';
 import { expect, test } from './support/fixtures';
 
 const PICTURE = 'mobile/assets/icon.png';
-
-async function choose(page, source: string, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, source).click();
-  await (await chooser).setFiles(file);
-}
 
 test('a photo survives a failed upload, and shows in its project, item and partner', async ({
   page,
@@ -21,7 +16,7 @@ test('a photo survives a failed upload, and shows in its project, item and partn
   const partner = await admin.create('partners', { name: 'Zemlja d.o.o.' });
   await openApp(page, server, admin, `/projects/${boq.project_id}/documents`);
   await button(page, 'Create').click();
-  await choose(page, 'Choose a photo', PICTURE);
+  await giveFile(page, 'Choose a photo', PICTURE);
   await textbox(page, 'Name').fill('Temelj.png');
   await button(page, /^Item/).click();
   await button(page, /Iskop temelja/).click();
@@ -45,7 +40,7 @@ test('a photo survives a failed upload, and shows in its project, item and partn
   await page.goto(`${server.url}/partners/${partner.id}`);
   await page.getByRole('tab', { name: 'Documents' }).click();
   await button(page, 'Add a document').click();
-  await choose(page, 'Choose a file', {
+  await giveFile(page, 'Choose a file', {
     name: 'Ugovor.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF'),

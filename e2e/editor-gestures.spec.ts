@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { boqPath, button, DESK, openApp } from './support/app';
-import { choose, chooseForBill, expectRows, house, rowOf, section } from './support/bill';
+import { chooseForBill, chooseForRow, expectRows, house, rowOf, section } from './support/bill';
 import { expect, test } from './support/fixtures';
 
 type Point = { x: number; y: number };
@@ -94,7 +94,7 @@ test('a mouse drags a row deep in a bill of 5,000, and the list scrolls under it
   await openApp(page, server, admin, boqPath(boq));
   await button(page, 'Find in this bill').click();
   await page.getByRole('searchbox').fill('160/23;');
-  await choose(page, '160.23. Stavka 160/23;', 'Show in the bill');
+  await chooseForRow(page, '160.23. Stavka 160/23;', 'Show in the bill');
   await expect(rowOf(page, '161/2;')).toBeInViewport();
 
   await dragMouse(page, await handleOf(page, '160/23;'), await handleOf(page, '161/2;', 0.8));

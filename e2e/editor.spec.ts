@@ -1,5 +1,5 @@
 import { boqPath, button, DESK, openApp, PHONE, textbox } from './support/app';
-import { choose, chooseForBill, expectRows, house, rowOf, section } from './support/bill';
+import { chooseForBill, chooseForRow, expectRows, house, rowOf, section } from './support/bill';
 import { expect, test } from './support/fixtures';
 
 test('typed rows are totalled, undone, edited in the table and kept', async ({ page, server }) => {
@@ -47,12 +47,12 @@ test('rows are moved, duplicated and deleted from their menu', async ({ page, se
   await openApp(page, server, user, boqPath(boq));
   const total = page.getByTestId('grand-total');
 
-  await choose(page, '1. Iskop', 'Move…', 'Move down');
-  await choose(page, '2. Iskop', 'Move…', 'Move to section');
+  await chooseForRow(page, '1. Iskop', 'Move…', 'Move down');
+  await chooseForRow(page, '2. Iskop', 'Move…', 'Move to section');
   await page.getByRole('dialog').getByText('1. Temelji').click();
-  await choose(page, '1.1. Iskop', 'Duplicate');
+  await chooseForRow(page, '1.1. Iskop', 'Duplicate');
   await expect(total).toContainText('40.00');
-  await choose(page, '1.2. Iskop', 'Select');
+  await chooseForRow(page, '1.2. Iskop', 'Select');
   await page.getByRole('checkbox', { name: '1.1. Iskop' }).click();
   await button(page, 'Actions (2)').click();
   await button(page, 'Delete').click();
@@ -78,7 +78,7 @@ test('rows are collapsed, found and jumped to, and the mark fades', async ({ pag
   await page.getByRole('searchbox').fill('zbuk');
   await expectRows(page, ['2. Zidarski radovi', '2.2. Žbukanje']);
   await expect(page.getByText('Found: 1')).toBeVisible();
-  await choose(page, '2.2. Žbukanje', 'Show in the bill');
+  await chooseForRow(page, '2.2. Žbukanje', 'Show in the bill');
   await expectRows(page, [
     '1. Zemljani radovi',
     '2. Zidarski radovi',
@@ -113,7 +113,7 @@ test('a row added among contract numbers takes a free one, until Renumber', asyn
     admin,
     boqPath(await admin.createBoq(section('Radovi', items, { number: 'VII.' }))),
   );
-  await choose(page, '7.4. Iskop', /^Add below/);
+  await chooseForRow(page, '7.4. Iskop', /^Add below/);
   await expect(button(page, 'Paste from spreadsheet')).toBeVisible();
   await button(page, 'New item').click();
   await textbox(page, 'Short text').fill('Nasip');

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fillLibrary } from '../bench/support/samples';
 import { boqPath, button, openApp, shown, textbox } from './support/app';
 import { expect, test } from './support/fixtures';
-import { choose, openPicker, pick, results, searchBox, storedRows } from './support/picker';
+import { openPicker, pick, results, searchBox, storedRows, tapResult } from './support/picker';
 
 const ITEMS = [
   { short_text: 'Beton', category: 'Betonski radovi', unit: 'm³', default_price: '100' },
@@ -64,7 +64,7 @@ test('before typing come companions of the section, and the last price is one ta
   await openPicker(page);
   await expect(results(page).first()).toContainText(/Oplata.*Goes with this section/);
   await expect(results(page).filter({ hasText: 'Parket' })).toContainText(/\d+ years old/);
-  await choose(page, 'Oplata');
+  await tapResult(page, 'Oplata');
   await page.keyboard.type('2');
   await button(page, /^Last used €23.50/).click();
   await expect(button(page, /^Library price €20.00/)).toBeVisible();
@@ -104,7 +104,7 @@ test('a site user inserts at the library price and cannot touch it', async ({ pa
   const boq = await admin.createBoq([rowOf(concrete, '90')]);
   await openApp(page, server, await server.colleague(admin, 'site', [boq.project_id]), boqPath(boq));
   await openPicker(page);
-  await choose(page, 'Beton');
+  await tapResult(page, 'Beton');
   await expect(textbox(page, 'Price')).not.toBeEditable();
   await expect(button(page, /^Last used/)).toHaveCount(0);
   await page.keyboard.type('2');

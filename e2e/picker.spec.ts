@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fillLibrary } from '../bench/support/samples';
 import { boqPath, button, DESK, openApp, shown, textbox } from './support/app';
 import { expect, test as base } from './support/fixtures';
-import { choose, openPicker, pick, results, searchBox, storedRows } from './support/picker';
+import { openPicker, pick, results, searchBox, storedRows, tapResult } from './support/picker';
 
 const WORDS = 'Iskop Beton Oplata Armatura Žbukanje Estrih Parket Crijep Fasada Ograda'.split(' ');
 
@@ -64,7 +64,7 @@ test('the keypad takes a formula, a price and the previous quantity; a skipped q
     for (const key of keys) await button(page, key).click();
   };
   await openPicker(page);
-  await choose(page, 'Beton');
+  await tapResult(page, 'Beton');
   await press('(2+1.5)×');
   await button(page, 'Next').click();
   await expect(shown(page, 'Invalid formula')).toBeVisible();
@@ -74,13 +74,13 @@ test('the keypad takes a formula, a price and the previous quantity; a skipped q
   await expect(page.getByTestId('line-amount')).toHaveText('€280.00');
   await button(page, 'Next').click();
 
-  await choose(page, 'Oplata');
+  await tapResult(page, 'Oplata');
   await results(page).first().click();
   await button(page, /^Same as previous/).click();
   await button(page, 'Next').click();
-  await choose(page, 'Parket');
+  await tapResult(page, 'Parket');
   await button(page, 'Remove').click();
-  await choose(page, 'Iskop');
+  await tapResult(page, 'Iskop');
   await expect(button(page, /^Same as previous/)).toHaveCount(0);
   await button(page, 'Insert').click();
   await expect

@@ -4,6 +4,7 @@ import * as XLSX from '@e965/xlsx';
 
 import { workbookOf } from '../server/sheets/test/files';
 import { button, openApp, shown, textbox } from './support/app';
+import { giveFile } from './support/choose';
 import { expect, test } from './support/fixtures';
 
 const ITEMS = [
@@ -85,10 +86,12 @@ test('the sheet for bidders comes back as an offer, with its changes listed', as
   rows.find((row) => row[1] === 'Excavation').splice(3, 2, 9, '1.250');
 
   await button(page, /^Alfa/).click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import returned sheet').click();
   const buffer = workbookOf({ Offer: rows }, 'xls');
-  await (await chooser).setFiles({ name: 'offer.xls', mimeType: 'application/vnd.ms-excel', buffer });
+  await giveFile(page, 'Import returned sheet', {
+    name: 'offer.xls',
+    mimeType: 'application/vnd.ms-excel',
+    buffer,
+  });
   await button(page, /^Comma/).click();
   await expect(shown(page, 'The quantity is 9.00 instead of 10.00. The total uses 10.00.')).toBeVisible();
   await button(page, 'Done').click();

@@ -7,7 +7,7 @@ export const results = (page: Page) => page.getByTestId('result');
 export const openPicker = (page: Page) => button(page, 'Insert from library').click();
 
 /** Types over the selected search text, and taps the result. */
-export async function choose(page: Page, title: string) {
+export async function tapResult(page: Page, title: string) {
   await expect(searchBox(page)).toBeFocused();
   await page.keyboard.type(title.replace('Ž', 'z'));
   await results(page).filter({ hasText: title }).first().click();
@@ -15,7 +15,7 @@ export async function choose(page: Page, title: string) {
 }
 
 export async function pick(page: Page, title: string, quantity: string) {
-  await choose(page, title);
+  await tapResult(page, title);
   await page.keyboard.type(quantity);
   await button(page, 'Next').click();
 }
