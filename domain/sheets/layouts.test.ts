@@ -96,6 +96,7 @@ it("tells one item's title from a subheading", () => {
     '    - 8.2. Trava',
     '    - 8.3. Golovi',
   ]);
+  expect(outline(tree('TRAVA')).slice(2)).toEqual(['  - 8.2. Trava', '  - 8.3. Golovi']);
   const [{ children }] = tree('Ugradnja umjetne trave');
   expect(children.map(({ number, description }) => `${number}${description}`)).toEqual([
     '8.1.',

@@ -12,12 +12,15 @@ const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 30_000;
 /** Room for the largest price list with an empty row after each item. */
 const MOST_ROWS = 120_000;
+/** Only these characters, since the same normal form would turn m² into m2. */
+const FULL_WIDTH_FIGURE = /[＋－]?[０-９][０-９，．]*/g;
 
 export function cleanText(text: string): Cell {
   return (
     text
       .replace(/\r\n?/g, '\n')
       .replace(/[\0-\x08\x0b-\x1f\u200b\ufeff]/g, '')
+      .replace(FULL_WIDTH_FIGURE, (figure) => figure.normalize('NFKC'))
       .trim()
       .normalize() || undefined
   );

@@ -60,6 +60,7 @@ describe('a bill', () => {
     ['CSV with a byte order mark', `\ufeff${CSV}`],
     ['CSV from Croatian Windows', windows1250(CSV)],
     ['UTF-16 text', Buffer.from(`\ufeff${CSV.replaceAll(';', '\t')}`, 'utf16le')],
+    ['CSV with full-width digits', CSV.replace('1.250,5', '１．２５０，５').replace('12,40', '１２,４０')],
     ['CSV that names its separator', `sep=|\n${CSV.replaceAll(';', '|')}`],
   ])('is the same from %s', async (_, file) => {
     const { rows, total } = await imported(file);
