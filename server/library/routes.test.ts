@@ -35,3 +35,21 @@ test('a full library takes no new item, and its items can still change', async (
   await admin.ok('PATCH', `~/library-items/${id}`, { short_text: 'Beton C25/30' });
   expect(await admin.list('library-items')).toMatchObject([{ short_text: 'Beton C25/30' }]);
 });
+
+test('a set never names an item that is gone', async () => {
+  const admin = await server.founder();
+  const block = await admin.create('library-items', { short_text: 'Blok' });
+  const wall = { name: 'Zid', lines: [{ library_item_id: block.id, factor: '16' }] };
+  const set = await admin.create('library-sets', wall);
+
+  const refused = await admin.call('DELETE', `~/library-items/${block.id}`);
+  expect([refused.status, refused.body.message]).toEqual([
+    409,
+    expect.stringContaining('“Blok” is part of the set “Zid”'),
+  ]);
+  await expect((await server.founder()).create('library-sets', wall)).rejects.toThrow('unknown_reference');
+
+  await admin.ok('DELETE', `~/library-sets/${set.id}`);
+  await admin.ok('DELETE', `~/library-items/${block.id}`);
+  await expect(admin.create('library-sets', wall)).rejects.toThrow('unknown_reference');
+});

@@ -1,3 +1,5 @@
+import { indexById } from '@cbq/domain/collections';
+import { checkInNoSet, checkPartsExist, partIds } from '@cbq/domain/library/set-parts';
 import { LIMITS } from '@cbq/domain/limits';
 import { Refusal } from '@cbq/domain/refusal';
 
@@ -24,6 +26,14 @@ export const library: Feature = {
         const grew = items.length > stored.size;
         if (grew && (await writer.count('library-items')) > max) throw new Refusal('library_full', { max });
         return [];
+      },
+      beforeDelete: async (writer, items) =>
+        checkInNoSet(indexById(items), await writer.list('library-sets')),
+    },
+    'library-sets': {
+      async beforeSaveAll(writer, sets) {
+        const items = await writer.byId('library-items', sets.flatMap(partIds));
+        for (const set of sets) checkPartsExist(set, items);
       },
     },
   },

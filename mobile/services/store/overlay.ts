@@ -3,12 +3,14 @@ import { BoqDraft } from '@cbq/domain/boq/draft';
 import type { Operation } from '@cbq/domain/boq/operations';
 import { changesTerms, checkTermsOpen } from '@cbq/domain/certificates/certified';
 import { indexById } from '@cbq/domain/collections';
+import { checkInNoSet } from '@cbq/domain/library/set-parts';
 import {
   type AnyRow,
   type Boq,
   type BoqNode,
   entityOf,
   type LibraryItem,
+  type LibrarySet,
   linksTo,
   type Resource,
 } from '@cbq/domain/models';
@@ -48,6 +50,11 @@ export class Overlay extends TablesDraft {
       if (!before) return;
       checkDeletable(this.actor, resource, before);
       this.checkUnused(resource, (candidate) => (candidate === id ? before : undefined));
+      if (resource === 'library-items')
+        checkInNoSet(
+          indexById([before as LibraryItem]),
+          this.read('library-sets').values() as Iterable<LibrarySet>,
+        );
       this.writable(resource).delete(id);
     } else {
       if (write.method === 'patch' && !before) throw new Refusal('deleted');
