@@ -34,8 +34,11 @@ export type Api = FastifyInstance<
 
 /** A resource's rules that need the database. They run inside the write, and refuse by throwing. */
 export interface Guards<T> {
-  /** May set the row's owned fields. With this or `afterSave`, rows are stored one by one, so each sees the last. */
-  beforeSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
+  /**
+   * May set the row's owned fields. With this or `afterSave`, rows are stored one by one, so each sees the last.
+   * `sent` has the caller's values without defaults.
+   */
+  beforeSave?: (writer: CompanyWriter, row: T, before: T | undefined, sent?: object) => Promise<void>;
   afterSave?: (writer: CompanyWriter, row: T, before: T | undefined) => Promise<void>;
   /** As `beforeSave`, for a whole run in few queries. `stored` has the rows that it replaces, by id. */
   beforeSaveAll?: (writer: CompanyWriter, rows: T[], stored: ReadonlyMap<string, T>) => Promise<void>;

@@ -47,12 +47,15 @@ export const nodeContent = {
   classification_code: field.optionalKpd,
 };
 
-export const nodeKind = z.enum(['section', 'item']).default('item');
+export const nodeKind = field.setting(z.enum(['section', 'item']).default('item'));
+
+const POSITION =
+  'Orders the rows of one parent, with gaps. A PUT adds a row last; place it with `after_id` in POST /boqs/{id}/nodes, or a `move` in POST /boqs/{id}/operations';
 
 const boqNode = defineEntity(
   {
     fields: { boq_id: field.id, parent_id: field.optionalId, kind: nodeKind, ...nodeContent },
-    owned: { ...inheritedProject, position: z.int().default(0) },
+    owned: { ...inheritedProject, position: z.int().default(0).describe(POSITION) },
   },
   {
     scope: 'project',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Actor, Role } from '../roles';
-import { id } from './fields';
+import { id, SETTINGS } from './fields';
 
 /** What every row carries. `rev` is the company's change counter when the row was last written. */
 export interface RowMeta {
@@ -56,6 +56,8 @@ export interface Entity<R, Input> extends EntityRules<R> {
   /** The body of a PATCH: the same fields, with no defaults. */
   patch: z.ZodType<Partial<R>>;
   row: z.ZodObject;
+  /** The fields that a PUT leaves as they are, unless it names them. */
+  settings: string[];
   /** The server's fields, with their values on a new row. */
   ownedDefaults: () => Partial<R>;
 }
@@ -70,6 +72,11 @@ export function withoutDefaults<S extends Shape>(shape: S): Partly<S> {
   ) as Partly<S>;
 }
 
+const readOnly = (shape: Shape = {}): Shape =>
+  Object.fromEntries(
+    Object.entries(shape).map(([name, field]) => [name, field.meta({ ...field.meta(), readOnly: true })]),
+  );
+
 /**
  * Declares an entity once. Its routes, OpenAPI schema, cache and change feed all follow from this.
  * `fields` are what callers write. `owned` are the server's, and each needs a default.
@@ -82,7 +89,8 @@ export function defineEntity<F extends Shape, O extends Shape = Record<never, ne
   const schemas = {
     input: z.object(fields),
     patch: z.object(withoutDefaults(fields)),
-    row: z.object({ id, company_id: id, rev: z.int(), ...fields, ...owned }),
+    row: z.object({ ...readOnly({ id, company_id: id, rev: z.int() }), ...fields, ...readOnly(owned) }),
+    settings: Object.entries(fields).flatMap(([name, field]) => (SETTINGS.has(field) ? name : [])),
     ownedDefaults: (): unknown => ownedSchema.parse({}),
   };
   return { ...rules, ...schemas } as Entity<RowOf<F, O>, z.input<z.ZodObject<F>>>;

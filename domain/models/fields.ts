@@ -46,7 +46,15 @@ export const optionalId = id.nullable().default(null);
 export const day = z.iso.date(orRequired('invalid_day'));
 export const optionalDay = day.nullable().default(null);
 
-export const flag = (initial: boolean): z.ZodDefault<z.ZodBoolean> => z.boolean().default(initial);
+/** Fields that a user cannot leave empty. Their default is for a new row, and a replacement keeps what is stored. */
+export const SETTINGS = z.registry();
+
+export function setting<S extends z.ZodType>(schema: S): S {
+  SETTINGS.add(schema);
+  return schema;
+}
+
+export const flag = (initial: boolean): z.ZodDefault<z.ZodBoolean> => setting(z.boolean().default(initial));
 
 /** A decimal string, stored rounded to its places. */
 export const decimal = (places: number): z.ZodString =>
@@ -79,5 +87,5 @@ export const optionalKpd = checkedIfGiven(compact, (code) => /^\d\d\.\d\d\.\d\d$
 export const townFields = {
   postal_code: optionalText(20),
   city: optionalText(),
-  country: compact.regex(/^[A-Z]{2}$/, 'invalid_country').default('HR'),
+  country: setting(compact.regex(/^[A-Z]{2}$/, 'invalid_country').default('HR')),
 };

@@ -36,7 +36,7 @@ const checkedLine = z.object({
   vat_category: z.enum(VAT_CATEGORIES),
 });
 
-/** The rate and the category each follow from the other; without both, a line is taxed at 25%. */
+/** Without a rate and a category, a line is taxed at 25%. For a bare 0, `Z` stands in until the server settles it. */
 const line = z
   .object({ ...lineFields, vat_rate: vatRate.nullish(), vat_category: z.enum(VAT_CATEGORIES).nullish() })
   .transform(({ vat_rate, vat_category, ...rest }) => {

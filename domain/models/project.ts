@@ -25,7 +25,7 @@ const project = defineEntity(
       code: field.optionalText(40),
       client_id: field.optionalId,
       classification_id: field.optionalId,
-      status: z.enum(PROJECT_STATUSES).default('draft'),
+      status: field.setting(z.enum(PROJECT_STATUSES).default('draft')),
       start: field.optionalDay,
       end: field.optionalDay,
       /** The KPD code for invoice lines whose item has none. */

@@ -10,7 +10,7 @@ const tender = defineEntity(
       boq_id: field.id,
       title: field.requiredText(),
       deadline: field.optionalDay,
-      status: z.enum(TENDER_STATUSES).default('open'),
+      status: field.setting(z.enum(TENDER_STATUSES).default('open')),
       awarded_partner_id: field.optionalId,
     },
     owned: inheritedProject,

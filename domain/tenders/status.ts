@@ -15,7 +15,6 @@ export function checkNotAwarded({ status }: Standing): void {
 export function checkTenderSave(tender: Standing, before: Standing | undefined, actor: Actor): void {
   const isDecidedAnew =
     tender.status !== before?.status || tender.awarded_partner_id !== before.awarded_partner_id;
-  // Only to `closed`, so that a PUT which leaves the status out cannot undo an award.
   const isWithdrawal = actor.role === 'admin' && tender.status === 'closed';
   if (before && isDecidedAnew && !isWithdrawal) checkNotAwarded(before);
   if ((tender.status === 'awarded') !== (tender.awarded_partner_id !== null))

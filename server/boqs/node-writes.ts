@@ -3,11 +3,11 @@ import { newNode, nodePatch, type Operation } from '@cbq/domain/boq/operations';
 import { type BoqNode, ENTITIES } from '@cbq/domain/models';
 import { Refusal } from '@cbq/domain/refusal';
 import type { RowWrite } from '@cbq/domain/sync';
-import { parseOrRefuse } from '@cbq/domain/validation';
 
 import type { CompanyWriter } from '../db/writer';
 import type { Saved } from '../feature';
 import { deleteRows } from '../resources/remove';
+import { parseValues, replacingValues } from '../resources/sent-values';
 import { editBoq } from './edit';
 
 const entity = ENTITIES['boq-nodes'];
@@ -15,12 +15,13 @@ const entity = ENTITIES['boq-nodes'];
 function operationsFor(write: RowWrite, before: BoqNode | undefined): Operation[] {
   const { id } = write;
   if (write.method === 'delete') return [{ type: 'delete', ids: [id] }];
-  const values = parseOrRefuse(write.method === 'put' ? entity.input : entity.patch, write.values);
-  if (!before)
-    return [
-      { type: 'insert', parent_id: values.parent_id ?? null, nodes: [newNode.parse({ ...values, id })] },
-    ];
+  const parsed = parseValues(write);
+  if (!before) {
+    const node = newNode.parse({ ...parsed, id });
+    return [{ type: 'insert', parent_id: node.parent_id, nodes: [node] }];
+  }
 
+  const values = (write.method === 'put' ? replacingValues(write, parsed) : parsed) as Partial<BoqNode>;
   const field = entity.fixed?.find((name) => name in values && values[name] !== before[name]);
   if (field) throw new Refusal('fixed_field', { field });
   const base_rev = write.method === 'patch' ? write.base_rev : undefined;
@@ -43,7 +44,7 @@ export async function writeNode(writer: CompanyWriter, write: RowWrite): Promise
   const operations = operationsFor(write, before);
   const boq = await writer.get(
     'boqs',
-    before?.boq_id ?? String(write.method === 'put' && write.values.boq_id),
+    before?.boq_id ?? String(write.method === 'put' && write.values.boq_id).toLowerCase(),
   );
   if (!canSee(writer.actor, 'boqs', boq)) throw new Refusal('not_found');
   const { rows, conflicts } = await editBoq(writer, boq, operations);

@@ -1,7 +1,7 @@
 import { LIMITS } from '@cbq/domain/limits';
 import { Refusal } from '@cbq/domain/refusal';
 import { invalidInput } from '@cbq/domain/validation';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
 declare module 'fastify' {
@@ -10,6 +10,10 @@ declare module 'fastify' {
     bodyText: string;
   }
 }
+
+/** A checked body without the defaults that checking filled in. */
+export const bodyAsSent = ({ bodyText }: FastifyRequest): Record<string, unknown> =>
+  JSON.parse(bodyText.trim() || 'null') ?? {};
 
 /** Requests are checked by their zod schemas. Response schemas only document, as rows are checked on the way in. */
 export function handleJson(app: FastifyInstance): void {

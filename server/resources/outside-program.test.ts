@@ -127,3 +127,33 @@ test('the OpenAPI document tells of errors, keys, uploads and public calls', asy
   expect(paths['/api/auth/email'].post.security).toEqual([]);
   expect(Object.keys(paths['/api/auth/email'].post.responses)).toEqual(['2XX', 'default']);
 });
+
+test('a replacement keeps the flags and choices that it leaves out, and empties the rest', async () => {
+  const bill = await admin.createBoq([{ kind: 'section', short_text: 'Zemljani radovi' }]);
+  const { id: boq_id, project_id } = bill;
+  const replaced = async (resource: string, required: object, settings: object, more = {}) => {
+    const { id } = await admin.create(resource, { ...required, ...settings, ...more });
+    const row = await admin.ok('PUT', `~/${resource}/${id}`, required);
+    expect(row, resource).toMatchObject(settings);
+    return row;
+  };
+  const abroad = { country: 'SI', vat_payer: false, private_person: true, archived: true };
+  expect((await replaced('partners', { name: 'Janez' }, abroad, { city: 'Kranj' })).city).toBe('');
+  await replaced('projects', { name: 'Kuća' }, { status: 'closed' });
+  await replaced('library-items', { short_text: 'Iskop' }, { archived: true });
+  await replaced('tenders', { boq_id, title: 'Radovi' }, { status: 'closed' });
+  await replaced('boq-nodes', { boq_id }, { kind: 'section' });
+
+  const values = { project_id, title: 'Ugovor' };
+  const { id } = await replaced('boqs', values, { locked: true });
+  expect((await admin.ok('PUT', `~/boqs/${id}`, { ...values, locked: false })).locked).toBe(false);
+});
+
+test("the OpenAPI document marks the server's own fields, such as a row's position", async () => {
+  const { paths } = await admin.ok('GET', '/openapi.json');
+  const { requestBody, responses } = paths['/api/companies/{company}/boq-nodes/{id}'].put;
+  const { position, quantity } = responses[200].content['application/json'].schema.properties;
+  expect(position).toMatchObject({ readOnly: true, description: expect.stringContaining('after_id') });
+  expect(quantity).not.toHaveProperty('readOnly');
+  expect(requestBody.content['application/json'].schema.properties).not.toHaveProperty('position');
+});

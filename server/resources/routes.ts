@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { type Api, companyParams, type Feature } from '../feature';
 import { readIn, visibleRow, writeIn } from '../plugins/company-access';
+import { bodyAsSent } from '../plugins/json';
 import { applyWrites } from './apply-writes';
 import { listPage } from './list';
 
@@ -34,6 +35,12 @@ export function answerSave(request: FastifyRequest, company: string, write: RowW
 
 export const patchBody = (resource: Resource): z.ZodType<{ base_rev?: number }> =>
   (entityOf(resource).patch as unknown as z.ZodObject).extend({ base_rev: z.int().optional() });
+
+function putRules(resource: Resource): string {
+  const { settings } = entityOf(resource);
+  const kept = settings.length > 0 ? `, but for ${settings.join(', ')}, which stay as they are` : '';
+  return `Fields that a replacement leaves out are emptied${kept}. Read-only fields are the server's, and are ignored.`;
+}
 
 function resourceRoutes(api: Api, resource: Resource): void {
   const entity = entityOf(resource);
@@ -65,10 +72,17 @@ function resourceRoutes(api: Api, resource: Resource): void {
 
   api.put(
     one,
-    { schema: { ...schema, summary: 'Create or replace a row', body: entity.input } },
+    {
+      schema: {
+        ...schema,
+        summary: 'Create or replace a row',
+        description: putRules(resource),
+        body: entity.input,
+      },
+    },
     (request) => {
       const { company, id } = request.params;
-      return answerSave(request, company, { method: 'put', resource, id, values: request.body });
+      return answerSave(request, company, { method: 'put', resource, id, values: bodyAsSent(request) });
     },
   );
 
@@ -77,8 +91,14 @@ function resourceRoutes(api: Api, resource: Resource): void {
     { schema: { ...schema, summary: 'Change some fields', body: patchBody(resource) } },
     (request) => {
       const { company, id } = request.params;
-      const { base_rev, ...values } = request.body;
-      return answerSave(request, company, { method: 'patch', resource, id, values, base_rev });
+      const { base_rev } = request.body;
+      return answerSave(request, company, {
+        method: 'patch',
+        resource,
+        id,
+        values: bodyAsSent(request),
+        base_rev,
+      });
     },
   );
 

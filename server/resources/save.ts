@@ -1,15 +1,13 @@
 import { canSee } from '@cbq/domain/access';
-import { type AnyRow, entityOf, linksFrom, type Resource, type Row } from '@cbq/domain/models';
+import { type AnyRow, linksFrom, type Resource, type Row } from '@cbq/domain/models';
 import { Refusal } from '@cbq/domain/refusal';
-import { fixedFields, savedRow } from '@cbq/domain/row-rules';
-import { type Conflict, conflictOf, type RowWrite } from '@cbq/domain/sync';
-import { parseOrRefuse } from '@cbq/domain/validation';
+import { savedRow } from '@cbq/domain/row-rules';
+import { type Conflict, conflictOf } from '@cbq/domain/sync';
 
 import type { CompanyWriter } from '../db/writer';
 import type { Saved } from '../feature';
 import { guardsOf } from './installed';
-
-export type SaveWrite = Exclude<RowWrite, { method: 'delete' }>;
+import { parseValues, replacingValues, type SaveWrite } from './sent-values';
 
 /** The rows that these values point at, and the projects of those rows, by id. */
 async function linkTargets(
@@ -32,12 +30,9 @@ export async function saveRows(
   resource: Resource,
   writes: SaveWrite[],
 ): Promise<Saved> {
-  const entity = entityOf(resource);
   const guards = guardsOf(resource);
   const oneByOne = guards.some((guard) => guard.beforeSave ?? guard.afterSave);
-  const parsed = writes.map(({ method, values }) =>
-    parseOrRefuse(method === 'put' ? entity.input : entity.patch, values),
-  );
+  const parsed = writes.map(parseValues);
   const targets = await linkTargets(writer, resource, parsed);
   const stored: Map<string, AnyRow> = await writer.byId(
     resource,
@@ -52,16 +47,13 @@ export async function saveRows(
 
   for (const [index, write] of writes.entries()) {
     const { id } = write;
-    const values = parsed[index] ?? {};
+    let values = parsed[index] ?? {};
     const before = saved.get(id) ?? stored.get(id);
     if (before && !canSee(writer.actor, resource, before)) throw new Refusal('not_found');
     if (write.method === 'patch') {
       if (!before) throw new Refusal((await writer.findDeleted(resource, id)) ? 'deleted' : 'not_found');
       conflicts.push(...conflictOf(writer.actor, resource, before, values, write.base_rev));
-    } else if (before) {
-      // A replacement need not repeat what cannot change, some of which the server filled in.
-      for (const field of fixedFields(resource)) if (values[field] === null) delete values[field];
-    }
+    } else if (before) values = replacingValues(write, values);
     const row = savedRow(
       writer.actor,
       { resource, id, values, before },
@@ -70,7 +62,7 @@ export async function saveRows(
     );
     saved.set(id, row);
     if (!oneByOne) continue;
-    for (const { beforeSave } of guards) await beforeSave?.(writer, row, before);
+    for (const { beforeSave } of guards) await beforeSave?.(writer, row, before, write.values);
     await store([row]);
     for (const { afterSave } of guards) await afterSave?.(writer, row, before);
   }

@@ -5,7 +5,8 @@ import { type ListedItem, matchItems, updatesFor } from '@cbq/domain/sheets/libr
 import type { LibraryImportResult } from '@cbq/domain/sheets/report';
 
 import type { CompanyWriter } from '../db/writer';
-import { saveRows, type SaveWrite } from '../resources/save';
+import { saveRows } from '../resources/save';
+import type { SaveWrite } from '../resources/sent-values';
 
 const resource = 'library-items';
 
