@@ -24,7 +24,7 @@ export type VatKind = keyof typeof VAT_KINDS;
 export const vatKindOf = ({ vat_category, vat_rate }: Vat): VatKind =>
   `${vat_category}${vat_rate}` as VatKind;
 
-interface Taxpayer {
+export interface Taxpayer {
   vat_payer: boolean;
 }
 

@@ -29,6 +29,11 @@ export const invoicesRefusals = {
     en: 'The lines must add up to the amount of certificate {number}. If the certificate has changed, delete this draft and create it again.',
     hr: 'Zbroj stavki mora biti jednak iznosu {number}. situacije. Ako se situacija promijenila, izbrišite ovaj nacrt i izradite ga ponovno.',
   },
+  invoice_lines_outdated: {
+    status: 409,
+    en: 'These lines are not those of certificate {number}, which may have been approved again since.',
+    hr: 'Ove stavke ne odgovaraju {number}. situaciji, koja je u međuvremenu možda ponovno ovjerena.',
+  },
   project_has_invoices: {
     status: 409,
     en: '“{name}” cannot be deleted, because it has issued invoices. Close it instead.',
@@ -38,6 +43,11 @@ export const invoicesRefusals = {
     status: 422,
     en: 'Category S takes a rate of 25, 13 or 5, and AE, E and Z take 0.',
     hr: 'Uz kategoriju S ide stopa 25, 13 ili 5, a uz AE, E i Z stopa 0.',
+  },
+  zero_rate_unclear: {
+    status: 422,
+    en: 'Line {line}: a rate of 0 needs a VAT category: AE for reverse charge, E for exempt, or Z for the zero rate.',
+    hr: 'Stavka {line}: uz stopu 0 treba kategorija PDV-a: AE za prijenos porezne obveze, E za oslobođenje ili Z za nultu stopu.',
   },
   invalid_payment_ref: {
     status: 422,

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { lockBoq } from '../boqs/lock';
 import type { CompanyWriter } from '../db/writer';
 import { type Feature, idParams } from '../feature';
+import { refillDraft } from '../invoices/certificate-draft';
 import { readRow, writeRow } from '../plugins/company-access';
 import { guards } from './guards';
 import { readSeries, readStatement } from './reading';
@@ -34,7 +35,9 @@ async function approve(writer: CompanyWriter, draft: Certificate, seenTotal?: De
   if (seenTotal !== undefined && toCents(seenTotal) !== totalOf(lines))
     throw new Refusal('certificate_changed');
   if (draft.number === 1) await lockBoq(writer, await writer.get('boqs', draft.boq_id));
-  return totalled(await writer.update('certificates', draft, { status: 'approved', lines }));
+  const approved = await writer.update('certificates', draft, { status: 'approved', lines });
+  await refillDraft(writer, approved);
+  return totalled(approved);
 }
 
 async function reopen(writer: CompanyWriter, certificate: Certificate): Promise<Certificate> {

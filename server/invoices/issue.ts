@@ -12,6 +12,7 @@ import { Refusal } from '@cbq/domain/refusal';
 import type { CompanyReader } from '../db/reader';
 import type { CompanyWriter } from '../db/writer';
 import { enterInRegister, nextSequence, readRegister } from './register';
+import { taxpayersOf } from './taxpayers';
 import { type UblContext, writeUbl } from './ubl';
 
 const certificateOf = async (
@@ -63,8 +64,7 @@ export async function checkIssuable(
 ): Promise<{ parties: Parties; context: UblContext }> {
   const certificate = await certificateOf(reader, draft);
   if (certificate) checkBillsCertificate(draft, certificate);
-  const seller = await reader.get('companies', reader.actor.company_id);
-  const buyer = draft.buyer_id ? await reader.find('partners', draft.buyer_id) : undefined;
+  const { seller, buyer } = await taxpayersOf(reader, draft);
   const operator = await reader.get('members', reader.actor.member_id);
   const unitCodeOf = unitCoder(await reader.list('units'));
 
