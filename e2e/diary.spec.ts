@@ -57,12 +57,12 @@ test('acceptance check 12: 25 hours for one worker on one day are rejected', asy
 }) => {
   await (await diaryOf(server, admin)).open(page);
   await logHours(page, '25');
-  await expect(shown(page, /limit is 24 a day/).first()).toBeVisible();
+  await expect(shown(page, /limit is 24 a day/)).toHaveCount(1);
   await textbox(page, 'Hours').fill('20');
   await button(page, 'Save').click();
 
   await logHours(page, '5');
-  await expect(shown(page, /Ivo Ivić would have 25 hours/).first()).toBeVisible();
+  await expect(shown(page, /Ivo Ivić would have 25 hours/)).toBeVisible();
   await textbox(page, 'Hours').fill('4');
   await button(page, 'Save').click();
   await expect(shown(page, /^24\.00$/)).toBeVisible();

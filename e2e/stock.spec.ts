@@ -53,7 +53,7 @@ test('a keeper starts from nothing, receives, exports and reverses', async ({ pa
   await page.getByRole('tab', { name: 'Warehouse' }).click();
   await button(page, 'New document').click();
   await button(page, 'Save').click();
-  await expect(shown(page, 'Choose the store that receives').first()).toBeVisible();
+  await expect(shown(page, 'Choose the store that receives')).toBeVisible();
   await button(page, /^To store/).click();
   await page.getByRole('dialog').getByRole('searchbox').fill('Deponij');
   await button(page, /^Create/).click();

@@ -13,7 +13,7 @@ export type StockDocKind = (typeof STOCK_DOC_KINDS)[number];
 const LINES_A_DOCUMENT = 5000;
 
 const material = defineEntity(
-  { fields: { code: field.optionalText(100), name: field.requiredText(), unit: field.optionalText(60) } },
+  { fields: { code: field.optionalText(100), name: field.requiredText(), unit: field.requiredText(60) } },
   { scope: 'company', write: ['warehouse'], read: ROLES, label: (row) => row.name },
 );
 

@@ -37,7 +37,7 @@ test('the limit spans projects that the author cannot see, and is for one worker
   const site = await server.colleague(admin, 'site', [project.id]);
   await log(entry('13', { project_id: (await admin.create('projects', { name: 'Cesta' })).id }));
   expect((await log(entry('11.5'), site)).body.message).toBe(
-    'Ivo Ivić would have 24.5 hours on 10 Mar 2025. The limit is 24 a day, over all projects.',
+    'Ivo Ivić would have 24.5 hours on 10\u00a0Mar\u00a02025. The limit is 24 a day, over all projects.',
   );
   const other = await site.create('workers', { name: 'Ana Anić' });
   for (const values of [

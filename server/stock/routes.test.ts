@@ -152,9 +152,15 @@ test('a device that keeps only drafts is sent no posted document, and drops a dr
   expect(await admin.list('stock-docs/posted', 'month=2025-04')).toEqual([]);
 });
 
+test.each([undefined, null, '', ' '])('a material with the unit %j is refused', async (unit) => {
+  const { admin, cement } = await openYard(server);
+  const { status, body } = await admin.call('PUT', `~/materials/${cement}`, { name: 'Cement', unit });
+  expect({ status, details: body.details }).toMatchObject({ status: 422, details: [{ field: 'unit' }] });
+});
+
 test('materials and stock export as workbooks, with names as text and quantities as numbers', async () => {
   const { admin, posted } = await openYard(server);
-  await admin.create('materials', { name: '=1+1' });
+  await admin.create('materials', { name: '=1+1', unit: 'kom' });
   await posted('receipt', '5.125');
   await posted('transfer', '2');
   const rowsOf = async (name: string) => {

@@ -1,4 +1,4 @@
-import { addDays, today } from '@cbq/domain/days';
+import { addDays, isDay, today } from '@cbq/domain/days';
 import { totalHours } from '@cbq/domain/diary/hours';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ export function DiaryDay(): ReactNode {
             hideLabel
             required
             value={day}
-            onChange={(chosen) => chosen && setDay(chosen)}
+            onChange={(chosen) => chosen && isDay(chosen) && setDay(chosen)}
           />
         </Stepper>
         <SummaryStrip figures={figures} />

@@ -22,8 +22,7 @@ export function BareInput({
       ref={own}
       selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'android'}
       onFocus={(event) => {
-        if (selectTextOnFocus && input.value && Platform.OS !== 'web')
-          own.current?.setSelection(0, input.value.length);
+        if (selectTextOnFocus && input.value) own.current?.setSelection(0, input.value.length);
         onFocus?.(event);
       }}
     />

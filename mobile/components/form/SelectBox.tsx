@@ -26,12 +26,12 @@ export function SelectBox({ value, onChange, options, disabled, ...frame }: Sele
       accessibilityLabel={frame.label}
       enabled={!disabled}
       mode="dropdown"
-      selectedValue={value}
+      selectedValue={value ?? ''}
       onValueChange={(next) => onChange(next)}
       style={!onWheel && styles.picker}
     >
       {/* Without it, a picker shows its first option as chosen, and that one cannot be picked. */}
-      {!chosen && <Picker.Item value={value} label={t('common.choose')} />}
+      {!chosen && <Picker.Item value={value ?? ''} label={t('common.choose')} />}
       {options.map((option) => (
         <Picker.Item key={option.value} {...option} />
       ))}

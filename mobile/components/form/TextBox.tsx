@@ -13,6 +13,8 @@ export interface TextBoxProps
   icon?: IconName;
   /** A unit or currency after the text. */
   suffix?: string;
+  /** A control at the end of the box. */
+  trailing?: ReactNode;
   /** Shown between the box and its error. */
   children?: ReactNode;
   /** Outlined as if focused, while keys of the app's own write in it. */
@@ -31,6 +33,7 @@ export function TextBox({
   onChange,
   icon,
   suffix,
+  trailing,
   children,
   active,
   ...input
@@ -68,6 +71,7 @@ export function TextBox({
             {suffix}
           </AppText>
         )}
+        {trailing}
       </View>
       {children}
     </FieldFrame>

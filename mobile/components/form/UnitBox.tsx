@@ -13,9 +13,8 @@ export function UnitBox(props: Omit<SelectBoxProps, 'options'>): ReactNode {
   const names = useRows('units')
     .map(({ name }) => name)
     .sort((a, b) => rank(a) - rank(b) || compareText(a, b));
-  const options = [...new Set(['', ...names, props.value ?? ''])].map((value) => ({
-    value,
-    label: value || '—',
-  }));
+  const options = [...new Set(['', ...names, props.value ?? ''])]
+    .filter((value) => value || !props.required)
+    .map((value) => ({ value, label: value || '—' }));
   return <SelectBox {...props} options={options} />;
 }

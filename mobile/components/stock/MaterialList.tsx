@@ -31,7 +31,7 @@ export function MaterialList(): ReactNode {
               autoCorrect={false}
               style={layout.fill}
             />
-            <UnitField control={control} name="unit" label={t('common.unit')} style={layout.fill} />
+            <UnitField control={control} name="unit" label={t('common.unit')} required style={layout.fill} />
           </View>
         </>
       )}

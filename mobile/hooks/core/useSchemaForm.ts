@@ -5,6 +5,7 @@ import {
   type FieldErrors,
   type FieldValues,
   get,
+  type Path,
   set,
   useForm,
   type UseFormReturn,
@@ -47,8 +48,12 @@ export function useSchemaForm<V extends FieldValues>(
       await save(values);
     } catch (error) {
       const { message, details } = asFailure(error, currentLanguage());
-      for (const problem of details) form.setError(problem.field as never, { message: problem.message });
-      form.setError('root', { message });
+      for (const problem of details) form.setError(problem.field as Path<V>, { message: problem.message });
+      // A field's error has a `ref` when the form has that field, which then says it already.
+      const said = details.some(
+        (problem) => problem.message === message && form.getFieldState(problem.field as Path<V>).error?.ref,
+      );
+      if (!said) form.setError('root', { message });
     }
   });
   return { ...form, submit: () => submit() };
