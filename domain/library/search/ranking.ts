@@ -44,6 +44,8 @@ export function rank<T extends Searchable>(
 ): { items: T[]; more: boolean } {
   const { items, titleLengths } = index;
   const forUse = pointsForUse(index, uses);
+  // The app's bundler looks an import up again at each use.
+  const byCode = START_OF_CODE;
   let kept: Ranked<T>[] = [];
   let last: Ranked<T> | undefined;
   let toBeat = 0;
@@ -51,7 +53,7 @@ export function rank<T extends Searchable>(
     const slot = slots[at] as number;
     let points = scored[slot] as number;
     // Items found by their code stay in the order of their codes.
-    if (points < START_OF_CODE) {
+    if (points < byCode) {
       // With nothing typed there is no match for a short title to sharpen.
       if (points > 0) points += ((SHORT_TITLE * 8) / (8 + (titleLengths[slot] as number))) | 0;
       points += forUse[slot] as number;

@@ -68,7 +68,9 @@ class Tally implements Scores {
     const closeBy = Math.round(weight * CLOSE_BY);
     const most = (byLateness?.[0] ?? inDescription) + (turn > 0 ? sideBySide : 0);
     const mark = byLateness ? TITLE_MARK : DESCRIPTION_MARK;
+    // The app's bundler looks an import up again at each use.
     const bits = POSITION_BITS;
+    const lastPosition = LAST_POSITION;
 
     for (let at = 0, count = places.length; at < count; at++) {
       const place = places[at] as number;
@@ -77,7 +79,7 @@ class Tally implements Scores {
       const before = best[slot] as number;
       if (before > most) continue;
 
-      const position = place & LAST_POSITION;
+      const position = place & lastPosition;
       let score = inDescription;
       if (byLateness) {
         const late = position - (subjects[slot] as number);
