@@ -37,6 +37,10 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+/** A style for each tone, for `StyleSheet.create`. A browser works an inline style out again at every render. */
+export const tonesAs = <Style>(style: (tone: (typeof tones)[Tone]) => Style): Record<Tone, Style> =>
+  Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, style(tone)])) as Record<Tone, Style>;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const radius = { field: 8, card: 12, round: 999 } as const;
 

@@ -2,14 +2,16 @@ import { COLUMNS } from '@cbq/domain/boq/cells';
 import type { Place } from '@cbq/domain/boq/operations';
 import { type OutlineRow, withDescendants } from '@cbq/domain/boq/outline';
 import type { BoqNode } from '@cbq/domain/models';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { type Ids, NO_IDS } from '@/hooks/boq/id-sets';
 import type { BillEdits } from '@/hooks/boq/useBillEdits';
 import type { BillView } from '@/hooks/boq/useBillView';
+import { useRowSwipe } from '@/hooks/boq/useRowSwipe';
 import { useScrollToRows } from '@/hooks/boq/useScrollToRows';
 import type { Selection } from '@/hooks/boq/useSelection';
 import { useTableCursor } from '@/hooks/boq/useTableCursor';
@@ -37,6 +39,8 @@ interface BillListProps {
 const keyOf = ({ node }: OutlineRow): string => node.id;
 const kindOf = ({ node }: OutlineRow): string => node.kind;
 const STAY_PUT = { disabled: true };
+/** As on phones. The web's default is twice this, and slows every jump. */
+const DRAWN_AHEAD = 250;
 
 export function BillList({
   rows,
@@ -56,6 +60,7 @@ export function BillList({
   const draggable = editable && !finding && shown.length > 0 && (table || selection.active);
   const typable = COLUMNS.filter((column) => editable && (mayPrice || column !== 'unit_price'));
   const [cursor, cells] = useTableCursor(shown, typable, edits);
+  const [swiping, swipe] = useRowSwipe(list, shown, editable && !table && !selection.active);
   const [lifted, setLifted] = useState(NO_IDS);
 
   useScrollToRows(list, shown, view.revealed);
@@ -73,6 +78,7 @@ export function BillList({
   const onEvent = useStableCallback((node: BoqNode, event: RowEvent) => {
     const column = typable.find((name) => name === event);
     const command = COMMANDS.find((name) => name === event) ?? 'open';
+    swipe?.close();
     if (selection.active || event === 'select') {
       if (selectable) selection.toggle(node.id);
     } else if (column) cells.open({ id: node.id, column });
@@ -87,6 +93,26 @@ export function BillList({
     return moving;
   };
 
+  const { collapsed, marked } = view;
+  const selected = selection.ids;
+  const control = selection.active ? 'tick' : selectable || finding ? 'menu' : undefined;
+  // The list renders every row again when this function changes.
+  const renderRow = useCallback(
+    ({ item, item: { node } }: ListRenderItemInfo<OutlineRow>) => (
+      <BillRow
+        {...item}
+        {...{ table, draggable, control, cells, onEvent }}
+        collapsed={collapsed.has(node.id)}
+        marked={marked.has(node.id)}
+        selected={selected.has(node.id)}
+        lifted={lifted.has(node.id)}
+        cursor={cursor?.id === node.id ? cursor : undefined}
+        swipe={swipe?.rowId === node.id ? swipe : undefined}
+      />
+    ),
+    [table, draggable, control, cells, onEvent, collapsed, marked, selected, lifted, cursor, swipe],
+  );
+
   const empty = finding ? (
     <EmptyState icon="search-off" title={t('common.noMatches')} />
   ) : (
@@ -95,41 +121,32 @@ export function BillList({
   return (
     <View style={layout.fill}>
       {table && shown.length > 0 && <TableHeading inset={draggable ? HANDLE_WIDTH : space.sm} />}
-      <View style={styles.window}>
-        <FlashList
-          ref={list}
-          data={shown}
-          keyExtractor={keyOf}
-          getItemType={kindOf}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={STAY_PUT}
-          ListEmptyComponent={empty}
-          renderItem={({ item }) => (
-            <BillRow
-              {...item}
-              {...{ table, draggable, cells, onEvent }}
-              swipeable={editable && !table && !selection.active}
-              control={selection.active ? 'tick' : selectable || finding ? 'menu' : undefined}
-              collapsed={view.collapsed.has(item.node.id)}
-              marked={view.marked.has(item.node.id)}
-              selected={selection.ids.has(item.node.id)}
-              lifted={lifted.has(item.node.id)}
-              cursor={cursorId === item.node.id ? cursor : undefined}
+      <GestureDetector gesture={swiping} touchAction="pan-y">
+        <View collapsable={false} style={styles.window}>
+          <FlashList
+            ref={list}
+            data={shown}
+            keyExtractor={keyOf}
+            getItemType={kindOf}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={STAY_PUT}
+            ListEmptyComponent={empty}
+            drawDistance={DRAWN_AHEAD}
+            renderItem={renderRow}
+          />
+          {draggable && (
+            <DragLayer
+              list={list}
+              shown={shown}
+              onLift={lift}
+              onRelease={(moving, place) => {
+                setLifted(NO_IDS);
+                if (place) onMove(moving, place);
+              }}
             />
           )}
-        />
-        {draggable && (
-          <DragLayer
-            list={list}
-            shown={shown}
-            onLift={lift}
-            onRelease={(moving, place) => {
-              setLifted(NO_IDS);
-              if (place) onMove(moving, place);
-            }}
-          />
-        )}
-      </View>
+        </View>
+      </GestureDetector>
       {cursor?.refusedText !== undefined && (
         <CellProblem text={cursor.refusedText} column={cursor.column} cells={cells} />
       )}

@@ -1,7 +1,7 @@
 import { rowTitle } from '@cbq/domain/boq/outline';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { palette, space, TOUCH_SIZE } from '@/styles/theme';
 
@@ -34,8 +34,10 @@ function RowControl(row: BillRowProps): ReactNode {
   );
 }
 
-function RowContent(row: BillRowProps): ReactNode {
-  const { node, table, marked, selected, lifted, draggable } = row;
+export const BillRow = memo(function BillRow(given: BillRowProps): ReactNode {
+  const { node, table, marked, selected, lifted, draggable, swipe, onEvent } = given;
+  // A mouse ends its swipe with a click.
+  const row = swipe ? { ...given, onEvent: () => undefined } : given;
   const section = node.kind === 'section';
   return (
     <View
@@ -53,17 +55,8 @@ function RowContent(row: BillRowProps): ReactNode {
       </View>
       {section ? <SectionLine {...row} /> : table ? <TableCells {...row} /> : <ItemLines {...row} />}
       <RowControl {...row} />
+      {swipe && <SwipeActions swipe={swipe} onCommand={(command) => onEvent(node, command)} />}
     </View>
-  );
-}
-
-export const BillRow = memo(function BillRow(row: BillRowProps): ReactNode {
-  const { node, swipeable, onEvent } = row;
-  if (!swipeable) return <RowContent {...row} />;
-  return (
-    <SwipeActions rowId={node.id} onCommand={(command) => onEvent(node, command)}>
-      {(swiped) => <RowContent {...row} onEvent={swiped ? () => undefined : onEvent} />}
-    </SwipeActions>
   );
 });
 
@@ -74,6 +67,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.ground,
+    // A browser would otherwise take a sideways touch for itself.
+    ...Platform.select({ web: { touchAction: 'pan-y pinch-zoom' } as ViewStyle }),
   },
   section: { backgroundColor: palette.primaryTint },
   marked: { backgroundColor: palette.successTint },

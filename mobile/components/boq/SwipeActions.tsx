@@ -1,9 +1,10 @@
-import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { palette } from '@/styles/theme';
+import { type Swipe, SWIPE_WIDTH } from '@/hooks/boq/useRowSwipe';
+import { layout, palette } from '@/styles/theme';
 
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../ui/AppText';
@@ -11,10 +12,8 @@ import { Icon } from '../ui/Icon';
 import type { RowCommand } from './row-props';
 
 interface SwipeActionsProps {
-  rowId: string;
+  swipe: Swipe;
   onCommand: (command: RowCommand) => void;
-  /** A swiped row must ignore presses, since a mouse ends its swipe with a click. */
-  children: (swiped: boolean) => ReactNode;
 }
 
 const ACTIONS = [
@@ -22,42 +21,20 @@ const ACTIONS = [
   { command: 'duplicate', label: 'boq.duplicate', icon: 'content-copy', ground: palette.primaryDark },
   { command: 'delete', label: 'common.delete', icon: 'delete', ground: palette.dangerDark },
 ] as const;
-const ACTION_WIDTH = 76;
 
-/** Opening one row closes the last. */
-let lastOpened: SwipeableMethods | null = null;
-
-/** A swipe to the left uncovers a row's commonest actions. */
-export function SwipeActions({ rowId, onCommand, children }: SwipeActionsProps): ReactNode {
+/** A row's commonest actions, which a swipe to the left draws over it. A tap beside them puts them away. */
+export function SwipeActions({ swipe: { uncovered, close }, onCommand }: SwipeActionsProps): ReactNode {
   const { t } = useTranslation();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [swipedId, setSwipedId] = useState<string>();
-  const swiped = swipedId === rowId;
-
-  // The list recycles this view for other rows, which must not arrive open.
-  useLayoutEffect(() => {
-    const view = swipeable.current;
-    if (swiped) return () => view?.close();
-  }, [swiped]);
-
-  const begin = useCallback(() => {
-    if (lastOpened !== swipeable.current) lastOpened?.close();
-    lastOpened = swipeable.current;
-    setSwipedId(rowId);
-  }, [rowId]);
-  const end = useCallback(() => setSwipedId(undefined), []);
-
-  const renderActions = (): ReactNode => (
-    <View style={styles.actions}>
-      {swiped &&
-        ACTIONS.map(({ command, label, icon, ground }) => (
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: SWIPE_WIDTH - uncovered.get() }] }));
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.cover]}>
+      <Tappable aria-hidden tabIndex={-1} onPress={close} style={layout.fill} />
+      <Animated.View style={[styles.actions, slide]}>
+        {ACTIONS.map(({ command, label, icon, ground }) => (
           <Tappable
             key={command}
             style={[styles.action, { backgroundColor: ground }]}
-            onPress={() => {
-              swipeable.current?.close();
-              onCommand(command);
-            }}
+            onPress={() => onCommand(command)}
           >
             <Icon name={icon} size={20} color={palette.ground} />
             <AppText variant="caption" tone="inverse" numberOfLines={1}>
@@ -65,24 +42,13 @@ export function SwipeActions({ rowId, onCommand, children }: SwipeActionsProps):
             </AppText>
           </Tappable>
         ))}
+      </Animated.View>
     </View>
-  );
-
-  return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      rightThreshold={ACTION_WIDTH / 2}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={begin}
-      onSwipeableClose={end}
-    >
-      {children(swiped)}
-    </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { width: ACTION_WIDTH * ACTIONS.length, flexDirection: 'row' },
-  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  cover: { flexDirection: 'row', overflow: 'hidden' },
+  actions: { width: SWIPE_WIDTH, flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import type { BillColumn } from '@cbq/domain/boq/cells';
 import type { OutlineRow } from '@cbq/domain/boq/outline';
 import type { BoqNode } from '@cbq/domain/models';
 
+import type { Swipe } from '@/hooks/boq/useRowSwipe';
 import type { CellActions, Cursor } from '@/hooks/boq/useTableCursor';
 
 /** What the editor does about a row. */
@@ -20,7 +21,8 @@ export interface BillRowProps extends OutlineRow {
   selected: boolean;
   lifted: boolean;
   draggable: boolean;
-  swipeable: boolean;
+  /** Given to the swiped row alone. */
+  swipe: Swipe | undefined;
   /** What stands at the row's end. */
   control: 'tick' | 'menu' | undefined;
   cursor: Cursor | undefined;

@@ -5,6 +5,7 @@ import { layout, palette, radius, space, TOUCH_SIZE } from '@/styles/theme';
 
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 
 interface ChipProps {
@@ -15,7 +16,7 @@ interface ChipProps {
 }
 
 /** A small choice. It is drawn lower than it is to the touch. */
-export function Chip({ label, onPress, selected, icon }: ChipProps): ReactNode {
+export const Chip = steady(function Chip({ label, onPress, selected, icon }: ChipProps): ReactNode {
   return (
     <Tappable
       onPress={onPress}
@@ -37,7 +38,7 @@ export function Chip({ label, onPress, selected, icon }: ChipProps): ReactNode {
       </View>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, maxWidth: 260, flexShrink: 1, justifyContent: 'center' },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { palette, radius, TOUCH_SIZE } from '@/styles/theme';
 
 import { Icon, type IconName } from '../ui/Icon';
+import { steady } from './steady';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface IconButtonProps extends TappableProps {
@@ -13,7 +14,7 @@ interface IconButtonProps extends TappableProps {
   color?: string;
 }
 
-export function IconButton({
+export const IconButton = steady(function IconButton({
   icon,
   label,
   color = palette.primaryDark,
@@ -25,7 +26,7 @@ export function IconButton({
       <Icon name={icon} color={color} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

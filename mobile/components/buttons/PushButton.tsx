@@ -5,6 +5,7 @@ import { palette, radius, space, TOUCH_SIZE } from '@/styles/theme';
 
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+import { steady } from './steady';
 import { Tappable, type TappableProps } from './Tappable';
 
 const VARIANTS = {
@@ -23,7 +24,7 @@ interface PushButtonProps extends TappableProps {
   busy?: boolean;
 }
 
-export function PushButton({
+export const PushButton = steady(function PushButton({
   label,
   icon,
   variant = 'primary',
@@ -49,7 +50,7 @@ export function PushButton({
       </AppText>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -5,7 +5,6 @@ import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useStableCallback } from '@/hooks/core/useStableCallback';
 import { space, TOUCH_SIZE } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
@@ -28,25 +27,6 @@ interface ResultRowProps {
   onPick?: (item: LibraryItem) => void;
 }
 
-// Apart and memoised, as a keystroke changes every row's text and seldom anything else in it.
-const Expander = memo(function Expander({
-  open,
-  onPress,
-}: {
-  open: boolean;
-  onPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <IconButton
-      icon={open ? 'expand-less' : 'expand-more'}
-      label={t('picker.fullText')}
-      aria-expanded={open}
-      onPress={onPress}
-    />
-  );
-});
-
 export const ResultRow = memo(function ResultRow({
   item,
   preview,
@@ -56,10 +36,11 @@ export const ResultRow = memo(function ResultRow({
   outlined,
   onPick,
 }: ResultRowProps): ReactNode {
+  const { t } = useTranslation();
   // Lists reuse a row for other items.
   const [openId, setOpenId] = useState<string>();
   const open = openId === item.id;
-  const toggle = useStableCallback(() => setOpenId(open ? undefined : item.id));
+  const toggle = (): void => setOpenId(open ? undefined : item.id);
 
   return (
     <ResultFrame outlined={outlined}>
@@ -78,7 +59,12 @@ export const ResultRow = memo(function ResultRow({
             {...{ alreadyAt, inBasket, reason }}
           />
         </Tappable>
-        <Expander open={open} onPress={toggle} />
+        <IconButton
+          icon={open ? 'expand-less' : 'expand-more'}
+          label={t('picker.fullText')}
+          aria-expanded={open}
+          onPress={toggle}
+        />
       </View>
       {open && <FullText item={item} />}
     </ResultFrame>

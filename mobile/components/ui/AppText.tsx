@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { LARGEST_TEXT_SCALE, palette, textStyles, type Tone, tones } from '@/styles/theme';
+import { LARGEST_TEXT_SCALE, palette, textStyles, type Tone, tonesAs } from '@/styles/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -21,14 +21,13 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactNode {
-  const color = tone === 'inverse' ? palette.ground : tone ? tones[tone].ink : palette.text;
   return (
     <Text
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...rest}
       style={[
         styles[variant],
-        { color },
+        inks[tone ?? 'plain'],
         bold && styles.bold,
         figure && styles.figure,
         centred && styles.centred,
@@ -37,6 +36,12 @@ export function AppText({
     />
   );
 }
+
+const inks = StyleSheet.create({
+  plain: { color: palette.text },
+  inverse: { color: palette.ground },
+  ...tonesAs(({ ink }) => ({ color: ink })),
+});
 
 const styles = StyleSheet.create({
   ...textStyles,

@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { palette } from '@/styles/theme';
@@ -10,7 +10,7 @@ export type IconName = keyof typeof MaterialIcons.glyphMap;
 export const ICON_FONT = MaterialIcons.font;
 
 /** Decoration: the control around it carries the label. The fixed box keeps rows still while the font loads. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   color = palette.primary,
@@ -32,4 +32,4 @@ export function Icon({
       {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
     </Text>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, type Tone, tones } from '@/styles/theme';
+import { radius, space, type Tone, tonesAs } from '@/styles/theme';
 
 import { AppText } from './AppText';
 
@@ -12,13 +12,15 @@ export interface PillProps {
 
 export function Pill({ label, tone = 'neutral' }: PillProps): ReactNode {
   return (
-    <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.pill, grounds[tone]]}>
       <AppText variant="caption" bold tone={tone} numberOfLines={1}>
         {label}
       </AppText>
     </View>
   );
 }
+
+const grounds = StyleSheet.create(tonesAs(({ tint }) => ({ backgroundColor: tint })));
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radius.round, paddingHorizontal: space.sm, paddingVertical: 3, maxWidth: '100%' },

@@ -7,6 +7,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
 import { useStableCallback } from '../core/useStableCallback';
 import type { Ids } from './id-sets';
+import { rowAt } from './row-at';
 
 export interface RowDragOptions {
   list: RefObject<FlashListRef<OutlineRow> | null>;
@@ -29,16 +30,6 @@ export interface Drag {
 /** This near the list's edge it scrolls, faster the farther the pointer goes. */
 const EDGE = 56;
 const SCROLL_SHARE = 0.25;
-
-function rowAt(list: FlashListRef<OutlineRow>, y: number): { index: number; top: number; bottom: number } {
-  const offset = list.getAbsoluteLastScrollOffset();
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  for (let index = startIndex; ; index++) {
-    const { y: start = 0, height = 0 } = list.getLayout(index) ?? {};
-    const top = start - offset;
-    if (y < top + height || index >= endIndex) return { index, top, bottom: top + height };
-  }
-}
 
 /**
  * One gesture serves all handles, and asks the list which row is under it. So rows cost nothing more,
