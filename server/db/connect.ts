@@ -1,13 +1,20 @@
 import { mkdirSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
-import { type Dialect, Kysely, PostgresAdapter, PostgresDialect, SqliteDialect } from 'kysely';
+import { type Dialect, Kysely, PostgresAdapter, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
 import pg from 'pg';
 
 import { sqliteFile } from '../data-folder';
 import type { Settings } from '../settings';
 import { ReadAsideDriver } from './sqlite-driver';
 import type { Database } from './tables';
+
+/** Kysely assumes otherwise, and a migration that was cut short would then leave the data unopenable. */
+class TransactionalSqliteAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
 
 function sqliteDialect(dataDir: string): Dialect {
   const database = new Sqlite(sqliteFile(dataDir));
@@ -20,7 +27,10 @@ function sqliteDialect(dataDir: string): Dialect {
     database.prepare(text === 'rollback' && !database.inTransaction ? 'select 1' : text);
   const main = { prepare, close: () => database.close() };
   const driver = new ReadAsideDriver(main, new Sqlite(sqliteFile(dataDir), { readonly: true }));
-  return Object.assign(new SqliteDialect({ database: main }), { createDriver: () => driver });
+  return Object.assign(new SqliteDialect({ database: main }), {
+    createDriver: () => driver,
+    createAdapter: () => new TransactionalSqliteAdapter(),
+  });
 }
 
 function postgresDialect(connectionString: string): Dialect {
