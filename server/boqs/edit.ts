@@ -2,8 +2,7 @@ import { requireWrite } from '@cbq/domain/access';
 import { applyOperations } from '@cbq/domain/boq/apply';
 import { BoqDraft, type DraftNode } from '@cbq/domain/boq/draft';
 import type { Operation } from '@cbq/domain/boq/operations';
-import { indexById, inChunks } from '@cbq/domain/collections';
-import { LIMITS } from '@cbq/domain/limits';
+import { inChunks } from '@cbq/domain/collections';
 import type { Boq, BoqNode } from '@cbq/domain/models';
 import { Refusal } from '@cbq/domain/refusal';
 import { type Conflict, conflictOf } from '@cbq/domain/sync';
@@ -13,23 +12,7 @@ import type { CompanyWriter } from '../db/writer';
 import { guardsOf } from '../resources/installed';
 import { removeWithDependants } from '../resources/remove';
 import { asLastStored } from './restore';
-
-/** Inserts far from the row limit need only the sections and their new siblings, which is a fraction of a large bill. */
-async function treeOf(writer: CompanyWriter, boq: Boq, batch: Operation[]): Promise<DraftNode[]> {
-  const all = writer.db.selectFrom('boq_nodes').where('boq_id', '=', boq.id);
-  const tree = all.select(['id', 'parent_id', 'kind', 'position', 'number']).where('deleted', '=', 0);
-  const [only] = batch;
-  if (batch.length > 1 || only?.type !== 'insert' || !only.parent_id) return tree.execute();
-  // Tombstones count too, which lets the index answer.
-  const { rows } = await all.select(({ fn }) => fn.countAll().as('rows')).executeTakeFirstOrThrow();
-  if (Number(rows) + only.nodes.length > LIMITS.boqRows) return tree.execute();
-  const { parent_id } = only;
-  return tree
-    .where((row) =>
-      row.or([row('kind', '=', 'section'), row('parent_id', '=', parent_id), row('id', '=', parent_id)]),
-    )
-    .execute();
-}
+import { treePartFor } from './tree-part';
 
 /** A new row's id must be unknown: not in another bill, and not a tombstone, which only Undo revives. */
 async function checkIdsAreNew({ db, actor }: CompanyWriter, ids: string[]): Promise<void> {
@@ -74,16 +57,12 @@ async function store(
   if (removed.length > 0) await removeWithDependants(writer, 'boq-nodes', removed);
 
   const rows = Array.from(draft.written, (id) => ({ ...befores.get(id), ...draft.get(id) }) as BoqNode);
-  const guards = guardsOf('boq-nodes');
-  for (const row of rows) {
-    const before = befores.get(row.id);
-    if (before) for (const { beforeSave } of guards) await beforeSave?.(writer, row, before);
-  }
+  for (const { beforeSaveAll } of guardsOf('boq-nodes')) await beforeSaveAll?.(writer, rows, befores);
   await writer.save('boq-nodes', rows);
   return rows;
 }
 
-/** Applies a batch as the actor and stores it. Guards on `boq-nodes` see changed and deleted rows, not new ones. */
+/** Applies a batch as the actor and stores it. Of the save guards on `boq-nodes`, only `beforeSaveAll` runs. */
 export async function editBoq(
   writer: CompanyWriter,
   boq: Boq,
@@ -98,7 +77,7 @@ export async function editBoq(
     inserted.map(({ id }) => id),
   );
 
-  const nodes = indexById(updates.length < batch.length ? await treeOf(writer, boq, batch) : []);
+  const nodes = await treePartFor(writer.db, boq.id, batch);
   const updated = await writer.byId(
     'boq-nodes',
     updates.map(({ id }) => id),

@@ -1,7 +1,7 @@
 import { changesTerms, checkNoneApproved, checkTermsOpen } from '@cbq/domain/certificates/certified';
 import { quantityOf } from '@cbq/domain/certificates/log-book';
-import { checkDeletedFromEnd, checkSpan } from '@cbq/domain/certificates/periods';
-import { indexById } from '@cbq/domain/collections';
+import { checkDeletedFromEnd, checkSpan, type Period } from '@cbq/domain/certificates/periods';
+import { groupBy, indexById } from '@cbq/domain/collections';
 
 import type { Feature } from '../feature';
 import { readLogBook, readSeries } from './reading';
@@ -50,16 +50,23 @@ export const guards: Feature['guards'] = {
   },
 
   'boq-nodes': {
-    async beforeSave(writer, node, before) {
-      if (!changesTerms(node, before)) return;
-      const entries = await writer.list('log-entries', { node_id: node.id });
-      checkTermsOpen([node], await readSeries(writer, node.boq_id), entries);
+    async beforeSaveAll(writer, nodes, stored) {
+      const changed = nodes.filter((node) => changesTerms(node, stored.get(node.id)));
+      for (const [boqId, own] of groupBy(changed, ({ boq_id }) => boq_id)) {
+        const series = await readSeries(writer, boqId);
+        if (series.length === 0) continue;
+        const ids = own.map(({ id }) => id);
+        checkTermsOpen(own, series, await writer.listBy('log-entries', 'node_id', ids));
+      }
     },
   },
 
   projects: {
     async beforeDelete(writer, projects) {
-      for (const { id } of projects) checkNoneApproved(await writer.list('certificates', { project_id: id }));
+      for (const { id } of projects) {
+        const certificates = writer.matching('certificates', { project_id: id }).clearSelect();
+        checkNoneApproved(await certificates.select('status').$castTo<Pick<Period, 'status'>>().execute());
+      }
     },
   },
 };
