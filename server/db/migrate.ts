@@ -9,6 +9,7 @@ import * as invoices from './migrations/006-invoices';
 import * as diary from './migrations/007-diary';
 import * as stock from './migrations/008-stock';
 import * as documents from './migrations/009-documents';
+import * as libraryUsage from './migrations/010-library-usage';
 import type { Database } from './tables';
 
 const MIGRATIONS = {
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '007-diary': diary,
   '008-stock': stock,
   '009-documents': documents,
+  '010-library-usage': libraryUsage,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,16 +1,27 @@
 import { indexById, inChunks } from '@cbq/domain/collections';
-import type { Resource, Row } from '@cbq/domain/models';
+import type { Link, Resource, Row } from '@cbq/domain/models';
 import { Refusal } from '@cbq/domain/refusal';
 import type { Actor } from '@cbq/domain/roles';
-import type { SelectQueryBuilder } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import { COLUMNS, decodeRow, encodeValue } from './codec';
-import { anyTable, type Database, type StoredRow, tableOf } from './tables';
+import { anyTable, type Database, type StoredRow, tableOf, type Tables } from './tables';
 
 export type RowQuery = SelectQueryBuilder<Record<string, StoredRow>, string, StoredRow>;
 
 /** Keeps a list of ids under both databases' limits on parameters. */
 export const IDS_A_QUERY = 2000;
+
+/** For a query by ids. On a plain `company_id`, SQLite would scan the company's rows in place of the primary key. */
+export const ownedBy = ({ company_id }: Actor): RawBuilder<boolean> => sql`company_id || '' = ${company_id}`;
+
+function live(rows: RowQuery, values: object = {}): RowQuery {
+  let query = rows.where('deleted', '=', 0);
+  for (const [field, value] of Object.entries(values)) {
+    query = query.where(field, value === null ? 'is' : '=', encodeValue(value));
+  }
+  return query;
+}
 
 /** Reads one company's rows. It applies no role rules; callers do that through `domain/access`. */
 export class CompanyReader {
@@ -27,13 +38,17 @@ export class CompanyReader {
       .where('company_id', '=', this.actor.company_id);
   }
 
+  /** The ids of the actor's projects, for use inside a query. */
+  projectIds(): SelectQueryBuilder<Tables, 'projects', { id: string }> {
+    const { company_id, projects } = this.actor;
+    const all = this.db.selectFrom('projects').select('id').where('company_id', '=', company_id);
+    // PostgreSQL takes no empty list.
+    return projects === 'all' ? all : all.where('id', 'in', ['', ...projects]);
+  }
+
   /** Live rows whose fields have the given values. */
   matching<R extends Resource>(resource: R, values: Partial<Row<R>> = {}): RowQuery {
-    let query = this.query(resource).where('deleted', '=', 0);
-    for (const [field, value] of Object.entries(values)) {
-      query = query.where(field, value === null ? 'is' : '=', encodeValue(value));
-    }
-    return query;
+    return live(this.query(resource), values);
   }
 
   async run<R extends Resource>(resource: R, query: RowQuery): Promise<Row<R>[]> {
@@ -49,7 +64,15 @@ export class CompanyReader {
     return Number((await query.select(({ fn }) => fn.countAll().as('rows')).executeTakeFirstOrThrow()).rows);
   }
 
-  /** Live rows whose `field` is any of `values`, among those that match `within`. */
+  /** Queries for the live rows whose `field` is any of `values`, among those that match `within`. */
+  private among(resource: Resource, field: string, values: Iterable<string>, within?: object): RowQuery[] {
+    const rows =
+      field === 'id'
+        ? live(this.query(resource).clearWhere().where(ownedBy(this.actor)), within)
+        : live(this.query(resource), within);
+    return inChunks([...new Set(values)], IDS_A_QUERY).map((chunk) => rows.where(field, 'in', chunk));
+  }
+
   async listBy<R extends Resource>(
     resource: R,
     field: string,
@@ -57,8 +80,20 @@ export class CompanyReader {
     within?: Partial<Row<R>>,
   ): Promise<Row<R>[]> {
     const found: Row<R>[][] = [];
-    for (const chunk of inChunks([...new Set(values)], IDS_A_QUERY)) {
-      found.push(await this.run(resource, this.matching(resource, within).where(field, 'in', chunk)));
+    for (const query of this.among(resource, field, values, within))
+      found.push(await this.run(resource, query));
+    return found.flat();
+  }
+
+  /** The ids of the live rows that point at any of `targets`, without reading their text. */
+  async linksInto(
+    { from, field }: Link,
+    targets: Iterable<string>,
+  ): Promise<{ id: string; target: string }[]> {
+    const found: { id: string; target: string }[][] = [];
+    for (const query of this.among(from, field, targets)) {
+      const ends = query.clearSelect().select(['id', `${field} as target`]);
+      found.push(await ends.$castTo<{ id: string; target: string }>().execute());
     }
     return found.flat();
   }

@@ -9,7 +9,7 @@ import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
 import { COLUMNS, encodeValue } from './codec';
-import { CompanyReader } from './reader';
+import { CompanyReader, ownedBy } from './reader';
 import { anyTable, type Database, type StoredRow, tableOf } from './tables';
 
 /** Rows stored by one statement share a revision, which is the smallest step of the change feed. */
@@ -98,10 +98,11 @@ export class CompanyWriter extends CompanyReader {
   /** A deleted row stays as a tombstone, for the change feed and for Undo. */
   async markDeleted(resource: Resource, ids: readonly string[]): Promise<void> {
     for (const chunk of inChunks(ids, ROWS_A_STATEMENT)) {
+      if (ids.length > ROWS_A_STATEMENT) await setImmediate();
       await anyTable(this.db)
         .updateTable(tableOf(resource))
         .set({ deleted: this.firstRev, rev: ++this.rev })
-        .where('company_id', '=', this.actor.company_id)
+        .where(ownedBy(this.actor))
         .where('id', 'in', chunk)
         .execute();
     }

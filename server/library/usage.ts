@@ -1,6 +1,7 @@
 import { requireRead } from '@cbq/domain/access';
+import { indexById } from '@cbq/domain/collections';
 import { type LibraryUsage, usageOf } from '@cbq/domain/library/usage';
-import { inProject } from '@cbq/domain/roles';
+import { sql } from 'kysely';
 
 import type { CompanyReader } from '../db/reader';
 
@@ -8,39 +9,34 @@ import type { CompanyReader } from '../db/reader';
 const ROWS_COUNTED = 20_000;
 
 /** How the library has been used, in the projects that the actor may open. */
-export async function readUsage({ db, actor }: CompanyReader): Promise<LibraryUsage> {
+export async function readUsage(reader: CompanyReader): Promise<LibraryUsage> {
+  const { db, actor } = reader;
   requireRead(actor, 'library-items');
+  const bills = await db
+    .selectFrom('boqs')
+    .innerJoin('projects', 'projects.id', 'boqs.project_id')
+    .select(['boqs.id', 'boqs.created_at', 'projects.name'])
+    .where('boqs.project_id', 'in', reader.projectIds())
+    .execute()
+    .then(indexById);
   const rows = await db
-    .selectFrom('projects')
-    .innerJoin('boqs', 'boqs.project_id', 'projects.id')
-    .innerJoin('boq_nodes as node', 'node.boq_id', 'boqs.id')
-    .select([
-      'projects.id',
-      'projects.name',
-      'boqs.created_at',
-      'node.boq_id',
-      'node.parent_id',
-      'node.unit',
-      'node.unit_price',
-      'node.library_item_id',
-    ])
-    .where('projects.company_id', '=', actor.company_id)
-    .where('node.deleted', '=', 0)
-    .where('node.library_item_id', 'is not', null)
-    .orderBy('node.rev', 'desc')
-    .orderBy('node.position', 'desc')
+    .selectFrom('boq_nodes')
+    .select(['boq_id', 'parent_id', 'unit', 'unit_price', 'library_item_id'])
+    .where('company_id', '=', actor.company_id)
+    .where('library_item_id', 'is not', null)
+    .where('deleted', '=', 0)
+    // As an expression, so that the rows are read newest first and not project by project.
+    .$if(actor.projects !== 'all', (query) => query.where(sql`project_id || ''`, 'in', reader.projectIds()))
+    .orderBy('rev', 'desc')
+    .orderBy('position', 'desc')
     .limit(ROWS_COUNTED)
     .execute();
   return usageOf(
-    rows
-      .filter(({ id }) => inProject(actor, id))
-      .map((row) => ({
-        library_item_id: row.library_item_id ?? '',
-        section: row.parent_id ?? row.boq_id,
-        unit: row.unit,
-        unit_price: row.unit_price,
-        project: row.name,
-        date: row.created_at.slice(0, 10),
-      })),
+    rows.flatMap(({ boq_id, parent_id, unit, unit_price, library_item_id }) => {
+      const bill = bills.get(boq_id);
+      if (!bill || !library_item_id) return [];
+      const date = bill.created_at.slice(0, 10);
+      return { library_item_id, section: parent_id ?? boq_id, unit, unit_price, project: bill.name, date };
+    }),
   );
 }

@@ -1,7 +1,7 @@
 import { asSeenBy, canSee, requireRead } from '@cbq/domain/access';
-import { type AnyRow, type Resource } from '@cbq/domain/models';
+import { type AnyRow, entityOf, type Resource } from '@cbq/domain/models';
 
-import type { CompanyReader } from '../db/reader';
+import type { CompanyReader, RowQuery } from '../db/reader';
 import { filtered } from './filters';
 
 const PAGE_ROWS = 1000;
@@ -9,6 +9,13 @@ const PAGE_ROWS = 1000;
 interface RowPage {
   items: AnyRow[];
   next?: string;
+}
+
+/** A project's rows are indexed by project, so this spares a pass over every other company's. */
+function withinProjects(reader: CompanyReader, resource: Resource, query: RowQuery): RowQuery {
+  return entityOf(resource).scope === 'project'
+    ? query.where('project_id', 'in', reader.projectIds())
+    : query;
 }
 
 /** A page of the rows that the actor may see, oldest change first. */
@@ -19,12 +26,12 @@ export async function listPage(
 ): Promise<RowPage> {
   const { actor } = reader;
   requireRead(actor, resource);
-  const query = filtered(reader, resource, filters)
+  const query = withinProjects(reader, resource, filtered(reader, resource, filters))
     .orderBy('rev')
     .orderBy('id')
     .limit(PAGE_ROWS + 1);
 
-  // Rows of other projects drop out after the query, so a page may need several.
+  // Rows that the actor may not see drop out after the query, so a page may need several.
   for (let after = next ?? '0_'; ;) {
     const [rev = '0', id = ''] = after.split('_');
     const found: AnyRow[] = await reader.run(

@@ -15,26 +15,27 @@ export async function removeWithDependants(
   for (const { beforeDelete } of guardsOf(resource)) await beforeDelete?.(writer, rows);
 
   const doomed = new Map<Resource, Set<string>>();
-  const users: { link: Link; row: AnyRow; target: AnyRow | undefined }[] = [];
+  const users: { link: Link; id: string; target: string }[] = [];
 
-  async function doom(kind: Resource, found: AnyRow[]): Promise<void> {
+  async function doom(kind: Resource, found: { id: string }[]): Promise<void> {
     const ids = doomed.get(kind) ?? new Set();
     doomed.set(kind, ids);
-    const fresh = new Map(found.filter(({ id }) => !ids.has(id)).map((row) => [row.id, row]));
-    if (fresh.size === 0) return;
-    for (const id of fresh.keys()) ids.add(id);
+    const fresh = found.map(({ id }) => id).filter((id) => !ids.has(id));
+    if (fresh.length === 0) return;
+    for (const id of fresh) ids.add(id);
     for (const link of linksTo(kind)) {
-      const linked: AnyRow[] = await writer.listBy(link.from, link.field, fresh.keys());
+      const linked = await writer.linksInto(link, fresh);
       if (link.onDelete === 'cascade') await doom(link.from, linked);
-      else for (const row of linked) users.push({ link, row, target: fresh.get(String(row[link.field])) });
+      else for (const user of linked) users.push({ link, ...user });
     }
   }
   await doom(resource, rows);
 
-  for (const { link, row, target } of users) {
-    if (!target || doomed.get(link.from)?.has(row.id)) continue;
-    if (link.onDelete !== 'clear') throw inUse(entityOf(link.to).label(target), link.from);
-    await writer.update(link.from, await writer.get(link.from, row.id), { [link.field]: null });
+  for (const { link, id, target } of users) {
+    if (doomed.get(link.from)?.has(id)) continue;
+    if (link.onDelete !== 'clear')
+      throw inUse(entityOf(link.to).label(await writer.get(link.to, target)), link.from);
+    await writer.update(link.from, await writer.get(link.from, id), { [link.field]: null });
   }
   for (const [kind, ids] of doomed) {
     await writer.markDeleted(kind, [...ids]);
