@@ -10,6 +10,5 @@ export function PreviewFailure({ preview: { failure, change } }: { preview: Impo
   const { t } = useTranslation();
   if (!failure) return null;
   const retry = { label: t('common.retry'), onPress: () => change({}) };
-  const passing = failure.unreachable || failure.status >= 500;
-  return <Banner tone="danger" message={failure.message} action={passing ? retry : undefined} />;
+  return <Banner tone="danger" message={failure.message} action={failure.passing ? retry : undefined} />;
 }

@@ -12,9 +12,11 @@ export interface ServerData<T> {
   failure?: ApiFailure;
 }
 
+const RETRY_MS = 3000;
+
 /**
  * What the server computes across projects, cached for use without signal.
- * It is fetched again when the connection returns and when `version` changes.
+ * It is fetched again when the connection returns and when `version` changes, and soon after a passing failure.
  */
 export function useServerData<T>(path: string | undefined, version?: unknown): ServerData<T> {
   const { api, shelf } = useWorkspace();
@@ -25,6 +27,7 @@ export function useServerData<T>(path: string | undefined, version?: unknown): S
   useEffect(() => {
     if (!path) return;
     let current = true;
+    let retry: ReturnType<typeof setTimeout> | undefined;
     const cache = shelf.within('computed');
     const merge = (update: (known: ServerData<T>) => ServerData<T>): void => {
       if (current) setState((now) => ({ ...update(now.path === path ? now : {}), path }));
@@ -34,16 +37,23 @@ export function useServerData<T>(path: string | undefined, version?: unknown): S
       if (cached && cached.access === access)
         merge((known) => ({ ...known, data: known.data ?? cached.data }));
     });
-    api.get<T>(path).then(
-      (data) => {
-        merge(() => ({ data }));
-        // Only a copy, which the server can give again.
-        cache.set(path, { access, data }).catch(() => undefined);
-      },
-      (error) => merge((known) => ({ ...known, failure: asFailure(error, currentLanguage()) })),
-    );
+    const ask = (): void =>
+      void api.get<T>(path).then(
+        (data) => {
+          merge(() => ({ data }));
+          // Only a copy, which the server can give again.
+          cache.set(path, { access, data }).catch(() => undefined);
+        },
+        (error) => {
+          const failure = asFailure(error, currentLanguage());
+          merge((known) => ({ ...known, failure }));
+          if (current && online && failure.passing) retry = setTimeout(ask, RETRY_MS);
+        },
+      );
+    ask();
     return () => {
       current = false;
+      clearTimeout(retry);
     };
   }, [api, shelf, path, version, online, access]);
 

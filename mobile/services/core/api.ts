@@ -62,6 +62,11 @@ export class ApiFailure extends Error {
   get unreachable(): boolean {
     return this.status === 0;
   }
+
+  /** The request was not to blame, so the same one may succeed later. */
+  get passing(): boolean {
+    return this.unreachable || this.status >= 500;
+  }
 }
 
 /** A rule that refused on the device, in the form that the server would have answered with. */
