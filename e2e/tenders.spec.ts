@@ -124,6 +124,47 @@ test('a price typed offline is sent later, and names the price that it overwrote
   expect(await storedPrices(admin)).toEqual(['7.00', '99.00']);
 });
 
+test('the total follows the price that is being typed', async ({ page, server, admin }) => {
+  const { places, path } = await seedTender(admin, ['Alfa']);
+  await openApp(page, server, admin, `${path}/offers/${places[0].partner_id}`);
+  const footer = (text: string) => expect(page.locator('body')).toContainText(`Items priced: ${text}`);
+  await textbox(page, DIG).fill('12,5');
+  await footer('1 of 2IncompleteTotal€125.00');
+  await textbox(page, DIG).fill('12,5x');
+  await footer('0 of 2No offerTotal€0.00');
+  await textbox(page, DIG).fill('10');
+  await textbox(page, FILL).fill('2');
+  await footer('2 of 2LowestTotal€108.00');
+  await expect.poll(() => storedPrices(admin)).toEqual(['10.00']);
+  await page.keyboard.press('Enter');
+  await expect.poll(() => storedPrices(admin)).toEqual(['10.00', '2.00']);
+  await footer('2 of 2LowestTotal€108.00');
+});
+
+test('a key pressed straight after Enter stays in the next price', async ({ page, server, admin }) => {
+  const { boq, places, path } = await seedTender(admin, ['Alfa']);
+  await admin.create('offers', { ...places[0], node_id: boq.nodes[1].id, unit_price: '99' });
+  await page.clock.install();
+  await openApp(page, server, admin, `${path}/offers/${places[0].partner_id}`);
+  await textbox(page, DIG).fill('5');
+  // A busy page takes keys before it runs its timers.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.keyboard.press('Enter');
+  await page.keyboard.type('1');
+  await page.clock.runFor(10);
+  await page.keyboard.type('25');
+  await expect(textbox(page, FILL)).toHaveValue('125');
+});
+
+test('offers that failed to load are fetched again', async ({ page, server, admin }) => {
+  const { path } = await seedTender(admin, ['Alfa']);
+  await page.route('**/prices', (route) => route.abort());
+  await openApp(page, server, admin, path);
+  await expect(shown(page, 'Connection required')).toBeVisible();
+  await page.unroute('**/prices');
+  await expect(button(page, /^Alfa/)).toBeVisible({ timeout: 10_000 });
+});
+
 test('the item column stays in place while a phone scrolls to the last bidder', async ({
   page,
   server,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { fromCents } from '../money';
-import { lowestPrices, lowestTotals, offerTotal } from './comparison';
+import { lowestPrices, lowestTotals, offerTotal, repriced } from './comparison';
 import { priceColumns, priceReader, withQuotes } from './prices';
 
 const row = (id: string, quantity: string, kind: 'item' | 'section' = 'item') => ({
@@ -10,7 +10,7 @@ const row = (id: string, quantity: string, kind: 'item' | 'section' = 'item') =>
   ...{ number: '', short_text: '', unit: '' },
 });
 const rows = [row('section', '0', 'section'), row('a', '1.005'), row('b', '2')];
-const totalOf = (prices: Record<string, string>) => offerTotal(rows, (id) => prices[id] ?? null);
+const totalOf = (prices: Record<string, string | null>) => offerTotal(rows, (id) => prices[id] ?? null);
 
 test('zero is a price, ties all get the mark, and a blank never does', () => {
   expect(lowestPrices(['0.00', null, '3.00'])).toEqual([true, false, false]);
@@ -30,6 +30,15 @@ test('an incomplete total is never ranked lowest', () => {
   ]);
   expect(lowestTotals(totals)).toEqual([false, true, false]);
   expect(lowestTotals([offerTotal([], () => null)])).toEqual([false]);
+});
+
+test('changing one price gives the total of a fresh sum', () => {
+  const price = fc.option(fc.bigInt(-500n, 500n).map(fromCents));
+  fc.assert(
+    fc.property(price, price, price, (from, to, b) => {
+      expect(repriced(totalOf({ a: from, b }), row('a', '1.005'), from, to)).toEqual(totalOf({ a: to, b }));
+    }),
+  );
 });
 
 test('whatever was quoted, the last price is read back and exactly the cheapest are marked', () => {

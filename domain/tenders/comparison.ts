@@ -23,6 +23,22 @@ export function offerTotal(rows: readonly BriefRow[], priceOf: PriceOf): OfferTo
   return sum;
 }
 
+/** The total once one item's price changes, without another pass over the bill. */
+export function repriced(
+  offer: OfferTotal,
+  item: BriefRow,
+  from: Decimal | null,
+  to: Decimal | null,
+): OfferTotal {
+  const before = offerTotal([item], () => from);
+  const after = offerTotal([item], () => to);
+  return {
+    total: offer.total - before.total + after.total,
+    priced: offer.priced - before.priced + after.priced,
+    missing: offer.missing - before.missing + after.missing,
+  };
+}
+
 /** Every tie is marked, and a missing figure never is. */
 function markLowest(figures: readonly (Cents | null)[]): boolean[] {
   let lowest: Cents | undefined;

@@ -13,7 +13,8 @@ import { ComparedRow } from './ComparedRow';
 import { ComparedTotals } from './ComparedTotals';
 import { GridCell, type GridFrame, GridLine } from './GridLine';
 
-const BID_WIDTH = 112;
+/** A bidder's column grows within these where the window has room. */
+const BID_WIDTH = { least: 112, most: 180 };
 /** The item column takes at least this share of the screen, and whatever the bidders leave. */
 const ITEM_SHARE = 0.34;
 
@@ -23,7 +24,8 @@ function useGridFrame(bidCount: number): GridFrame {
   const [offset] = useState(() => new Animated.Value(0));
   return useMemo(() => {
     const room = width - left - right;
-    const bidWidth = Math.round(BID_WIDTH * Math.max(1, fontScale));
+    const even = Math.min(BID_WIDTH.most, (room * (1 - ITEM_SHARE)) / bidCount);
+    const bidWidth = Math.floor(Math.max(even, BID_WIDTH.least * Math.max(1, fontScale)));
     return {
       offset,
       room,

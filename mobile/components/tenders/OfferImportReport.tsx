@@ -27,8 +27,8 @@ export function OfferImportReport({
   const summary = (
     <SummaryStrip
       figures={[
-        { label: t('tenders.pricesTaken'), value: imported },
-        { label: t('tenders.withoutPrice'), value: missing },
+        { label: t('tenders.pricesTaken'), value: format.decimal(imported) },
+        { label: t('tenders.withoutPrice'), value: format.decimal(missing) },
       ]}
     />
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Bid } from '@/hooks/tenders/useComparison';
 import { useOfferImport } from '@/hooks/tenders/useOfferImport';
-import { layout, space } from '@/styles/theme';
+import { layout } from '@/styles/theme';
 
 import { Chip } from '../buttons/Chip';
 import { PushButton } from '../buttons/PushButton';
@@ -15,7 +15,7 @@ export function OfferImporter({ tenderId, bid }: { tenderId: string; bid: Bid })
   const { t } = useTranslation();
   const { busy, failure, result, pick, retryWith, dismiss } = useOfferImport(tenderId, bid);
   return (
-    <View style={[layout.column, layout.tightStack, styles.frame]}>
+    <>
       <PushButton
         label={t('tenders.import')}
         icon="upload-file"
@@ -35,8 +35,6 @@ export function OfferImporter({ tenderId, bid }: { tenderId: string; bid: Bid })
         failure && <Banner tone="danger" message={failure.message} />
       )}
       {result && <OfferImportReport result={result} onClose={dismiss} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ frame: { paddingHorizontal: space.lg, paddingTop: space.md } });

@@ -1,11 +1,12 @@
 import { type BriefRow, itemsIn, titleOf } from '@cbq/domain/tenders/rows';
 import { wordFilter } from '@cbq/domain/text';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import type { Bid } from '@/hooks/tenders/useComparison';
+import type { OnTyped } from '@/hooks/tenders/useTypedBid';
 import { layout, palette, space } from '@/styles/theme';
 
 import { SearchPanel } from '../data/SearchPanel';
@@ -13,8 +14,14 @@ import { EmptyState } from '../ui/EmptyState';
 import { PriceRow } from './PriceRow';
 import { RowLabel } from './RowLabel';
 
-/** A price field for each item. Enter goes on to the next. */
-export function PriceList({ rows, bid }: { rows: BriefRow[]; bid: Bid }): ReactNode {
+interface PriceListProps {
+  rows: BriefRow[];
+  bid: Bid;
+  onTyped: OnTyped;
+}
+
+/** A price field for each item. Enter goes on to the next. It stays as it is while the total follows a key. */
+export const PriceList = memo(function PriceList({ rows, bid, onTyped }: PriceListProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [inputs] = useState(() => new Map<string, TextInput | null>());
@@ -62,6 +69,7 @@ export function PriceList({ rows, bid }: { rows: BriefRow[]; bid: Bid }): ReactN
               item={item}
               bid={bid}
               inputRef={(input) => void inputs.set(item.id, input)}
+              onTyped={onTyped}
               onNext={() => focusAfter(index)}
             />
           )
@@ -69,8 +77,14 @@ export function PriceList({ rows, bid }: { rows: BriefRow[]; bid: Bid }): ReactN
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: palette.primaryTint },
+  section: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.primaryTint,
+  },
 });

@@ -7,6 +7,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { useFormat } from '@/hooks/core/useFormat';
 import { type Bid, useOpenTender } from '@/hooks/tenders/useComparison';
 import { usePriceEntry } from '@/hooks/tenders/usePriceEntry';
+import type { OnTyped } from '@/hooks/tenders/useTypedBid';
 import { layout, palette, space } from '@/styles/theme';
 
 import { DecimalBox } from '../form/DecimalBox';
@@ -17,15 +18,15 @@ interface PriceRowProps {
   item: BriefRow;
   bid: Bid;
   inputRef: Ref<TextInput>;
+  onTyped: OnTyped;
   onNext: () => void;
 }
 
-export function PriceRow({ item, bid, inputRef, onNext }: PriceRowProps): ReactNode {
+export function PriceRow({ item, bid, inputRef, onTyped, onNext }: PriceRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { tender } = useOpenTender();
-  const { value, error, type, save } = usePriceEntry(tender.id, bid, item);
-  const price = bid.priceOf(item.id);
+  const { value, price, error, type, save } = usePriceEntry(tender.id, bid, item, onTyped);
   return (
     <View style={[layout.columns, styles.row]}>
       <View style={layout.fill}>

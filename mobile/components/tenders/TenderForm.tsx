@@ -1,5 +1,5 @@
+import { compareBills } from '@cbq/domain/boq/order';
 import type { Row } from '@cbq/domain/models';
-import { compareText } from '@cbq/domain/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +16,9 @@ const BiddersField = bind(BiddersBox);
 export function TenderForm({ tender }: { tender?: Row<'tenders'> }): ReactNode {
   const { t } = useTranslation();
   const projectId = useProjectId();
-  const bills = useRows('boqs')
-    .map(({ id, title, version }) => ({ id, label: `${title} · ${t('detail.version', { version })}` }))
-    .sort((a, b) => compareText(a.label, b.label));
+  const bills = [...useRows('boqs')]
+    .sort(compareBills)
+    .map(({ id, title, version }) => ({ id, label: `${title} · ${t('detail.version', { version })}` }));
   const form = useTenderForm(tender, bills.length === 1 ? bills[0]?.id : undefined);
   const { control } = form;
 

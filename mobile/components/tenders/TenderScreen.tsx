@@ -23,12 +23,13 @@ import { Pill } from '../ui/Pill';
 import { bidPill, statusPill } from './pills';
 import { TenderFacts } from './TenderFacts';
 
-function BidCard({ bid, onPress }: { bid: Bid; onPress: () => void }): ReactNode {
+function BidCard({ bid, won, onPress }: { bid: Bid; won: boolean; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, priced, missing, total } = bid;
   return (
     <RecordCard title={name} status={bidPill(t, bid)} onPress={onPress}>
+      {won && <InfoLine icon="emoji-events" text={t('tenders.winner')} />}
       <InfoLine
         icon="edit-note"
         text={
@@ -103,6 +104,7 @@ export function TenderScreen(): ReactNode {
           <BidCard
             key={bid.partnerId}
             bid={bid}
+            won={bid.partnerId === tender.awarded_partner_id}
             onPress={() => router.push(`/projects/${project_id}/tenders/${id}/offers/${bid.partnerId}`)}
           />
         ))}

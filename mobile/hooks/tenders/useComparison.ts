@@ -2,7 +2,7 @@ import type { Row } from '@cbq/domain/models';
 import { lowestTotals, type OfferTotal, offerTotal } from '@cbq/domain/tenders/comparison';
 import { type PriceOf, priceReader, withQuotes } from '@cbq/domain/tenders/prices';
 import { type BriefRow, tenderRowsOf } from '@cbq/domain/tenders/rows';
-import { compareText } from '@cbq/domain/text';
+import { byName, compareText } from '@cbq/domain/text';
 import { createContext, use, useMemo } from 'react';
 
 import { useOutline } from '../boq/useOutline';
@@ -19,7 +19,7 @@ export interface Bid extends OfferTotal {
   lowest: boolean;
 }
 
-export interface Comparison {
+interface Comparison {
   state: ScopeState;
   tender: Row<'tenders'>;
   rows: BriefRow[];
@@ -57,7 +57,7 @@ export function useComparison(tender: Row<'tenders'>): Comparison {
     const lowest = lowestTotals(offers);
     return offers
       .map((offer, at) => ({ ...offer, lowest: lowest[at] === true }))
-      .sort((a, b) => compareText(a.name, b.name) || compareText(a.partnerId, b.partnerId));
+      .sort((a, b) => byName(a, b) || compareText(a.partnerId, b.partnerId));
   }, [stored, typed, bidders, partners, rows]);
 
   return useMemo(() => ({ state, tender, rows, bids }), [state, tender, rows, bids]);

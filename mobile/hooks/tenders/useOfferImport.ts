@@ -11,7 +11,7 @@ import { showNotice } from '@/utils/notices';
 import { type OnlineAction, useOnlineAction } from '../core/useOnlineAction';
 import type { Bid } from './useComparison';
 
-export interface OfferImport extends Omit<OnlineAction, 'run'> {
+interface OfferImport extends Omit<OnlineAction, 'run'> {
   result: OfferImportResult | undefined;
   pick: () => Promise<void>;
   /** Sends the same file again, after a figure in it was found ambiguous. */

@@ -13,9 +13,12 @@ import { showNotice } from '@/utils/notices';
 import { attempt } from '../core/attempt';
 import { useStableCallback } from '../core/useStableCallback';
 import type { Bid } from './useComparison';
+import type { OnTyped } from './useTypedBid';
 
 interface PriceEntry {
   value: Decimal | null;
+  /** What the totals count: the typed price while it is a number, and else the saved one. */
+  price: Decimal | null;
   error: string | undefined;
   type: (value: Decimal | null) => void;
   /** Says whether nothing is left unsaved. */
@@ -23,13 +26,20 @@ interface PriceEntry {
 }
 
 /** One item's price while it is typed. It is also saved when its row scrolls away or the screen closes. */
-export function usePriceEntry(tender_id: string, bid: Bid, item: BriefRow): PriceEntry {
+export function usePriceEntry(tender_id: string, bid: Bid, item: BriefRow, onTyped: OnTyped): PriceEntry {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [draft, setDraft] = useState<{ value: Decimal | null; error?: string }>();
   // Enter and the blur that follows it both save before the next render.
   const saved = useRef(draft);
   const price = bid.priceOf(item.id);
+  const typed = draft && optionalMoney.safeParse(draft.value).data;
+
+  useEffect(() => {
+    if (typed === undefined) return;
+    onTyped({ item, price: typed });
+    return () => onTyped(undefined);
+  }, [item, typed, onTyped]);
 
   const save = (): boolean => {
     if (!draft || saved.current === draft) return true;
@@ -59,6 +69,7 @@ export function usePriceEntry(tender_id: string, bid: Bid, item: BriefRow): Pric
 
   return {
     value: draft ? draft.value : price,
+    price: typed === undefined ? price : typed,
     error: draft?.error,
     type: (value) => setDraft({ value }),
     save,
