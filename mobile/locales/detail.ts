@@ -12,8 +12,10 @@ export const detail = defineTexts({
     rename: 'Rename',
     lock: 'Lock',
     lockTitle: 'Lock “{{name}}”?',
-    lockMessage: 'Its rows, quantities and prices can no longer change. Only an admin can unlock it.',
+    lockMessage:
+      'The rows, quantities and prices of version {{version}} can no longer change. Only an admin can unlock it.',
     unlock: 'Unlock',
+    deleteMessage: 'Version {{version}} is deleted with all its rows. This cannot be undone.',
     newVersion: 'New version',
     versionCreated: 'Version {{version}} was created.',
     recap: 'Recap',
@@ -46,8 +48,9 @@ export const detail = defineTexts({
     lock: 'Zaključaj',
     lockTitle: 'Zaključati „{{name}}”?',
     lockMessage:
-      'Stavke, količine i cijene više se neće moći mijenjati. Otključati ga može samo administrator.',
+      'Stavke, količine i cijene verzije {{version}} više se neće moći mijenjati. Otključati ga može samo administrator.',
     unlock: 'Otključaj',
+    deleteMessage: 'Briše se verzija {{version}} sa svim stavkama. Ova se radnja ne može poništiti.',
     newVersion: 'Nova verzija',
     versionCreated: 'Izrađena je verzija {{version}}.',
     recap: 'Rekapitulacija',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CompanyFields } from '@/components/account/CompanyFields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useNewCompanyForm } from '@/hooks/account/useCompanies';
+import { useNewCompanyForm } from '@/hooks/account/useNewCompanyForm';
 import { restartAt } from '@/utils/navigation';
 
 export default function NewCompanyRoute(): ReactNode {

@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useSession } from '@/context/SessionContext';
 import { WorkspaceContext } from '@/context/WorkspaceContext';
-import { useMemberships } from '@/hooks/account/useCompanies';
+import { useMemberships } from '@/hooks/account/useMemberships';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { restartAt } from '@/utils/navigation';
 

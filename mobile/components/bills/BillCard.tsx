@@ -40,7 +40,7 @@ export function BillCard({ bill, onRename }: { bill: Boq; onRename: () => void }
         icon: 'delete-outline',
         label: t('common.delete'),
         danger: true,
-        onPress: () => deleteBill(bill),
+        onPress: () => deleteBill(bill, t('detail.deleteMessage', { version })),
       },
   ];
 

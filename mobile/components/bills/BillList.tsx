@@ -1,5 +1,5 @@
+import { compareBills } from '@cbq/domain/boq/order';
 import type { Boq } from '@cbq/domain/models';
-import { compareText } from '@cbq/domain/text';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ import { BillSheet } from './BillSheet';
 
 export function BillList(): ReactNode {
   const { t } = useTranslation();
-  const bills = [...useRows('boqs')].sort((a, b) => compareText(a.title, b.title) || b.version - a.version);
+  const bills = [...useRows('boqs')].sort(compareBills);
   const canCreate = useCanWrite('boqs');
   const [sheet, setSheet] = useState<{ bill?: Boq }>();
   return (

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCopyRows } from '@/hooks/copy/useCopyRows';
 import { type EarlierBill, useEarlierBill } from '@/hooks/copy/useEarlierBill';
+import { useProjectChoices } from '@/hooks/projects/useProjectChoices';
 import { layout } from '@/styles/theme';
 
 import { ChoiceBox } from '../form/ChoiceBox';
 import { NotReady } from '../layout/NotReady';
 import type { BringRowsProps } from '../sheets/BringRows';
-import { CoverScreen } from '../sheets/CoverScreen';
+import { CoverScreen } from '../layout/CoverScreen';
 import { EmptyState } from '../ui/EmptyState';
 import { CopyFooter } from './CopyFooter';
 import { CopyTree } from './CopyTree';
@@ -38,6 +39,7 @@ function NothingToTick({ source }: { source: EarlierBill }): ReactNode {
 
 export function CopyScreen({ boqId, target, onClose, onInserted }: BringRowsProps): ReactNode {
   const { t } = useTranslation();
+  const projects = useProjectChoices();
   const source = useEarlierBill(boqId);
   const rows = source.outline?.rows ?? NO_ROWS;
   const copy = useCopyRows(boqId, target, rows);
@@ -58,7 +60,7 @@ export function CopyScreen({ boqId, target, onClose, onInserted }: BringRowsProp
         <ChoiceBox
           label={t('sheets.project')}
           style={layout.fill}
-          choices={source.projects.map(({ id, name, code }) => ({ id, label: name, detail: code }))}
+          choices={projects}
           value={source.projectId}
           onChange={source.chooseProject}
         />

@@ -25,6 +25,9 @@ import { RichTextBox } from './RichTextBox';
 
 const RichTextField = bind(RichTextBox);
 
+/** About as many as a field holds on a phone. */
+const LETTERS_A_LINE = 40;
+
 export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
   const { t } = useTranslation();
   const bill = useRow('boqs', node.boq_id);
@@ -36,9 +39,11 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
   const editable = (useCanWrite('boq-nodes') && !bill?.locked) || isDirty;
   const canSaveToLibrary = useCanWrite('library-items');
   const [saving, setSaving] = useState(false);
+  // Settled once, since changing it would take the focus away.
+  const [titleWraps] = useState(node.short_text.length > LETTERS_A_LINE);
   // A phone's field grows with its text, and a browser's must be told.
   const descriptionLines =
-    Platform.OS === 'web' ? Math.min(20, Math.ceil(node.description.length / 45)) : undefined;
+    Platform.OS === 'web' ? Math.min(20, Math.ceil(node.description.length / LETTERS_A_LINE)) : undefined;
   const saveToLibrary = (): void =>
     isDirty ? showNotice(t('detail.saveFirst'), { tone: 'warning' }) : setSaving(true);
 
@@ -65,7 +70,14 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
   return editable ? (
     <FormScreen {...frame} form={form}>
       {summary}
-      <TextField control={control} name="short_text" label={t('common.shortText')} />
+      <TextField
+        control={control}
+        name="short_text"
+        label={t('common.shortText')}
+        multiline={titleWraps}
+        blurOnSubmit
+        onSubmitEditing={form.submit}
+      />
       <TextField
         control={control}
         name="description"

@@ -87,7 +87,17 @@ export function ChoiceSheet({
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={<EmptyState icon="search-off" title={t('common.noMatches')} />}
+          ListEmptyComponent={
+            name ? (
+              <EmptyState icon="search-off" title={t('common.noMatches')} />
+            ) : (
+              <EmptyState
+                icon="list"
+                title={t('common.emptyList')}
+                hint={onCreate && t('common.typeToCreate')}
+              />
+            )
+          }
           renderItem={({ item: { id, ...row } }) => (
             <View style={styles.slot}>
               <MenuRow

@@ -12,7 +12,7 @@ import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { TitleBar } from '../layout/TitleBar';
 import { Overlay } from './Overlay';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   onClose: () => void;
   /** Takes most of the screen's height, for content that scrolls by itself. Otherwise it fits its content. */

@@ -12,7 +12,6 @@ import { ButtonPair } from '../buttons/ButtonPair';
 import { TotalLine } from '../data/TotalLine';
 import { Sheet } from '../dialogs/Sheet';
 import { CheckBox } from '../form/CheckBox';
-import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 
 export function ExportSheet({ boq, onClose }: { boq: Boq; onClose: () => void }): ReactNode {
@@ -41,12 +40,14 @@ export function ExportSheet({ boq, onClose }: { boq: Boq; onClose: () => void })
 
   return (
     <Sheet title={t('exporting.title')} onClose={onClose} footer={footer}>
-      {withPrices && <TotalLine label={boq.title} value={format.euro(total)} />}
+      {withPrices && <TotalLine label={t('common.total')} value={format.euro(total)} />}
       {unpriced > 0 && <Banner tone="warning" message={t('exporting.unpriced', { count: unpriced })} />}
-      <CheckBox label={t('exporting.withPrices')} value={withPrices} onChange={setWithPrices} />
-      <AppText variant="small" tone="neutral">
-        {t(withPrices ? 'exporting.withPricesHint' : 'exporting.withoutPricesHint')}
-      </AppText>
+      <CheckBox
+        label={t('exporting.withPrices')}
+        hint={t(withPrices ? 'exporting.withPricesHint' : 'exporting.withoutPricesHint')}
+        value={withPrices}
+        onChange={setWithPrices}
+      />
       {failure && <Banner tone="danger" message={failure.message} />}
     </Sheet>
   );

@@ -16,7 +16,7 @@ export function TitleBar({ title, subtitle, leading, children }: TitleBarProps):
   return (
     <View style={styles.bar}>
       {leading}
-      <View style={[layout.fill, !leading && styles.inset]}>
+      <View style={[layout.fill, styles.titles, !leading && styles.inset]}>
         <AppText role="heading" variant="title" numberOfLines={1}>
           {title}
         </AppText>
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.border,
   },
+  titles: { paddingRight: space.sm },
   inset: { paddingLeft: space.md },
 });

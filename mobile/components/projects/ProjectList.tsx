@@ -23,7 +23,7 @@ export function ProjectList(): ReactNode {
   const { choices } = useClassificationChoices();
   const canCreate = useCanWrite('projects');
   const figures = PROJECT_STATUSES.map((status) => ({
-    label: t(`projects.status_${status}`),
+    label: t(`projects.counted_${status}`),
     value: projects.filter((project) => project.status === status).length,
   }));
   const empty = {
@@ -46,7 +46,7 @@ export function ProjectList(): ReactNode {
             {PROJECT_STATUSES.map((status) => (
               <Chip
                 key={status}
-                label={t(`projects.status_${status}`)}
+                label={t(`projects.counted_${status}`)}
                 selected={filter.status === status}
                 onPress={() => changeFilter({ status: filter.status === status ? null : status })}
               />

@@ -7,10 +7,11 @@ import { discardQuestion } from '@/hooks/core/useLeaveGuard';
 import { useImportWizard } from '@/hooks/sheets/useImportWizard';
 import { layout } from '@/styles/theme';
 
+import { CoverScreen } from '../layout/CoverScreen';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import type { BringRowsProps } from './BringRows';
-import { CoverScreen } from './CoverScreen';
-import { ResultFooter, ResultStep } from './ResultStep';
+import { ResultFooter } from './ResultFooter';
+import { ResultStep } from './ResultStep';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewStep } from './ReviewStep';
 import { FileStep, PasteStep, SourceFooter } from './SourceSteps';

@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/hooks/core/useFormat';
-import type { ImportResult, ImportRun } from '@/hooks/sheets/useImportRun';
+import type { ImportResult } from '@/hooks/sheets/useImportRun';
 import { layout, space } from '@/styles/theme';
 
 import { Chip } from '../buttons/Chip';
-import { PushButton } from '../buttons/PushButton';
 import { Banner } from '../ui/Banner';
-import { UploadProgress } from '../ui/UploadProgress';
 import { BillTotals, LibraryCounts } from './ResultSummary';
 import { SheetRowLine, type SheetRowLineProps } from './SheetRowLine';
 
@@ -71,25 +69,6 @@ export function ResultStep({
         </View>
       )}
     />
-  );
-}
-
-export function ResultFooter({ run, onDone }: { run: ImportRun; onDone: () => void }): ReactNode {
-  const { t } = useTranslation();
-  if (run.progress !== undefined)
-    return (
-      <UploadProgress share={run.progress} working={t(run.undoing ? 'sheets.undoing' : 'common.loading')} />
-    );
-  return (
-    <>
-      {run.failure && <Banner tone="danger" message={run.failure.message} />}
-      <View style={layout.row}>
-        {run.canUndo && (
-          <PushButton variant="quiet" icon="undo" label={t('sheets.undo')} onPress={run.undo} />
-        )}
-        <PushButton label={t('common.done')} onPress={onDone} style={layout.fill} />
-      </View>
-    </>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditWords } from '@/hooks/sync/useEditWords';
-import { typedFields, useFixForm } from '@/hooks/sync/useRefusedEdit';
+import { typedFields, useFixForm } from '@/hooks/sync/useFixForm';
 import type { Edit } from '@/services/store/editQueue';
 import { fieldKind } from '@/services/store/fieldKinds';
 import type { Step } from '@/services/store/steps';

@@ -1,9 +1,10 @@
-import { compareText, wordFilter } from '@cbq/domain/text';
+import { wordFilter } from '@cbq/domain/text';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRows } from '@/hooks/core/useStore';
+import { compareProjects } from '@/hooks/projects/useProjectList';
 import { layout } from '@/styles/theme';
 
 import { SearchBox } from '../data/SearchBox';
@@ -25,11 +26,7 @@ function ProjectTicks({
   const all = useRows('projects');
   const [query, setQuery] = useState('');
   const matches = wordFilter(query);
-  const found = all
-    .filter(({ name, code }) => matches(`${name} ${code}`))
-    .sort(
-      (a, b) => Number(a.status === 'closed') - Number(b.status === 'closed') || compareText(a.name, b.name),
-    );
+  const found = all.filter(({ name, code }) => matches(`${name} ${code}`)).sort(compareProjects);
   const listed = found.filter(
     ({ id, created_by }, at) => at < PROJECTS_LISTED || value.includes(id) || created_by === memberId,
   );

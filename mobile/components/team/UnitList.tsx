@@ -2,8 +2,9 @@ import { UNIT_CODES, type UnitCode } from '@cbq/domain/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NamedList } from '../data/NamedList';
 import { SelectField, TextField } from '../form/fields';
-import { SettingList } from './SettingList';
+import { Screen } from '../layout/Screen';
 
 export function UnitList(): ReactNode {
   const { t } = useTranslation();
@@ -13,31 +14,39 @@ export function UnitList(): ReactNode {
     ...UNIT_CODES.map((value) => ({ value, label: meaningOf(value) })),
   ];
   return (
-    <SettingList
-      resource="units"
-      icon="straighten"
-      texts={{
-        title: t('team.units'),
-        hint: t('team.unitsHint'),
-        add: t('team.newUnit'),
-        edit: t('team.editUnit'),
-        afterDelete: t('team.deleteUnit'),
-      }}
-      detailOf={({ code }) => meaningOf(code)}
-      renderFields={(control) => (
-        <>
-          <TextField
-            control={control}
-            name="name"
-            label={t('common.name')}
-            hint={t('team.unitNameHint')}
-            required
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <SelectField control={control} name="code" label={t('team.unitCode')} required options={options} />
-        </>
-      )}
-    />
+    <Screen title={t('team.units')}>
+      <NamedList
+        resource="units"
+        icon="straighten"
+        unique
+        texts={{
+          about: t('team.unitsHint'),
+          add: t('team.newUnit'),
+          afterDelete: t('team.deleteUnit'),
+        }}
+        detailsOf={({ code }) => [meaningOf(code)]}
+        renderFields={(control, unit) => (
+          <>
+            <TextField
+              control={control}
+              name="name"
+              label={t('common.name')}
+              hint={t('team.unitNameHint')}
+              required
+              autoFocus={!unit}
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+            <SelectField
+              control={control}
+              name="code"
+              label={t('team.unitCode')}
+              required
+              options={options}
+            />
+          </>
+        )}
+      />
+    </Screen>
   );
 }

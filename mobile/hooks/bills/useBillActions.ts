@@ -19,8 +19,8 @@ export function useBillActions(bill: Boq): Record<'lock' | 'unlock' | 'newVersio
   return {
     lock: async () => {
       const title = t('detail.lockTitle', { name: bill.title });
-      if (await confirm({ title, message: t('detail.lockMessage'), confirmLabel: t('detail.lock') }))
-        setLocked(true);
+      const message = t('detail.lockMessage', { version: bill.version });
+      if (await confirm({ title, message, confirmLabel: t('detail.lock') })) setLocked(true);
     },
     unlock: () => setLocked(false),
     newVersion: async () => {

@@ -1,6 +1,6 @@
+import { compareBills } from '@cbq/domain/boq/order';
 import { type Outline, outlineOf } from '@cbq/domain/boq/outline';
-import type { Boq, BoqNode, Row } from '@cbq/domain/models';
-import { compareText } from '@cbq/domain/text';
+import type { Boq, BoqNode } from '@cbq/domain/models';
 import { useMemo, useState } from 'react';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -12,7 +12,6 @@ import { type ServerData, useServerData } from '../core/useServerData';
 import { useProjectId, useRows } from '../core/useStore';
 
 export interface EarlierBill {
-  projects: Row<'projects'>[];
   projectId: string | null;
   /** Undefined until they are known, as is `outline`. */
   bills: Boq[] | undefined;
@@ -30,7 +29,6 @@ const usable = <T>({ data, failure }: ServerData<T>): T | undefined =>
 /** A bill to copy from. The open project's are on the device; any other comes from the server. */
 export function useEarlierBill(intoBoqId: string): EarlierBill {
   const { companyId } = useWorkspace();
-  const projects = [...useRows('projects')].sort((a, b) => compareText(a.name, b.name));
   const [projectId, chooseProject] = useState<string | null>(null);
   const [chosenId, chooseBill] = useState<string | null>(null);
   const isLocal = projectId === useProjectId();
@@ -41,7 +39,7 @@ export function useEarlierBill(intoBoqId: string): EarlierBill {
   );
   const bills = (isLocal ? localBills : usable(listed)?.items)
     ?.filter(({ id }) => id !== intoBoqId)
-    .sort((a, b) => compareText(a.title, b.title) || b.version - a.version);
+    .sort(compareBills);
   const boqId = (bills?.length === 1 ? bills[0] : bills?.find(({ id }) => id === chosenId))?.id ?? null;
 
   const localOutline = useOutline(boqId ?? undefined);
@@ -50,7 +48,6 @@ export function useEarlierBill(intoBoqId: string): EarlierBill {
   const fetchedOutline = useMemo(() => nodes && outlineOf(nodes), [nodes]);
 
   return {
-    projects,
     projectId,
     bills,
     boqId,

@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 
 import { useRows } from './useStore';
 
-export type NamedResource = 'workers' | 'machines' | 'materials' | 'stores' | 'projects';
+export type NamedResource =
+  'workers' | 'machines' | 'materials' | 'stores' | 'projects' | 'units' | 'invoice-series';
 
 /** A resource's rows in the order of their names. */
 export function useNamedRows<R extends NamedResource>(resource: R): Row<R>[] {

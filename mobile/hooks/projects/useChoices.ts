@@ -1,6 +1,6 @@
 import { classificationTree } from '@cbq/domain/classifications';
 import { ENTITIES, type Row } from '@cbq/domain/models';
-import { compareText } from '@cbq/domain/text';
+import { byName } from '@cbq/domain/text';
 import { useMemo } from 'react';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -47,10 +47,7 @@ export function usePartnerChoices(kind: Row<'partners'>['kind'][number], chosen?
     () =>
       all
         .filter(({ id, archived }) => !archived || id === chosen)
-        .sort(
-          (a, b) =>
-            Number(b.kind.includes(kind)) - Number(a.kind.includes(kind)) || compareText(a.name, b.name),
-        )
+        .sort((a, b) => Number(b.kind.includes(kind)) - Number(a.kind.includes(kind)) || byName(a, b))
         .map(({ id, name, oib, city }) => ({
           id,
           label: name,

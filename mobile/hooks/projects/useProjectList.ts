@@ -1,11 +1,11 @@
 import { branchIds } from '@cbq/domain/classifications';
 import type { Project } from '@cbq/domain/models';
-import { compareText, wordFilter } from '@cbq/domain/text';
+import { byName, wordFilter } from '@cbq/domain/text';
 import { useMemo, useState } from 'react';
 
 import { useRows, useTable } from '../core/useStore';
 
-export interface ProjectFilter {
+interface ProjectFilter {
   query: string;
   status: Project['status'] | null;
   classificationId: string | null;
@@ -19,7 +19,11 @@ interface ProjectList {
   changeFilter: (fields: Partial<ProjectFilter>) => void;
 }
 
-/** Finished projects sink to the end. A classification also matches the projects under it. */
+/** Finished projects sink to the end. */
+export const compareProjects = (a: Project, b: Project): number =>
+  Number(a.status === 'closed') - Number(b.status === 'closed') || byName(a, b);
+
+/** A classification also matches the projects under it. */
 export function useProjectList(): ProjectList {
   const all = useRows('projects');
   const partners = useTable('partners');
@@ -36,10 +40,7 @@ export function useProjectList(): ProjectList {
       .filter(({ name, code, client_id }) =>
         matches(`${name} ${code} ${partners.get(client_id ?? '')?.name ?? ''}`),
       )
-      .sort(
-        (a, b) =>
-          Number(a.status === 'closed') - Number(b.status === 'closed') || compareText(a.name, b.name),
-      );
+      .sort(compareProjects);
   }, [all, partners, classifications, filter]);
 
   return {

@@ -11,7 +11,7 @@ import type { Step } from '@/services/store/steps';
 
 import { useFormat } from '../core/useFormat';
 
-export interface EditWords {
+interface EditWords {
   fieldName: (resource: Resource, field: string) => string;
   /** A heading for what the edit did to the row, then a line for each value. */
   stepLines: (edit: Edit, step: Step) => string[];

@@ -1,18 +1,15 @@
-import { entityOf } from '@cbq/domain/models';
 import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { useConfirm } from '@/context/ConfirmContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { Edit } from '@/services/store/editQueue';
-import { fieldKind } from '@/services/store/fieldKinds';
-import { atEndOfBill, type Step, stepsOf, withValues } from '@/services/store/steps';
+import { atEndOfBill, type Step, stepsOf } from '@/services/store/steps';
 import { showNotice } from '@/utils/notices';
 
-import { type SchemaForm, useSchemaForm } from '../core/useSchemaForm';
 import { useEditWords } from './useEditWords';
+import { typedFields } from './useFixForm';
 
 interface RefusedEdit {
   steps: Step[];
@@ -27,14 +24,6 @@ interface RefusedEdit {
 
 /** No value of the edit can change these. */
 const BEYOND_FIXING = ['deleted', 'row_missing', 'not_found', 'boq_locked', 'section_missing'];
-
-/** The fields that the user filled in by typing. */
-export const typedFields = ({ action, values }: Step): string[] =>
-  Object.keys(values).filter((field) => {
-    const value = values[field];
-    const filled = typeof value === 'string' && (value !== '' || action === 'change');
-    return filled && !['link', 'choice'].includes(fieldKind(field));
-  });
 
 export function useRefusedEdit(edit: Edit): RefusedEdit {
   const { t } = useTranslation();
@@ -61,16 +50,4 @@ export function useRefusedEdit(edit: Edit): RefusedEdit {
         workspace.discard(key);
     },
   };
-}
-
-/** Other values for a refused edit's row, checked by its entity's schema. Saving sends the edit again. */
-export function useFixForm(edit: Edit, step: Step): SchemaForm<Record<string, unknown>> {
-  const workspace = useWorkspace();
-  const fields = typedFields(step);
-  const { shape } = entityOf(step.resource).row;
-  const schema = z.object(Object.fromEntries(fields.map((field) => [field, shape[field] as z.ZodType])));
-  const initial = Object.fromEntries(fields.map((field) => [field, step.values[field] as string]));
-  return useSchemaForm<Record<string, unknown>>(schema, initial, (values) =>
-    workspace.retry(edit.key, withValues(edit.change, step.id, schema.parse(values))),
-  );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Overlay } from '../dialogs/Overlay';
-import { Screen, type ScreenProps } from '../layout/Screen';
+import { Screen, type ScreenProps } from './Screen';
 
 /** A screen laid over the bill, which stays as it is underneath. */
 export function CoverScreen(screen: ScreenProps): ReactNode {

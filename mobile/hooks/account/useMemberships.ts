@@ -1,14 +1,10 @@
 import type { Membership } from '@cbq/domain/account';
-import { ENTITIES, type RowInput } from '@cbq/domain/models';
 import { compareText } from '@cbq/domain/text';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useSession } from '@/context/SessionContext';
-import { createCompany, fetchAccount } from '@/services/entities/account';
-import { newId } from '@/utils/ids';
-
-import { type SchemaForm, useSchemaForm } from '../core/useSchemaForm';
+import { fetchAccount } from '@/services/entities/account';
 
 const REFRESH_MS = 5000;
 
@@ -34,23 +30,5 @@ export function useMemberships(): Membership[] {
   );
   return [...(session.account?.memberships ?? [])].sort((a, b) =>
     compareText(a.company_name, b.company_name),
-  );
-}
-
-export function useNewCompanyForm(): SchemaForm<RowInput<'companies'>> {
-  const { change, api } = useSession();
-  // The same details sent again after a timeout must not make a second company.
-  const [keys] = useState(new Map<string, string>());
-
-  return useSchemaForm(
-    ENTITIES.companies.input,
-    { name: '', oib: '', address: '', vat_payer: true },
-    async (values) => {
-      const details = JSON.stringify(values);
-      const key = keys.get(details) ?? newId();
-      keys.set(details, key);
-      const { id } = await createCompany(api, values, key);
-      change({ account: await fetchAccount(api), companyId: id });
-    },
   );
 }
