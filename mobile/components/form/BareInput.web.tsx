@@ -3,9 +3,9 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 /** Safari drops a selection that is made during the focus, so it is made again unless typing has begun. */
 function selectAll(box: HTMLInputElement): void {
-  const { value } = box;
   box.select();
-  setTimeout(() => box.value === value && box.matches(':focus') && box.select());
+  const again = setTimeout(() => box.matches(':focus') && box.select());
+  box.addEventListener('input', () => clearTimeout(again), { once: true });
 }
 
 /** React Native Web's `selectTextOnFocus` selects only later, and a busy page then loses the first keys. */
