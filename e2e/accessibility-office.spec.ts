@@ -37,7 +37,7 @@ test('settings and partners have no serious accessibility fault', async ({ page,
   await press('Invite a member', 'Personal OIB');
   await visit('/settings/company', 'IBAN');
   await visit('/settings/units', 'UN/ECE code');
-  await press(/^kg/, 'Edit unit');
+  await press(/^kg/, 'Delete');
   await visit('/partners', 'Subcontractors');
   await press(/^Ogledni/, 'Details');
   await press('Edit', 'Country');
