@@ -128,6 +128,8 @@ test('a long bill reads back as it was stored, whatever its text holds', async (
   );
   const stored = (await admin.list('boq-nodes', `boq_id=${boq.id}`)).sort((a, b) => a.position - b.position);
   expect(boq.total).toBe('300.00');
-  expect(boq.nodes).toEqual(stored.map((node) => ({ ...node, amount: '1.00' })));
+  expect(boq.nodes).toEqual(
+    stored.map(({ company_id: _, project_id: __, ...node }) => ({ ...node, amount: '1.00' })),
+  );
   expect((await admin.createBoq()).nodes).toEqual([]);
 });

@@ -13,14 +13,14 @@ import { readRow, writeRow } from '../plugins/company-access';
 import { editBoq } from './edit';
 import { freezeNumbers } from './lock';
 import { writeNode } from './node-writes';
-import { totalledJson } from './totalled';
+import { SAID_BY_THE_BILL, totalledJson } from './totalled';
 import { createVersion } from './versions';
 
 const nodeRow = ENTITIES['boq-nodes'].row;
 const boqRow: z.ZodType = ENTITIES.boqs.row;
 const totalledBoq: z.ZodType = ENTITIES.boqs.row.extend({
   total: z.string(),
-  nodes: z.array(nodeRow.extend({ amount: z.string() })),
+  nodes: z.array(nodeRow.omit(SAID_BY_THE_BILL).extend({ amount: z.string() })),
 });
 const insertedNodes: z.ZodType = z.object({ nodes: z.array(nodeRow) });
 

@@ -10,12 +10,15 @@ import { COLUMNS } from '../db/codec';
 import { onPostgres } from '../db/connect';
 import type { CompanyReader } from '../db/reader';
 
-/** `json` is an object of the row's fields, all but its number. */
+/** `json` is an object of the row's own fields, all but its number. */
 type WrittenNode = NodeFigures & { json: Buffer | string };
+
+/** Repeated in every row, these would be a tenth of the answer. */
+export const SAID_BY_THE_BILL = { company_id: true, project_id: true } as const;
 
 const FIELDS = sql.join(
   COLUMNS['boq-nodes'].all
-    .filter((name) => name !== 'number')
+    .filter((name) => name !== 'number' && !(name in SAID_BY_THE_BILL))
     .flatMap((name) => [sql.lit(name), sql.ref(name)]),
 );
 const ROWS_A_CHUNK = 250;
