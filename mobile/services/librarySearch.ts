@@ -36,11 +36,15 @@ class LibrarySearch {
       const progress = step.done ? 1 : Math.min(Math.floor(step.value * 10) / 10, 0.9);
       if (!step.done) this.timer = setTimeout(work);
       if (!step.done && (quiet || progress === this.state.progress)) return;
-      if (step.done && !quiet) this.timer = setTimeout(() => this.index.warmUp());
+      if (step.done && !quiet) this.warm(this.index.warmUp());
       this.state = { progress };
       this.store.notify();
     };
     this.timer = setTimeout(work);
+  }
+
+  private warm(steps: Generator<void>): void {
+    this.timer = setTimeout(() => steps.next().done || this.warm(steps));
   }
 }
 

@@ -64,7 +64,9 @@ export function excerpt(words: Word[], room: number): Span[] {
     if (!chosen[at] && chosen[at - 1] === false) return;
     const own = chosen[at] ? spansOf(word) : [{ text: GAP }];
     const mark = spans.at(-1)?.mark;
-    if (at > 0) append({ text: ' ', ...(mark && mark === own[0]?.mark && { mark }) });
+    // A closing gap stays with its word, and never takes a line of its own.
+    const space = chosen.includes(true, at) ? ' ' : '\u00a0';
+    if (at > 0) append({ text: space, ...(mark && mark === own[0]?.mark && { mark }) });
     own.forEach(append);
   });
   return spans;

@@ -20,6 +20,9 @@ const LOOKING_AT_A_ROW = 4;
 /** Empty slots are reclaimed, by indexing again, only once they outnumber the items by this many. */
 const SPARE_SLOTS = 1000;
 
+/** A trade word, a first letter, a beginning, a slip, a size, and an unfinished size after a word. */
+const ONE_OF_EACH_KIND = ['ab', 'b', 'pl', 'temlj', 'fi 20', 'zid c20/2'];
+
 const sameTexts = (a: Searchable, b: Searchable): boolean =>
   a.code === b.code && a.short_text === b.short_text && a.description === b.description;
 
@@ -74,9 +77,9 @@ export class LibraryIndex<T extends Searchable> {
     return strict.items.length > 0 || query.trim() === '' ? strict : attempt('nearest');
   }
 
-  /** Builds what searches build on first use, so that the first keystroke does not wait for it. */
-  warmUp(): void {
-    this.search('ab temlj c25/3 b');
+  /** Builds what searches build on first use, a step at a time, so that no keystroke waits for it. */
+  *warmUp(): Generator<void> {
+    for (const query of ONE_OF_EACH_KIND) yield void this.search(query);
   }
 
   /** Finds in any text the ranges that the query matches, for highlighting. */

@@ -39,7 +39,7 @@ test('equal titles are told apart by their descriptions', () => {
     ['Prozor', `${filler}Okvir je od hrasta. ${filler}`],
     ['Prozor', `${filler}Okvir je od ariša. ${filler}`],
   );
-  expect(first).toMatch(/^… .*Okvir je od \{hrasta\.\}.* …$/);
+  expect(first).toMatch(/^… .*Okvir je od \{hrasta\.\}.*\u00a0…$/);
   expect(second).toContain('{ariša.}');
 });
 
@@ -51,5 +51,5 @@ test('the detail shows the word that the title lacks', () => {
 
 test('a title without spaces is cut to fit', () => {
   const [[title]] = previews('', ['a'.repeat(1000)]);
-  expect(title).toMatch(/^a{40} …$/);
+  expect(title).toMatch(/^a{40}\u00a0…$/);
 });
