@@ -16,13 +16,17 @@ import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 
 function ShareBar({ title, share }: RecapLine): ReactNode {
+  const format = useFormat();
   // A discount makes a share negative, and can lift another above the whole.
   const percent = Math.min(100, Math.max(0, Number(share)));
   return (
     <View style={layout.tightStack}>
-      <AppText variant="small" numberOfLines={1}>
-        {title}
-      </AppText>
+      <View style={layout.row}>
+        <AppText variant="small" numberOfLines={1} style={layout.fill}>
+          {title}
+        </AppText>
+        <AppText variant="small" figure>{`${format.decimal(share ?? 0)} %`}</AppText>
+      </View>
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${percent}%` }]} />
       </View>
@@ -38,12 +42,6 @@ export function RecapScreen({ bill }: { bill: Boq }): ReactNode {
   const columns: TableColumn<RecapLine>[] = [
     { title: t('detail.section'), width: 110, grow: true, cell: ({ title }) => title },
     { title: t('common.amount'), width: 104, figure: true, cell: ({ amount }) => format.money(amount) },
-    {
-      title: t('detail.share'),
-      width: 60,
-      figure: true,
-      cell: ({ share }) => (share === null ? '—' : `${format.decimal(share)} %`),
-    },
   ];
   return (
     <Screen

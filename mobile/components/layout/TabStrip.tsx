@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palette, space } from '@/styles/theme';
 
@@ -8,7 +8,14 @@ import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 
-const TAB_WIDTH = 70;
+const TAB_ROOM = 76;
+
+/** Tabs that do not fit end on half of one, which shows that the bar scrolls. */
+function useTabWidth(count: number): number {
+  const { width } = useWindowDimensions();
+  const fitting = Math.floor(width / TAB_ROOM);
+  return count > fitting ? width / (fitting + 0.5) : TAB_ROOM;
+}
 
 export interface TabSpec {
   /** The route's file name. */
@@ -25,11 +32,12 @@ export function TabStrip({
   insets,
 }: BottomTabBarProps & { tabs: TabSpec[] }): ReactNode {
   const strip = useRef<ScrollView>(null);
+  const minWidth = useTabWidth(tabs.length);
   const selectedAt = tabs.findIndex(({ name }) => name === state.routes[state.index]?.name);
   // Two neighbours stay in sight on the left, which also uncovers the tabs on the right.
   const showSelected = (): void =>
-    void strip.current?.scrollTo({ x: Math.max(0, selectedAt - 2) * TAB_WIDTH });
-  useEffect(showSelected, [selectedAt]);
+    void strip.current?.scrollTo({ x: Math.max(0, selectedAt - 2) * minWidth });
+  useEffect(showSelected, [selectedAt, minWidth]);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <ScrollView
@@ -49,7 +57,7 @@ export function TabStrip({
               role="tab"
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
-              style={[styles.tab, selected && styles.selected]}
+              style={[styles.tab, { minWidth }, selected && styles.selected]}
             >
               <Icon name={icon} color={selected ? palette.primaryDark : palette.textSecondary} />
               <AppText variant="caption" bold={selected} tone={selected ? 'primary' : 'neutral'}>
@@ -68,7 +76,6 @@ const styles = StyleSheet.create({
   tabs: { flexGrow: 1, justifyContent: 'center' },
   tab: {
     flexGrow: 1,
-    minWidth: TAB_WIDTH,
     maxWidth: 180,
     minHeight: 56,
     alignItems: 'center',
