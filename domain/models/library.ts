@@ -32,9 +32,9 @@ const libraryItem = defineEntity(
     write: ['estimator'],
     read: ['site'],
     derive: ({ default_price, price_date }, before) => {
-      const repriced = before && before.default_price !== default_price && before.price_date === price_date;
-      const dated = default_price === null ? null : !price_date || repriced ? today() : price_date;
-      return { ...adopted(before), price_date: dated };
+      const given = price_date === before?.price_date ? null : price_date;
+      const kept = default_price === before?.default_price ? before.price_date : null;
+      return { ...adopted(before), price_date: default_price === null ? null : (given ?? kept ?? today()) };
     },
     label: (row) => row.short_text,
   },

@@ -1,3 +1,4 @@
+import { today } from '@cbq/domain/days';
 import { LIMITS } from '@cbq/domain/limits';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -52,4 +53,14 @@ test('a set never names an item that is gone', async () => {
   await admin.ok('DELETE', `~/library-sets/${set.id}`);
   await admin.ok('DELETE', `~/library-items/${block.id}`);
   await expect(admin.create('library-sets', wall)).rejects.toThrow('unknown_reference');
+});
+
+test('a price keeps its date until it changes, also through a PUT that leaves the date out', async () => {
+  const admin = await server.founder();
+  const item = { short_text: 'Beton', default_price: '100' };
+  const { id } = await admin.create('library-items', { ...item, price_date: '2020-05-04' });
+  const dateAfter = async (values: object) =>
+    (await admin.ok('PUT', `~/library-items/${id}`, values)).price_date;
+  expect(await dateAfter(item)).toBe('2020-05-04');
+  expect(await dateAfter({ ...item, default_price: '110', price_date: '2020-05-04' })).toBe(today());
 });
