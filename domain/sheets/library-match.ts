@@ -47,14 +47,8 @@ export function matchItems(
     }
   };
   matchBy(exactKey);
-  matchBy(
-    ({ code }) => code,
-    (own, known) => contentKey(own) === contentKey(known),
-  );
-  matchBy(
-    ({ code }) => code,
-    (own, known) => titleKey(own) === titleKey(known),
-  );
+  matchBy((item) => item.code && `${item.code}\n${contentKey(item)}`);
+  matchBy((item) => item.code && `${item.code}\n${titleKey(item)}`);
   matchBy(({ code }) => (isOrdinal(code) ? '' : code));
   matchBy(contentKey, (own, known) => !own.code || !known.code);
   return matches;
