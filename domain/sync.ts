@@ -11,7 +11,7 @@ const target = { resource: z.enum(RESOURCES), id: field.id };
 const values = z.record(z.string(), z.unknown());
 
 /** One REST write, as a value that can wait in a queue or travel in a batch. */
-export const rowWrite = z.discriminatedUnion('method', [
+const rowWrite = z.discriminatedUnion('method', [
   z.object({ method: z.literal('put'), ...target, values }),
   z.object({ method: z.literal('patch'), ...target, values, base_rev: z.int().optional() }),
   z.object({ method: z.literal('delete'), ...target }),

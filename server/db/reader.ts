@@ -39,11 +39,11 @@ export class CompanyReader {
   }
 
   /** The ids of the actor's projects, for use inside a query. */
-  projectIds(): SelectQueryBuilder<Tables, 'projects', { id: string }> {
+  projectIds(): string[] | SelectQueryBuilder<Tables, 'projects', { id: string }> {
     const { company_id, projects } = this.actor;
-    const all = this.db.selectFrom('projects').select('id').where('company_id', '=', company_id);
     // PostgreSQL takes no empty list.
-    return projects === 'all' ? all : all.where('id', 'in', ['', ...projects]);
+    if (projects !== 'all') return ['', ...projects];
+    return this.db.selectFrom('projects').select('id').where('company_id', '=', company_id);
   }
 
   /** Live rows whose fields have the given values. */
