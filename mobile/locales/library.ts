@@ -39,7 +39,7 @@ export const library = defineTexts({
     apply: 'Apply',
     indexing: 'Preparing the search: {{percent}}%',
     editSet: 'Edit set',
-    deleteSet: 'Delete the set',
+    factorsHint: 'The quantities below are for one unit of the set.',
     partMissing: 'No longer in the library',
   },
   hr: {
@@ -82,7 +82,7 @@ export const library = defineTexts({
     apply: 'Primijeni',
     indexing: 'Priprema pretraživanja: {{percent}} %',
     editSet: 'Uredi sklop',
-    deleteSet: 'Izbriši sklop',
+    factorsHint: 'Količine ispod vrijede za jednu jedinicu sklopa.',
     partMissing: 'Više nije u knjižnici',
   },
 });

@@ -109,5 +109,5 @@ export const layout = StyleSheet.create({
     ...Platform.select({ web: { outlineStyle: 'solid', outlineWidth: 0 } as const }),
   },
   focused: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
-  invalid: { borderColor: palette.dangerDark },
+  invalid: { borderColor: palette.dangerDark, boxShadow: `0 0 0 1px ${palette.dangerDark}` },
 });

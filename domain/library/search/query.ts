@@ -12,6 +12,7 @@ export interface Clause {
   /** The stretch between spaces that it came from, which may be a code. */
   typed: string;
   readings: Reading[];
+  isMeasure?: boolean;
 }
 
 /** For the nearest items a query is stretched: any word may be a slip, and a last number unfinished. */
@@ -95,7 +96,7 @@ function clausesOf(parts: Part[], reach: Reach, vocabulary: Vocabulary): Clause[
       const unfinished = reach === 'nearest' && at === parts.length - 1;
       const guide = unfinished ? unfinishedMeasure(atoms, vocabulary) : [];
       const exact = vocabulary.remembered(`measure ${word}`, () => measureReadings(atoms, vocabulary));
-      return [{ typed, readings: [...exact, ...guide] }];
+      return [{ typed, isMeasure, readings: [...exact, ...guide] }];
     }
     if (hasSubject && SMALL_WORDS.has(word)) return [];
     const isKnown = together.length > 0;
@@ -136,5 +137,5 @@ export function parseQuery(query: string, reach: Reach, vocabulary: Vocabulary):
   const parts = partsOf(query.slice(0, LONGEST_QUERY).replace(/\s+/g, ' '));
   return clausesOf(parts, reach, vocabulary)
     .slice(0, MOST_CLAUSES)
-    .map(({ typed, readings }) => ({ typed, readings: withoutRepeats(readings) }));
+    .map((clause) => ({ ...clause, readings: withoutRepeats(clause.readings) }));
 }

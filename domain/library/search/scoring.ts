@@ -115,8 +115,11 @@ class Tally implements Scores {
 }
 
 /** Rare words say more about an item than common ones. The shares add up to 1. */
-function sharesOf(clauses: Clause[], itemCount: number): number[] {
-  const weights = clauses.map(({ readings }) => 4 + Math.log(1 + itemCount / (1 + frequency(readings))));
+function sharesOf(clauses: Clause[], itemCount: number, measureWeight: number): number[] {
+  const weights = clauses.map(
+    ({ readings, isMeasure }) =>
+      (isMeasure ? measureWeight : 1) * (4 + Math.log(1 + itemCount / (1 + frequency(readings)))),
+  );
   const sum = weights.reduce((a, b) => a + b, 0);
   return weights.map((weight) => weight / sum);
 }
@@ -129,7 +132,8 @@ const titlePoints = (weight: number): number[] =>
 /** Scores the items that have every clause or, with `needs` at 'any', at least one. */
 export function scoreClauses(index: Index, clauses: Clause[], needs: 'all' | 'any'): Scores {
   const tally = new Tally(index, needs === 'all');
-  const shares = sharesOf(clauses, index.slots.size);
+  // The same thing in another size is nearer than another thing in that size.
+  const shares = sharesOf(clauses, index.slots.size, needs === 'all' ? 1 : 0.4);
   for (const [turn, { typed, readings }] of clauses.entries()) {
     const share = shares[turn] ?? 0;
     // Titles go first, so that most places in descriptions can be passed over.

@@ -152,6 +152,11 @@ describe('ranking', () => {
     expect(index.search('žirafa')).toEqual({ items: [], more: false, complete: false });
   });
 
+  test('the same thing in another size is nearer than another thing in that size', () => {
+    const index = indexOf('Oplata zida 20', 'Oplata ploče', 'Oplata stupa', 'Pećnica 77');
+    expect(titles(index.search('oplata 77')).at(-1)).toBe('Pećnica 77');
+  });
+
   test('lists everything for a query without words, the most used first', () => {
     const result = indexOf('Iskop', 'Nasip').search(' ', { uses: new Map([['Nasip', 1]]) });
     expect([titles(result), result.complete]).toEqual([['Nasip', 'Iskop'], true]);

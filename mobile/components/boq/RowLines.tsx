@@ -38,7 +38,7 @@ export function ItemLines({ node, number, amount, onEvent }: BillRowProps): Reac
   return (
     <View style={layout.fill}>
       <Tappable onPress={() => onEvent(node, 'open')} onLongPress={select} style={[styles.line, styles.text]}>
-        <AppText numberOfLines={2}>
+        <AppText numberOfLines={3}>
           <AppText bold tone="primary">
             {number}
           </AppText>{' '}

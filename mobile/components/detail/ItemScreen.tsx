@@ -11,7 +11,7 @@ import { showNotice } from '@/utils/notices';
 
 import { IconButton } from '../buttons/IconButton';
 import { DocumentsGroup } from '../documents/DocumentsGroup';
-import { bind, TextField } from '../form/fields';
+import { TextField } from '../form/fields';
 import { FormScreen } from '../form/FormScreen';
 import { KpdField } from '../invoices/KpdField';
 import { Group } from '../layout/Group';
@@ -21,12 +21,8 @@ import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { ItemFigures } from './ItemFigures';
 import { RichText } from './RichText';
-import { RichTextBox } from './RichTextBox';
-
-const RichTextField = bind(RichTextBox);
-
-/** About as many as a field holds on a phone. */
-const LETTERS_A_LINE = 40;
+import { RichTextField } from './RichTextField';
+import { LETTERS_A_LINE, ShortTextField } from './ShortTextField';
 
 export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
   const { t } = useTranslation();
@@ -39,8 +35,6 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
   const editable = (useCanWrite('boq-nodes') && !bill?.locked) || isDirty;
   const canSaveToLibrary = useCanWrite('library-items');
   const [saving, setSaving] = useState(false);
-  // Settled once, since changing it would take the focus away.
-  const [titleWraps] = useState(node.short_text.length > LETTERS_A_LINE);
   // A phone's field grows with its text, and a browser's must be told.
   const descriptionLines =
     Platform.OS === 'web' ? Math.min(20, Math.ceil(node.description.length / LETTERS_A_LINE)) : undefined;
@@ -70,12 +64,10 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
   return editable ? (
     <FormScreen {...frame} form={form}>
       {summary}
-      <TextField
+      <ShortTextField
         control={control}
         name="short_text"
         label={t('common.shortText')}
-        multiline={titleWraps}
-        blurOnSubmit
         onSubmitEditing={form.submit}
       />
       <TextField

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { memo, type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { Modal, type ModalProps, Platform } from 'react-native';
 
 import { dropAndroidKeyboard, raiseAndroidKeyboard } from '@/services/device/keyboard';
@@ -19,10 +19,10 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait
 const WEB_ROLE = Platform.select<object>({ web: { accessibilityRole: 'dialog' } });
 
 /** The notices of the screen beneath would be hidden. */
-function OwnNotices(): ReactNode {
+const OwnNotices = memo(function OwnNotices(): ReactNode {
   useEffect(() => handNoticesDown(), []);
   return <NoticeHost />;
-}
+});
 
 /** A native window over the whole screen, bars included. Every sheet and covering screen is one. */
 export function Overlay({ label, onClose, children, ...modal }: OverlayProps): ReactNode {

@@ -1,13 +1,17 @@
+import type { LibraryItem } from '@cbq/domain/models';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { layout } from '@/styles/theme';
+
 import { useRowForm } from '@/hooks/core/useRowForm';
+import { layout } from '@/styles/theme';
+
+import { RichTextField } from '../detail/RichTextField';
+import { ShortTextField } from '../detail/ShortTextField';
 import { DeleteButton } from '../form/DeleteButton';
+import { CheckField, DecimalField, TextField, UnitField } from '../form/fields';
 import { FormScreen } from '../form/FormScreen';
 import { KpdField } from '../invoices/KpdField';
-import { TextField, DecimalField, UnitField, CheckField } from '../form/fields';
-import type { ReactNode } from 'react';
-import type { LibraryItem } from '@cbq/domain/models';
 
 export function LibraryItemForm({ row }: { row?: LibraryItem }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +24,7 @@ export function LibraryItemForm({ row }: { row?: LibraryItem }): ReactNode {
       form={form}
       actions={<DeleteButton resource="library-items" row={row} />}
     >
-      <TextField
+      <ShortTextField
         control={control}
         name="short_text"
         label={t('common.shortText')}
@@ -38,12 +42,10 @@ export function LibraryItemForm({ row }: { row?: LibraryItem }): ReactNode {
         />
       </View>
       <TextField control={control} name="description" label={t('common.description')} multiline />
-      <TextField control={control} name="spec" label={t('library.spec')} multiline />
+      <RichTextField control={control} name="spec" label={t('library.spec')} />
       <TextField control={control} name="category" label={t('library.category')} />
-      <View style={layout.columns}>
-        <TextField control={control} name="code" label={t('common.code')} style={layout.fill} />
-        <KpdField control={control} name="classification_code" label={t('common.kpd')} style={layout.fill} />
-      </View>
+      <TextField control={control} name="code" label={t('common.code')} />
+      <KpdField control={control} name="classification_code" label={t('common.kpd')} />
       <CheckField control={control} name="archived" label={t('library.archived')} />
     </FormScreen>
   );

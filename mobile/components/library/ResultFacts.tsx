@@ -36,7 +36,7 @@ export const ResultFacts = memo(function ResultFacts({
   const age = priced && priceAge(priced, now);
   return (
     <View style={[layout.wrap, styles.facts]}>
-      <AppText variant="small" bold tone="primary">
+      <AppText variant="small" bold={price !== null} tone={price === null ? 'neutral' : 'primary'}>
         {[price === null ? t('picker.noPrice') : format.euro(price), unit].filter(Boolean).join(' / ')}
       </AppText>
       {!!age && (

@@ -4,20 +4,18 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDeleteRow } from '@/hooks/core/useDeleteRow';
 import { useRowForm } from '@/hooks/core/useRowForm';
 import { useTable } from '@/hooks/core/useStore';
 import { layout, palette } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
-import { PushButton } from '../buttons/PushButton';
+import { DeleteRow } from '../form/DeleteRow';
 import { DecimalField, TextField, UnitField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
 export function SetSheet({ set, onClose }: { set: LibrarySet; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const items = useTable('library-items');
-  const deleteSet = useDeleteRow('library-sets');
   const form = useRowForm('library-sets', set);
   const { control } = form;
   const parts = useFieldArray({ control, name: 'lines' });
@@ -25,7 +23,7 @@ export function SetSheet({ set, onClose }: { set: LibrarySet; onClose: () => voi
   return (
     <FormSheet title={t('library.editSet')} form={form} onClose={onClose}>
       <TextField control={control} name="name" label={t('common.name')} required />
-      <UnitField control={control} name="unit" label={t('common.unit')} />
+      <UnitField control={control} name="unit" label={t('common.unit')} hint={t('library.factorsHint')} />
       {parts.fields.map(({ id, library_item_id }, at) => (
         <View key={id} style={[layout.row, { alignItems: 'flex-end' }]}>
           <DecimalField
@@ -44,11 +42,7 @@ export function SetSheet({ set, onClose }: { set: LibrarySet; onClose: () => voi
           />
         </View>
       ))}
-      <PushButton
-        variant="text"
-        label={t('library.deleteSet')}
-        onPress={async () => (await deleteSet(set)) && onClose()}
-      />
+      <DeleteRow resource="library-sets" row={set} onDeleted={onClose} />
     </FormSheet>
   );
 }

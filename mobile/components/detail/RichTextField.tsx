@@ -6,6 +6,7 @@ import { type TextInput, View } from 'react-native';
 import { layout } from '@/styles/theme';
 
 import { IconButton } from '../buttons/IconButton';
+import { bind } from '../form/fields';
 import { TextBox, type TextBoxProps } from '../form/TextBox';
 import { AppText } from '../ui/AppText';
 import { RichText } from './RichText';
@@ -17,7 +18,7 @@ const TOOLS = [
   { mark: 'bullet', icon: 'format-list-bulleted' },
 ] as const;
 
-export function RichTextBox(box: TextBoxProps): ReactNode {
+function RichTextBox(box: TextBoxProps): ReactNode {
   const { t } = useTranslation();
   const source = box.value ?? '';
   const input = useRef<TextInput>(null);
@@ -60,3 +61,5 @@ export function RichTextBox(box: TextBoxProps): ReactNode {
     </TextBox>
   );
 }
+
+export const RichTextField = bind(RichTextBox);
