@@ -13,7 +13,7 @@ import { useOutline } from '@/hooks/boq/useOutline';
 import { useRowActions } from '@/hooks/boq/useRowActions';
 import { useSelection } from '@/hooks/boq/useSelection';
 import { useUndoKeys } from '@/hooks/boq/useUndoKeys';
-import { useAndroidBack } from '@/hooks/core/useAndroidBack';
+import { useBackButton } from '@/hooks/core/useBackButton';
 import { useIsWide } from '@/hooks/core/useIsWide';
 import { layout } from '@/styles/theme';
 
@@ -49,7 +49,7 @@ export function BillEditor({ boq }: { boq: Boq }): ReactNode {
   const [picker, setPicker] = useState<{ target?: Place }>();
   const inFront = usePathname().endsWith(`/boqs/${boq.id}`);
   useUndoKeys(edits.step, edits.editable && inFront && !dialog);
-  useAndroidBack(selection.active && selection.end);
+  useBackButton(selection.active && selection.end);
   const parts = { rows, view, selection, edits, actions, show };
 
   const onCommand = (node: BoqNode, command: RowCommand): void => {

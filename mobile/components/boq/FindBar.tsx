@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BillView } from '@/hooks/boq/useBillView';
-import { useAndroidBack } from '@/hooks/core/useAndroidBack';
+import { useBackButton } from '@/hooks/core/useBackButton';
 import { layout, space } from '@/styles/theme';
 
 import { PushButton } from '../buttons/PushButton';
@@ -13,7 +13,7 @@ import { AppText } from '../ui/AppText';
 export function FindBar({ view: { query = '', matches, setQuery } }: { view: BillView }): ReactNode {
   const { t } = useTranslation();
   const close = (): void => setQuery(undefined);
-  useAndroidBack(close);
+  useBackButton(close);
   return (
     <View style={styles.bar}>
       <View style={layout.row}>

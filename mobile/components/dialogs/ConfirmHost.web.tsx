@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { type Confirm, ConfirmContext, type Question } from '@/context/ConfirmContext';
+import { useBackButton } from '@/hooks/core/useBackButton';
 import { layout, palette, space, tones } from '@/styles/theme';
 
 import { ButtonPair } from '../buttons/ButtonPair';
@@ -18,6 +19,7 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
     setAsked(undefined);
     asked?.resolve(agreed);
   };
+  useBackButton(asked && (() => answer(false)));
   const tone = asked?.danger ? 'danger' : 'primary';
 
   return (

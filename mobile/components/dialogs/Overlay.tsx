@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { Modal, type ModalProps, Platform } from 'react-native';
 
+import { useBackButton } from '@/hooks/core/useBackButton';
 import { dropAndroidKeyboard, raiseAndroidKeyboard } from '@/services/device/keyboard';
 import { handNoticesDown } from '@/utils/notices';
 
@@ -8,7 +9,7 @@ import { NoticeHost } from '../ui/NoticeHost';
 
 interface OverlayProps extends Pick<ModalProps, 'transparent' | 'visible' | 'onDismiss' | 'children'> {
   label: string;
-  /** Android's back button, or Escape. */
+  /** Back, or Escape. */
   onClose: () => void;
 }
 
@@ -27,6 +28,8 @@ const OwnNotices = memo(function OwnNotices(): ReactNode {
 /** A native window over the whole screen, bars included. Every sheet and covering screen is one. */
 export function Overlay({ label, onClose, children, ...modal }: OverlayProps): ReactNode {
   useLayoutEffect(() => dropAndroidKeyboard(), []);
+  // On Android the modal hears the button itself.
+  useBackButton(Platform.OS === 'web' && modal.visible !== false && onClose);
   return (
     <Modal
       {...modal}

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { WorkspaceContext } from '@/context/WorkspaceContext';
-import { useAndroidBack } from '@/hooks/core/useAndroidBack';
+import { useBackButton } from '@/hooks/core/useBackButton';
 import type { ScopeState } from '@/hooks/core/useScopeState';
 import { layout, palette, space } from '@/styles/theme';
 import { goBack } from '@/utils/navigation';
@@ -49,7 +49,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
-  useAndroidBack(onBack !== goBack && onBack);
+  useBackButton(onBack !== goBack && onBack);
   const back = onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />;
   const content = scroll ? (
     <ScrollView

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAndroidBack } from '@/hooks/core/useAndroidBack';
+import { useBackButton } from '@/hooks/core/useBackButton';
 import { useIsWide } from '@/hooks/core/useIsWide';
 import { useStableCallback } from '@/hooks/core/useStableCallback';
 import { useBasket } from '@/hooks/picker/useBasket';
@@ -30,7 +30,7 @@ export function LibraryPicker({ boqId, target, onClose, onInserted }: LibraryPic
   const { t } = useTranslation();
   const basket = useBasket(boqId);
   const { top, bottom, left, right } = useSafeAreaInsets();
-  useAndroidBack(onClose);
+  useBackButton(onClose);
   const aim = useStableCallback(() => target && basket.change({ target: { place: target } }));
   useEffect(() => void aim(), [aim, target?.parent_id, target?.after_id]);
 
