@@ -132,6 +132,23 @@ test('materials used stay a draft offline, and posting makes a warehouse issue',
   ]);
 });
 
+test('a worker with hours in any project is not deleted, and no refused edit is left', async ({
+  page,
+  server,
+  admin,
+}) => {
+  const { project_id } = await diaryOf(server, admin);
+  const [{ id: worker_id }] = await admin.list('workers');
+  await admin.create('time-entries', { project_id, worker_id, date: '2025-03-10', hours: '8' });
+  await openApp(page, server, admin, '/workers');
+  await button(page, /^Ivo Ivić/).click();
+  await button(page, 'Delete').click();
+  await button(page, 'Delete').last().click();
+  await expect(shown(page, /^“Ivo Ivić” cannot be deleted/).first()).toBeVisible();
+  await expect(button(page, 'Save')).toBeVisible();
+  await expect(page.getByTestId('sync-indicator')).toBeHidden();
+});
+
 test('machine hours are entered with a new machine, changed and deleted', async ({ page, server, admin }) => {
   await (await diaryOf(server, admin)).open(page);
   await chip(page, /^Machines/).click();

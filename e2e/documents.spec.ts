@@ -15,7 +15,7 @@ test('a photo survives a failed upload, and shows in its project, item and partn
   const boq = await admin.createBoq([{ short_text: 'Iskop temelja' }]);
   const partner = await admin.create('partners', { name: 'Zemlja d.o.o.' });
   await openApp(page, server, admin, `/projects/${boq.project_id}/documents`);
-  await button(page, 'Create').click();
+  await button(page, 'Add a document').click();
   await giveFile(page, 'Choose a photo', PICTURE);
   await textbox(page, 'Name').fill('Temelj.png');
   await button(page, /^Item/).click();

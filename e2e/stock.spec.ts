@@ -83,6 +83,24 @@ test('a keeper starts from nothing, receives, exports and reverses', async ({ pa
   expect(await admin.list('stock')).toEqual([]);
 });
 
+test('an open line does not overwrite its neighbour after someone else removes it', async ({
+  page,
+  server,
+}) => {
+  const { admin, draft, cement, sand } = await openYard(server);
+  const lines = [cement, sand].map((material_id) => ({ material_id, quantity: '1' }));
+  const { id } = await draft('receipt', '1', { lines });
+  await openApp(page, server, admin, `/stock-docs/${id}`);
+  await button(page, /^Cement/).click();
+  await textbox(page, 'Quantity').fill('7');
+  await admin.ok('PATCH', `~/stock-docs/${id}`, { lines: [lines[1]] });
+  await expect(page.getByText(/^001$/)).toHaveCount(0, { timeout: 15_000 });
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await admin.ok('GET', `~/stock-docs/${id}`)).lines)
+    .toMatchObject([{ material_id: cement, quantity: '7.000' }, { material_id: sand }]);
+});
+
 test('a warehouse user sees only Warehouse and Materials, whatever address they open', async ({
   page,
   server,

@@ -8,19 +8,17 @@ import { useHeading } from '@/hooks/certificates/useHeading';
 import { useLineFilter } from '@/hooks/certificates/useLineFilter';
 import { useSeries, useStatement } from '@/hooks/certificates/useStatement';
 import { useFormat } from '@/hooks/core/useFormat';
-import { useInvoiceFromCertificate } from '@/hooks/invoices/useInvoiceFromCertificate';
 import { useOpenEntry } from '@/hooks/logbook/useLogBook';
 import { layout } from '@/styles/theme';
 
 import { Segments } from '../buttons/Segments';
-import { PushButton } from '../buttons/PushButton';
 import { SearchPanel } from '../data/SearchPanel';
-import { TotalLine } from '../data/TotalLine';
 import { type MenuAction, MenuButton } from '../dialogs/ActionMenu';
 import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Pill } from '../ui/Pill';
+import { CertificateFooter } from './CertificateFooter';
 import { CertificateLines } from './CertificateLines';
 import { PeriodSheet } from './PeriodSheet';
 
@@ -32,8 +30,8 @@ export function CertificateScreen({ row }: { row: Certificate }): ReactNode {
   const { title, period, status } = useHeading(certificate);
   const { lines, obstacles, total } = useStatement(certificate);
   const { query, setQuery, views, view, setView, shown } = useLineFilter(certificate, lines);
-  const { busy, editable, approve, reopen, remove } = useCertificateActions(certificate, total);
-  const invoicing = useInvoiceFromCertificate(certificate);
+  const actions = useCertificateActions(certificate, total);
+  const { editable, reopen, remove } = actions;
   const openEntry = useOpenEntry();
   const [editing, setEditing] = useState(false);
 
@@ -64,36 +62,6 @@ export function CertificateScreen({ row }: { row: Certificate }): ReactNode {
       ))}
     </View>
   );
-  const footer = (
-    <>
-      <TotalLine label={t('certificates.periodTotal')} value={format.euro(total)} />
-      {approve && (
-        <PushButton
-          label={t('certificates.approve')}
-          icon="verified"
-          busy={busy}
-          disabled={obstacles.length > 0}
-          onPress={approve}
-        />
-      )}
-      {editable && !approve && (
-        <AppText variant="small" tone="neutral">
-          {t('certificates.whoApproves')}
-        </AppText>
-      )}
-      {invoicing.canCreate && (
-        <PushButton label={t('certificates.createInvoice')} icon="receipt-long" onPress={invoicing.open} />
-      )}
-      {invoicing.invoice && (
-        <PushButton
-          label={t('certificates.openInvoice')}
-          icon="receipt-long"
-          variant="tinted"
-          onPress={invoicing.open}
-        />
-      )}
-    </>
-  );
   const nothingMeasured = {
     icon: 'straighten',
     title: t('certificates.noLines'),
@@ -105,7 +73,7 @@ export function CertificateScreen({ row }: { row: Certificate }): ReactNode {
       title={title}
       subtitle={period}
       actions={<MenuButton title={title} actions={menu} />}
-      footer={footer}
+      footer={<CertificateFooter certificate={certificate} actions={actions} />}
     >
       <SearchPanel
         label={t('certificates.searchItems')}

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/core/useFormat';
 import { useActor } from '@/hooks/core/useStore';
-import type { Crew } from '@/hooks/diary/useHours';
+import { type Crew, CREWS } from '@/hooks/diary/crews';
 
 import { NamedList } from '../data/NamedList';
 import { DecimalField, TextField } from '../form/fields';
 import { Screen } from '../layout/Screen';
-
-export const CREW_ICONS = { workers: 'engineering', machines: 'agriculture' } as const;
 
 /** The company's workers, or its machines. */
 export function CrewScreen({ crew }: { crew: Crew }): ReactNode {
@@ -20,7 +18,7 @@ export function CrewScreen({ crew }: { crew: Crew }): ReactNode {
     <Screen title={t(`diary.${crew}`)}>
       <NamedList
         resource={crew}
-        icon={CREW_ICONS[crew]}
+        icon={CREWS[crew].icon}
         texts={{
           add: t(`diary.new_${crew}`),
           empty: t(`diary.no_${crew}`),

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/hooks/core/useFormat';
-import { useDayHours } from '@/hooks/diary/useHours';
-import { useDayMaterials } from '@/hooks/diary/useMaterialsUsed';
+import { useDayHours } from '@/hooks/diary/useDayHours';
+import { useDayMaterials } from '@/hooks/diary/useDayMaterials';
 import { layout, space } from '@/styles/theme';
 
 import { Segments } from '../buttons/Segments';

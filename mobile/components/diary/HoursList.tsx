@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/core/useFormat';
 import { useCanWrite } from '@/hooks/core/useStore';
-import { type Crew, type DayHours, HOURS_OF, type HoursEntry } from '@/hooks/diary/useHours';
+import { type Crew, CREWS, type HoursEntry } from '@/hooks/diary/crews';
+import type { DayHours } from '@/hooks/diary/useDayHours';
 import { useItemTitles } from '@/hooks/boq/useItemTitles';
 
 import { CardList } from '../data/CardList';
 import { FigureCard } from '../data/FigureCard';
 import { TotalLine } from '../data/TotalLine';
-import { CREW_ICONS } from './CrewScreen';
 import { HoursSheet } from './HoursSheet';
 
 interface HoursListProps extends DayHours {
@@ -24,7 +24,7 @@ export function HoursList({ crew, day, onDay, entries, latest }: HoursListProps)
   const { t } = useTranslation();
   const format = useFormat();
   const titles = useItemTitles();
-  const writes = useCanWrite(HOURS_OF[crew].resource);
+  const writes = useCanWrite(CREWS[crew].resource);
   const [open, setOpen] = useState<{ entry?: HoursEntry }>();
   const cost = costOf(entries);
   const close = (shownDay: Day): void => {
@@ -53,7 +53,7 @@ export function HoursList({ crew, day, onDay, entries, latest }: HoursListProps)
           />
         )}
         empty={{
-          icon: CREW_ICONS[crew],
+          icon: CREWS[crew].icon,
           title: t('diary.noHours'),
           hint: writes ? t('diary.noHoursHint') : undefined,
         }}

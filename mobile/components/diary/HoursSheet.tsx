@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNamedRows } from '@/hooks/core/useNamedRows';
-import { type Crew, HOURS_OF, type HoursEntry, useHoursForm } from '@/hooks/diary/useHours';
+import { type Crew, CREWS, type HoursEntry } from '@/hooks/diary/crews';
+import { useHoursForm } from '@/hooks/diary/useHoursForm';
 import { useQuickCreate } from '@/hooks/projects/useChoices';
 import { layout } from '@/styles/theme';
 
@@ -27,7 +28,7 @@ export function HoursSheet({ crew, entry, day, like, onClose }: HoursSheetProps)
   const { t } = useTranslation();
   const form = useHoursForm(crew, entry, day, like);
   const { control } = form;
-  const { resource, field } = HOURS_OF[crew];
+  const { resource, field } = CREWS[crew];
   const choices = useNamedRows(crew).map(({ id, name }) => ({ id, label: name }));
   const half = { control, required: true, style: layout.fill };
   const close = (): void => onClose(day);

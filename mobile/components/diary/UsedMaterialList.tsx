@@ -9,11 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useCanWrite, useTable } from '@/hooks/core/useStore';
 import { useItemTitles } from '@/hooks/boq/useItemTitles';
-import type { DayMaterials } from '@/hooks/diary/useMaterialsUsed';
+import type { DayMaterials } from '@/hooks/diary/useDayMaterials';
 
 import { CardList } from '../data/CardList';
 import { FigureCard } from '../data/FigureCard';
 import { TotalLine } from '../data/TotalLine';
+import { Group } from '../layout/Group';
 import { PostButton } from '../stock/PostButton';
 import { UsedMaterialSheet } from './UsedMaterialSheet';
 
@@ -26,6 +27,7 @@ export function UsedMaterialList({ day, onDay, drafts, posted, totals }: UsedMat
   const { t } = useTranslation();
   const format = useFormat();
   const materials = useTable('materials');
+  const stores = useTable('stores');
   const titles = useItemTitles();
   const writes = useCanWrite('stock-docs');
   const [adding, setAdding] = useState(false);
@@ -41,6 +43,7 @@ export function UsedMaterialList({ day, onDay, drafts, posted, totals }: UsedMat
         details={[
           t('diary.notPosted'),
           draft.date !== day && format.day(draft.date),
+          stores.get(draft.store_from ?? '')?.name,
           only && titles.get(only.node_id),
         ]}
         figure={only && counted(only.material_id, only.quantity)}
@@ -77,7 +80,11 @@ export function UsedMaterialList({ day, onDay, drafts, posted, totals }: UsedMat
       <CardList
         items={[...drafts, ...posted]}
         // While no material repeats, the cards are the totals.
-        header={drafts.length + posted.length > sums.length && sums.length > 0 ? <>{sums}</> : undefined}
+        header={
+          drafts.length + posted.length > sums.length && sums.length > 0 ? (
+            <Group title={t('diary.dayTotals')}>{sums}</Group>
+          ) : undefined
+        }
         renderCard={(row) => ('doc_id' in row ? postedCard(row) : draftCard(row))}
         empty={{
           icon: 'category',

@@ -2,12 +2,10 @@ import type { Day } from '@cbq/domain/days';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useProjectId } from '@/hooks/core/useStore';
-import { useUsedMaterialForm } from '@/hooks/diary/useMaterialsUsed';
+import { useUsedMaterialForm } from '@/hooks/diary/useUsedMaterialForm';
 import { useStoreChoices } from '@/hooks/stock/useStockChoices';
-import { layout } from '@/styles/theme';
 
 import { BillItemField } from '../form/BillItemBox';
 import { ChoiceField, DayField } from '../form/fields';
@@ -20,7 +18,6 @@ export function UsedMaterialSheet({ day, onClose }: { day: Day; onClose: (day: D
   const form = useUsedMaterialForm(day);
   const { control } = form;
   const stores = useStoreChoices(useProjectId());
-  const half = { control, required: true, style: layout.fill };
   return (
     <FormSheet
       title={t('diary.materialsUsed')}
@@ -28,12 +25,10 @@ export function UsedMaterialSheet({ day, onClose }: { day: Day; onClose: (day: D
       onClose={() => onClose(day)}
       onSaved={() => onClose(form.getValues('date'))}
     >
+      <ChoiceField control={control} name="store_from" label={t('stock.store_from')} required {...stores} />
       <MaterialFields control={control} storeId={useWatch({ control, name: 'store_from' })} />
       <BillItemField control={control} name="node_id" label={t('diary.item')} noneLabel={t('common.none')} />
-      <View style={layout.columns}>
-        <ChoiceField {...half} name="store_from" label={t('stock.store_from')} {...stores} />
-        <DayField {...half} name="date" label={t('common.date')} />
-      </View>
+      <DayField control={control} name="date" label={t('common.date')} required />
     </FormSheet>
   );
 }

@@ -1,6 +1,5 @@
 import { dayOf } from '@cbq/domain/days';
 import { isPicture } from '@cbq/domain/documents';
-import { ENTITIES } from '@cbq/domain/models';
 import type { StoredDocument } from '@cbq/domain/models/document';
 import type { ReactNode } from 'react';
 
@@ -10,16 +9,17 @@ import { useRow } from '@/hooks/core/useStore';
 import { InfoLine } from '../data/InfoLine';
 import { RecordCard } from '../data/RecordCard';
 
-export function DocumentCard({
-  row,
-  onOpen,
-}: {
+interface DocumentCardProps {
   row: StoredDocument;
+  /** The title of the item that it is tagged to. */
+  item?: string;
   onOpen: (row: StoredDocument) => void;
-}): ReactNode {
+}
+
+export function DocumentCard({ row, item, onOpen }: DocumentCardProps): ReactNode {
   const format = useFormat();
-  const item = useRow('boq-nodes', row.node_id);
-  const size = `${format.decimal(Math.ceil(row.size / 1024))} kB`;
+  const kilobytes = Math.ceil(row.size / 1024);
+  const size = kilobytes < 1000 ? `${kilobytes} kB` : `${format.decimal((kilobytes / 1024).toFixed(1))} MB`;
   return (
     <RecordCard title={row.name} onPress={() => onOpen(row)}>
       <InfoLine
@@ -27,7 +27,7 @@ export function DocumentCard({
         text={`${format.day(dayOf(new Date(row.uploaded_at)))} · ${size}`}
       />
       <InfoLine icon="list-alt" text={useRow('boqs', row.boq_id)?.title} />
-      <InfoLine icon="notes" text={item && ENTITIES['boq-nodes'].label(item)} />
+      <InfoLine icon="notes" text={item} />
       <InfoLine icon="business" text={useRow('partners', row.partner_id)?.name} />
     </RecordCard>
   );

@@ -39,7 +39,7 @@ beforeEach(() => {
 async function addFrom(source: string) {
   const company = await openCompany('site');
   company.show(<DocumentList />);
-  fireEvent.press(screen.getByText('Create'));
+  fireEvent.press(screen.getByText('Add a document'));
   expect(picker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
   fireEvent.press(screen.getByText(source));

@@ -4,6 +4,7 @@ import { wordFilter } from '@cbq/domain/text';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useItemTitles } from '@/hooks/boq/useItemTitles';
 import { useProjectId, useRows } from '@/hooks/core/useStore';
 
 import { CardList } from '../data/CardList';
@@ -18,6 +19,7 @@ export function DocumentList(): ReactNode {
   const project_id = useProjectId();
   const all = useRows('documents');
   const rows = useMemo(() => documentsWith(all, { project_id }), [all, project_id]);
+  const titles = useItemTitles();
   const [query, setQuery] = useState('');
   const [opened, open] = useState<StoredDocument>();
   const matches = wordFilter(query);
@@ -30,8 +32,9 @@ export function DocumentList(): ReactNode {
         {(start) => (
           <CardList
             items={rows.filter(({ name }) => matches(name))}
-            renderCard={(row) => <DocumentCard row={row} onOpen={open} />}
+            renderCard={(row) => <DocumentCard row={row} item={titles.get(row.node_id)} onOpen={open} />}
             empty={rows.length === 0 ? empty : undefined}
+            namesAdd
             add={{ label: t('documents.add'), onPress: start }}
           />
         )}

@@ -1,33 +1,28 @@
-import { nameParts } from '@cbq/domain/documents';
+import { isPicture, nameParts } from '@cbq/domain/documents';
 import type { StoredDocument } from '@cbq/domain/models/document';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useDeleteRow } from '@/hooks/core/useDeleteRow';
 import { useRowForm } from '@/hooks/core/useRowForm';
 import { useShareDownload } from '@/hooks/core/useShareDownload';
-import { usePicture } from '@/hooks/documents/usePicture';
-import { layout, palette, radius } from '@/styles/theme';
+import { layout } from '@/styles/theme';
 
-import { IconButton } from '../buttons/IconButton';
 import { PushButton } from '../buttons/PushButton';
+import { DeleteButton } from '../form/DeleteButton';
 import { FormSheet } from '../form/FormSheet';
 import { Banner } from '../ui/Banner';
 import { DocumentFields } from './DocumentFields';
+import { Picture } from './Picture';
 
 export function DocumentSheet({ row, onClose }: { row: StoredDocument; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useRowForm('documents', row);
-  const uri = usePicture(row);
   const { share, busy, failure } = useShareDownload({ quiet: true });
-  const deleteDocument = useDeleteRow('documents');
 
   return (
     <FormSheet title={row.name} form={form} onClose={onClose}>
-      {!!uri && (
-        <Image accessibilityLabel={row.name} source={{ uri }} resizeMode="contain" style={styles.picture} />
-      )}
+      {isPicture(row.mime) && <Picture row={row} />}
       <View style={layout.row}>
         <PushButton
           variant="tinted"
@@ -37,19 +32,10 @@ export function DocumentSheet({ row, onClose }: { row: StoredDocument; onClose: 
           onPress={() => share(row.file_path, ...nameParts(row.name))}
           style={layout.fill}
         />
-        <IconButton
-          icon="delete-outline"
-          label={t('common.delete')}
-          color={palette.dangerDark}
-          onPress={async () => (await deleteDocument(row)) && onClose()}
-        />
+        <DeleteButton resource="documents" row={row} onDeleted={onClose} />
       </View>
       {failure && <Banner tone="danger" message={failure.message} />}
       <DocumentFields form={form} />
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { height: 280, borderRadius: radius.field, backgroundColor: palette.panel },
-});

@@ -10,8 +10,7 @@ import type { InputProps } from './FieldFrame';
 import { TextBox, type TextBoxProps } from './TextBox';
 import { WhichNumber } from './WhichNumber';
 
-export interface DecimalBoxProps
-  extends InputProps<Decimal | null>, Omit<TextBoxProps, 'value' | 'onChange'> {
+interface DecimalBoxProps extends InputProps<Decimal | null>, Omit<TextBoxProps, 'value' | 'onChange'> {
   /** The figure may be negative, so the keypad needs a minus. */
   signed?: boolean;
 }

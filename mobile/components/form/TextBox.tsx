@@ -46,6 +46,7 @@ export function TextBox({
           layout.field,
           (active ?? focused) && layout.focused,
           !!error && layout.invalid,
+          !!error && (active ?? focused) && styles.focusedInvalid,
           input.readOnly && styles.readOnly,
         ]}
       >
@@ -80,5 +81,6 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${palette.dangerDark}` },
   readOnly: { borderColor: palette.panel, backgroundColor: palette.panel },
 });

@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useConfirm } from '@/context/ConfirmContext';
 import { useLineForm } from '@/hooks/invoices/useLineForm';
 import { useVatOptions } from '@/hooks/invoices/useVatOptions';
 import { layout } from '@/styles/theme';
 
-import { MenuRow } from '../data/MenuRow';
 import { DecimalField, SelectField, TextField, UnitField } from '../form/fields';
-import { FormSheet } from '../form/FormSheet';
+import { LineFormSheet } from '../form/LineFormSheet';
 import { KpdField } from './KpdField';
 
 interface LineSheetProps {
@@ -22,23 +20,13 @@ interface LineSheetProps {
 
 export function LineSheet({ invoice, index, onClose }: LineSheetProps): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const form = useLineForm(invoice, index);
-  const { control } = form;
+  const line = useLineForm(invoice, index);
+  const { control } = line.form;
   const isNew = index >= invoice.lines.length;
   const certified = !!invoice.certificate_id;
-  const title = t('common.line', { position: index + 1 });
-  const remove = async (): Promise<void> => {
-    const question = {
-      title: t('common.deleteTitle', { name: title }),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    };
-    if ((await confirm(question)) && form.remove()) onClose();
-  };
 
   return (
-    <FormSheet title={title} form={form} onClose={onClose}>
+    <LineFormSheet {...line} onClose={onClose}>
       <TextField
         control={control}
         name="text"
@@ -71,9 +59,6 @@ export function LineSheet({ invoice, index, onClose }: LineSheetProps): ReactNod
       />
       <SelectField control={control} name="vat" label={t('invoices.vat')} options={useVatOptions()} />
       <KpdField control={control} name="classification_code" label={t('common.kpd')} />
-      {!isNew && !certified && (
-        <MenuRow icon="delete-outline" label={t('common.removeLine')} danger onPress={remove} />
-      )}
-    </FormSheet>
+    </LineFormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/hooks/core/useFormat';
 import { useRow } from '@/hooks/core/useStore';
-import { layout, space } from '@/styles/theme';
+import { layout } from '@/styles/theme';
 
 import { InfoLine } from '../data/InfoLine';
 import { RecordCard } from '../data/RecordCard';
@@ -31,11 +31,11 @@ export function EntryCard({ entry, title, certified, onPress }: EntryCardProps):
 
   return (
     <RecordCard title={title} status={status} onPress={onPress}>
+      <InfoLine icon="place" text={entry.location} />
+      <InfoLine icon="functions" text={sheet && (sheet.title || t('certificates.proofSheet'))} />
       <View style={layout.row}>
-        <View style={styles.details}>
+        <View style={layout.fill}>
           <InfoLine icon="event" text={format.day(entry.date)} />
-          <InfoLine icon="place" text={entry.location} />
-          <InfoLine icon="functions" text={sheet && (sheet.title || t('certificates.proofSheet'))} />
         </View>
         <AppText figure variant="heading" tone="primary" style={styles.quantity}>
           {format.quantity(sheet?.total ?? entry.quantity)} {unit}
@@ -45,7 +45,4 @@ export function EntryCard({ entry, title, certified, onPress }: EntryCardProps):
   );
 }
 
-const styles = StyleSheet.create({
-  details: { flex: 1, gap: space.xs },
-  quantity: { alignSelf: 'flex-end', maxWidth: '55%' },
-});
+const styles = StyleSheet.create({ quantity: { maxWidth: '60%' } });

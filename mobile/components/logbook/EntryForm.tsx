@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useIsWide } from '@/hooks/core/useIsWide';
 import { useRow } from '@/hooks/core/useStore';
+import { useDeleteEntry } from '@/hooks/logbook/useDeleteEntry';
 import { useEntryForm } from '@/hooks/logbook/useEntryForm';
 import { useLogBook } from '@/hooks/logbook/useLogBook';
 import { layout, palette } from '@/styles/theme';
@@ -38,7 +39,8 @@ export function EntryForm({ entry, itemId }: { entry?: LogEntry; itemId?: string
   const format = useFormat();
   const wide = useIsWide();
   const state = useEntryForm(entry, itemId);
-  const { form, remove } = state;
+  const { form } = state;
+  const deleteEntry = useDeleteEntry();
   const { control } = form;
   const [nodeId, method] = useWatch({ control, name: ['node_id', 'method'] });
   const unit = useRow('boq-nodes', nodeId)?.unit;
@@ -50,7 +52,7 @@ export function EntryForm({ entry, itemId }: { entry?: LogEntry; itemId?: string
       icon="delete-outline"
       label={t('common.delete')}
       color={palette.dangerDark}
-      onPress={async () => (await remove()) && goBack()}
+      onPress={async () => (await deleteEntry(entry)) && goBack()}
     />
   );
   const footer = method === 'sheet' && (

@@ -5,6 +5,7 @@ import { type Control, useController, useFieldArray, type UseFormReturn } from '
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsWide } from '@/hooks/core/useIsWide';
 import { useStableCallback } from '@/hooks/core/useStableCallback';
 import { BLANK_LINE } from '@/hooks/logbook/useEntryForm';
 import { layout, palette, space, TOUCH_SIZE } from '@/styles/theme';
@@ -12,9 +13,14 @@ import { layout, palette, space, TOUCH_SIZE } from '@/styles/theme';
 import { IconButton } from '../buttons/IconButton';
 import { PushButton } from '../buttons/PushButton';
 import { TextBox } from '../form/TextBox';
+import { AppText } from '../ui/AppText';
 import { FormulaBox } from './FormulaBox';
 import type { KeyTarget } from './FormulaKeys';
 import { LineResult, RESULT_WIDTH } from './LineResult';
+
+// A formula with more characters than its box shows is written out below it.
+const FITS_NARROW = 24;
+const FITS_WIDE = 70;
 
 /** Told which formula has the keyboard, or that none has. */
 type OnTarget = (target: KeyTarget | undefined) => void;
@@ -29,6 +35,7 @@ interface LineProps {
 
 const Line = memo(function Line({ control, index, onTarget, onEnter, onRemove }: LineProps): ReactNode {
   const { t } = useTranslation();
+  const wide = useIsWide();
   const number = index + 1;
   const text = useController({ control, name: `lines.${index}.text` });
   const formula = useController({ control, name: `lines.${index}.formula` });
@@ -72,6 +79,11 @@ const Line = memo(function Line({ control, index, onTarget, onEnter, onRemove }:
         />
         <LineResult formula={formula.field.value} />
       </View>
+      {formula.field.value.length > (wide ? FITS_WIDE : FITS_NARROW) && (
+        <AppText variant="small" tone="neutral">
+          {formula.field.value}
+        </AppText>
+      )}
     </View>
   );
 });

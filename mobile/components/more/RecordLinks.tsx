@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCanRead, useCanWrite } from '@/hooks/core/useStore';
+import { CREWS } from '@/hooks/diary/crews';
 
 import { MenuRow } from '../data/MenuRow';
-import { CREW_ICONS } from '../diary/CrewScreen';
 import { Group } from '../layout/Group';
 
 /** The company's lists, for those who work in projects. */
@@ -23,7 +23,7 @@ export function RecordLinks(): ReactNode {
       {(['workers', 'machines'] as const).map((crew) => (
         <MenuRow
           key={crew}
-          icon={CREW_ICONS[crew]}
+          icon={CREWS[crew].icon}
           label={t(`diary.${crew}`)}
           onPress={() => router.push(`/${crew}`)}
         />

@@ -60,7 +60,13 @@ export function DocForm({ draft }: { draft?: StockDoc }): ReactNode {
         />
       ))}
       {kind === 'receipt' && (
-        <ChoiceField {...optional} name="partner_id" label={t('stock.supplier')} {...suppliers} />
+        <ChoiceField
+          {...optional}
+          name="partner_id"
+          label={t('stock.supplier')}
+          hint={suppliers.onCreate ? undefined : t('stock.supplierHint')}
+          {...suppliers}
+        />
       )}
     </FormScreen>
   );

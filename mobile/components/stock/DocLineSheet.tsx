@@ -1,15 +1,15 @@
-import type { StockDoc } from '@cbq/domain/models/stock';
+import { type StockDoc, stockLine } from '@cbq/domain/models/stock';
 import { keepsStock } from '@cbq/domain/stock/drafts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLineEdit } from '@/hooks/core/useLineEdit';
+import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { useActor, useProjectId } from '@/hooks/core/useStore';
-import { useDocLineForm } from '@/hooks/stock/useDocLineForm';
 
-import { MenuRow } from '../data/MenuRow';
 import { BillItemField } from '../form/BillItemBox';
 import { DecimalField } from '../form/fields';
-import { FormSheet } from '../form/FormSheet';
+import { LineFormSheet } from '../form/LineFormSheet';
 import { MaterialFields } from './MaterialFields';
 
 interface DocLineSheetProps {
@@ -21,13 +21,14 @@ interface DocLineSheetProps {
 
 export function DocLineSheet({ doc, index, onClose }: DocLineSheetProps): ReactNode {
   const { t } = useTranslation();
-  const form = useDocLineForm(doc, index);
+  const { save, ...line } = useLineEdit('stock-docs', doc, index);
+  const form = useSchemaForm(stockLine, doc.lines[index] ?? {}, save);
   const { control } = form;
   const prices = keepsStock(useActor());
   // Only the active project's bills are on the device.
   const knowsItems = useProjectId() === doc.project_id;
   return (
-    <FormSheet title={t('common.line', { position: index + 1 })} form={form} onClose={onClose}>
+    <LineFormSheet {...line} form={form} onClose={onClose}>
       <MaterialFields control={control} storeId={doc.store_from ?? doc.store_to} />
       {prices && (
         <DecimalField control={control} name="unit_price" label={t('common.unitPrice')} suffix="€" />
@@ -40,14 +41,6 @@ export function DocLineSheet({ doc, index, onClose }: DocLineSheetProps): ReactN
           noneLabel={t('common.none')}
         />
       )}
-      {index < doc.lines.length && (
-        <MenuRow
-          icon="delete-outline"
-          label={t('common.removeLine')}
-          danger
-          onPress={() => form.remove() && onClose()}
-        />
-      )}
-    </FormSheet>
+    </LineFormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useOutline } from '../boq/useOutline';
 
-export type LineView = 'measured' | 'period' | 'extra' | 'all';
+type LineView = 'measured' | 'period' | 'extra' | 'all';
 
 export interface LineFilter {
   query: string;

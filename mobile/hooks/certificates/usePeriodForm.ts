@@ -10,7 +10,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { type SchemaForm, useSchemaForm } from '../core/useSchemaForm';
 import { useRows, useTable } from '../core/useStore';
 
-export interface PeriodForm {
+interface PeriodForm {
   id: string;
   form: SchemaForm<RowInput<'certificates'>>;
   /** The most measured first. */

@@ -9,7 +9,7 @@ import type { LocalStore } from '@/services/store/localStore';
 import { outlinesOf } from '../boq/useOutline';
 import { useRows, useStoreValue } from '../core/useStore';
 
-export type TotalledStatement = Statement & { total: Cents };
+type TotalledStatement = Statement & { total: Cents };
 
 const SOURCES = ['certificates', 'boq-nodes', 'log-entries', 'proof-sheets'] as const;
 

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { currentLanguage } from '@/locales';
 import { type Api, type ApiFailure, asFailure } from '@/services/core/api';
-import { showNotice } from '@/utils/notices';
+import { hideNotice, showNotice } from '@/utils/notices';
 
 export interface OnlineAction {
   busy: boolean;
@@ -24,6 +24,8 @@ export function useOnlineAction({ quiet = false } = {}): OnlineAction {
     if (running.current) return undefined;
     running.current = true;
     setBusy(true);
+    // The last try's notice would otherwise stand over this one's success.
+    if (failure && !quiet) hideNotice();
     setFailure(undefined);
     try {
       return await workspace.online(work);

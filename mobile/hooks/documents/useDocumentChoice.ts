@@ -11,7 +11,7 @@ import { showNotice } from '@/utils/notices';
 
 import { useFormat } from '../core/useFormat';
 
-export type DocumentSource = 'file' | PhotoSource;
+type DocumentSource = 'file' | PhotoSource;
 
 export interface DocumentChoice {
   file: PickedFile | undefined;

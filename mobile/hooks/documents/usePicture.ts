@@ -1,22 +1,25 @@
-import { isPicture } from '@cbq/domain/documents';
 import type { StoredDocument } from '@cbq/domain/models/document';
 import { useEffect, useState } from 'react';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { showableFile } from '@/services/device/shareFile';
 
-/** The address of a picture, once it has been downloaded. Nothing for other files, or without signal. */
-export function usePicture({ id, mime, file_path }: StoredDocument): string | undefined {
+interface Download {
+  uri?: string;
+  failed?: boolean;
+}
+
+/** The address of a picture, once it has been downloaded. */
+export function usePicture({ id, file_path }: StoredDocument): Download {
   const { api } = useWorkspace();
-  const [uri, setUri] = useState<string>();
+  const [download, setDownload] = useState<Download>({});
   useEffect(() => {
-    if (!isPicture(mime)) return;
     const shown = api.download(file_path).then(
       (file) => showableFile(id, file),
       () => undefined,
     );
-    void shown.then((file) => setUri(file?.uri));
+    void shown.then((file) => setDownload({ uri: file?.uri, failed: !file }));
     return () => void shown.then((file) => file?.release());
-  }, [api, id, mime, file_path]);
-  return uri;
+  }, [api, id, file_path]);
+  return download;
 }

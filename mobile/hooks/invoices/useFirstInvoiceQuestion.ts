@@ -7,7 +7,7 @@ import { useActor, useCanWrite, useRow } from '../core/useStore';
 
 const ASKED = 'invoice-details-asked';
 
-export type Topic = 'operator' | 'seller';
+type Topic = 'operator' | 'seller';
 
 /** What to ask this user now, of the details that an e-invoice needs and they can give. Each device asks once. */
 export function useFirstInvoiceQuestion(): { topic: Topic | 'loading' | undefined; next: () => void } {

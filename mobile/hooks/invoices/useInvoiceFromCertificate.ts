@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 
 import { useCanWrite, useRows } from '../core/useStore';
 
-export interface InvoiceFromCertificate {
+interface InvoiceFromCertificate {
   /** The draft or issued invoice that bills the certificate, if this role reads invoices. */
   invoice: Invoice | undefined;
   /** The certificate is approved and has no invoice, and this role writes invoices. */

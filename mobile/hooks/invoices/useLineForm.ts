@@ -1,26 +1,21 @@
 import { VAT_KINDS, vatForSale, type VatKind, vatKindOf } from '@cbq/domain/invoices/vat';
 import { type Invoice, lineFields } from '@cbq/domain/models/invoice';
-import { useState } from 'react';
 import { z } from 'zod';
 
-import { useWorkspace } from '@/context/WorkspaceContext';
-
-import { attempt } from '../core/attempt';
+import { type LineEdit, useLineEdit } from '../core/useLineEdit';
 import { type SchemaForm, useSchemaForm } from '../core/useSchemaForm';
-import { useRow } from '../core/useStore';
+import { useActor, useRow } from '../core/useStore';
 
 const typedLine = z.object({ ...lineFields, vat: z.enum(Object.keys(VAT_KINDS) as VatKind[]) });
 type TypedLine = z.input<typeof typedLine>;
 
-/** Edits the line at `index`, or adds one past the end. A new line is taxed like the one before it. */
+/** A new line is taxed like the one before it. */
 export function useLineForm(
-  current: Invoice,
+  invoice: Invoice,
   index: number,
-): SchemaForm<TypedLine> & { remove: () => boolean } {
-  const workspace = useWorkspace();
-  // As the form opened on it: someone else's change must raise a conflict, not move another line under `index`.
-  const [invoice] = useState(current);
-  const seller = useRow('companies', workspace.companyId) ?? { vat_payer: true };
+): Omit<LineEdit<TypedLine>, 'save'> & { form: SchemaForm<TypedLine> } {
+  const { title, save, remove } = useLineEdit('invoices', invoice, index);
+  const seller = useRow('companies', useActor().company_id) ?? { vat_payer: true };
   const project = useRow('projects', invoice.project_id);
   const { lines } = invoice;
   const { vat_category, vat_rate } = lines[index] ?? lines.at(-1) ?? vatForSale(seller);
@@ -31,14 +26,10 @@ export function useLineForm(
     classification_code: project?.classification_code ?? '',
   };
 
-  const replaceWith = (...replacement: Omit<TypedLine, 'vat'>[]): void =>
-    workspace.update('invoices', invoice, {
-      lines: [...lines.slice(0, index), ...replacement, ...lines.slice(index + 1)],
-    });
   const form = useSchemaForm<TypedLine>(
     typedLine,
     { ...(lines[index] ?? blank), vat: vatKindOf({ vat_category, vat_rate }) },
-    ({ vat, ...typed }) => replaceWith({ ...typed, ...VAT_KINDS[vat] }),
+    ({ vat, ...typed }) => save({ ...typed, ...VAT_KINDS[vat] }),
   );
-  return { ...form, remove: () => attempt(() => replaceWith()) };
+  return { form, title, remove: invoice.certificate_id ? undefined : remove };
 }

@@ -14,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/context/ConfirmContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 
-import { attempt } from '../core/attempt';
 import { discardQuestion } from '../core/useLeaveGuard';
 import { type SchemaForm, useSchemaForm } from '../core/useSchemaForm';
 import { useProjectId, useRows, useTable } from '../core/useStore';
@@ -28,8 +27,6 @@ export interface EntryFormState {
   sharedWith: number;
   sheetCertified: boolean;
   chooseSheet: (id: string | null) => Promise<void>;
-  /** Asks, then deletes the entry with a sheet that only it uses. Resolves to whether it is gone. */
-  remove: () => Promise<boolean>;
 }
 
 export const BLANK_LINE: TypedLine = { text: '', formula: '' };
@@ -90,27 +87,6 @@ export function useEntryForm(entry: LogEntry | undefined, itemId = ''): EntryFor
     form.setValue('lines', lines, { shouldDirty: true });
   };
 
-  const remove = async (): Promise<boolean> => {
-    if (!entry) return false;
-    const { id, proof_sheet_id: sheetId } = entry;
-    const withSheet =
-      sheetId !== null && !entries.some((row) => row.id !== id && row.proof_sheet_id === sheetId);
-    const agreed = await confirm({
-      title: t('certificates.deleteEntry'),
-      message: t(withSheet ? 'certificates.deleteWithSheet' : 'common.cannotUndo'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    const erase = (): void => {
-      book.checkOpen(entry);
-      workspace.write([
-        { method: 'delete', resource: 'log-entries', id },
-        ...(withSheet ? [{ method: 'delete', resource: 'proof-sheets', id: sheetId } as const] : []),
-      ]);
-    };
-    return agreed && attempt(erase);
-  };
-
   const sheetCertified = others.some((other) => book.isCertified(other));
-  return { form, sheet, sharedWith: others.length, sheetCertified, chooseSheet, remove };
+  return { form, sheet, sharedWith: others.length, sheetCertified, chooseSheet };
 }

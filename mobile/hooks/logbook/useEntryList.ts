@@ -8,7 +8,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useRows, useTable } from '../core/useStore';
 import { useItemTitles } from '../boq/useItemTitles';
 
-export interface EntryListState {
+interface EntryListState {
   query: string;
   setQuery: (query: string) => void;
   itemId: string | null;

@@ -1,8 +1,8 @@
 import type { Row } from '@cbq/domain/models';
-import { compareText, wordFilter } from '@cbq/domain/text';
+import { wordFilter } from '@cbq/domain/text';
 import { useMemo, useState } from 'react';
 
-import { useRows } from '../core/useStore';
+import { useNamedRows } from '../core/useNamedRows';
 
 type Partner = Row<'partners'>;
 
@@ -21,19 +21,18 @@ interface PartnerListing {
 }
 
 export function usePartnerList(): PartnerListing {
-  const all = useRows('partners');
+  const all = useNamedRows('partners');
   const [filter, setFilter] = useState<PartnerFilter>({ query: '', kind: null, archived: false });
-  const sorted = useMemo(() => [...all].sort((a, b) => compareText(a.name, b.name)), [all]);
 
   const partners = useMemo(() => {
     const matches = wordFilter(filter.query);
-    return sorted.filter(
+    return all.filter(
       ({ name, oib, city, kind, archived }) =>
         archived === filter.archived &&
         (!filter.kind || kind.includes(filter.kind)) &&
         matches(`${name} ${oib} ${city}`),
     );
-  }, [sorted, filter]);
+  }, [all, filter]);
 
   return {
     partners,
