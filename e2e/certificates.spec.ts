@@ -25,7 +25,7 @@ test('acceptance check 5: a proof line shows its result or "Invalid formula", an
 }) => {
   const site = await openSite(admin);
   await openApp(page, server, admin, tabPath(site, 'log-book'));
-  await button(page, 'Create').click();
+  await button(page, 'New entry').click();
   await chooseItem(page, 'sljunka');
   await textbox(page, 'Formula 1').fill('2*(3,5+4,2)');
   await expect(page.getByTestId('line-result')).toHaveText('15.40');
@@ -57,7 +57,7 @@ test('acceptance check 6: certificate 2 shows period 3 and cumulative 18', async
     ['2025-01-31', '5'],
     ['2025-02-01', '3'],
   ]) {
-    await button(page, /^(Create|New entry)$/).click();
+    await button(page, 'New entry').click();
     await chooseItem(page, 'iskop');
     await day(page, 'Date').fill(date);
     await page.getByRole('checkbox', { name: 'Quantity only' }).click();

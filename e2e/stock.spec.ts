@@ -36,7 +36,7 @@ test('acceptance check 8: an issue of 8 against a stock of 5 is blocked', async 
   await button(page, 'Save').click();
   await expect(shown(page, 'Insufficient stock')).toBeHidden();
   await confirmed(page, 'Post');
-  await expect(shown(page, /^Issue IZ-1/)).toBeVisible();
+  await expect(shown(page, /^IZ-1.* Issue/)).toBeVisible();
   await expect(button(page, 'Add line')).toBeHidden();
   await button(page, 'Back').click();
   await expect(page.getByTestId('stock-level')).toHaveText('Glavno skladište1.50 kg');
@@ -45,7 +45,7 @@ test('acceptance check 8: an issue of 8 against a stock of 5 is blocked', async 
 test('a keeper starts from nothing, receives, exports and reverses', async ({ page, server, admin }) => {
   await openApp(page, server, await server.colleague(admin, 'warehouse'));
   await page.getByRole('tab', { name: 'Materials' }).click();
-  await button(page, 'Create').last().click();
+  await button(page, 'New material').click();
   await textbox(page, 'Name').fill('Armatura Ø12');
   await page.getByLabel('Unit').selectOption('kg');
   await button(page, 'Save').click();
@@ -64,7 +64,7 @@ test('a keeper starts from nothing, receives, exports and reverses', async ({ pa
   await textbox(page, 'Unit price').fill('0.95');
   await button(page, 'Save').click();
   await confirmed(page, 'Post');
-  await expect(shown(page, /^Receipt PR-1/)).toBeVisible();
+  await expect(shown(page, /^PR-1.* Receipt/)).toBeVisible();
   await expect(shown(page, /^€114.00$/)).toBeVisible();
 
   await button(page, 'Back').click();
@@ -76,7 +76,7 @@ test('a keeper starts from nothing, receives, exports and reverses', async ({ pa
   ]);
 
   await chip(page, 'Documents').click();
-  await button(page, /^Receipt PR-1/).click();
+  await button(page, /^PR-1.* Receipt/).click();
   await confirmed(page, 'Reverse');
   await button(page, 'Open the reversed document').click();
   await expect(shown(page, /^Reversed$/)).toBeVisible();

@@ -87,6 +87,7 @@ export function NamedList<R extends NamedResource>(list: NamedListProps<R>): Rea
             ? { icon, title: texts.empty ?? t('common.emptyList'), hint: texts.emptyHint }
             : undefined
         }
+        namesAdd
         add={writes && { label: texts.add, onPress: () => setOpen({}) }}
       />
       {open && <NamedSheet list={list} row={open.row} onClose={() => setOpen(undefined)} />}

@@ -20,7 +20,7 @@ export function RecordCard({ title, status, onPress, children }: RecordCardProps
   return (
     <Frame style={layout.card} {...(onPress && { onPress })}>
       <View style={layout.row}>
-        <AppText variant="title" numberOfLines={3} style={layout.fill}>
+        <AppText variant="title" numberOfLines={onPress && 3} style={layout.fill}>
           {title}
         </AppText>
         {status && <Pill {...status} />}

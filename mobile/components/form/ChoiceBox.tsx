@@ -21,7 +21,13 @@ export function ChoiceBox({
   const text = choices.find(({ id }) => id === value)?.label;
   return (
     <>
-      <OpenerBox {...box} text={text} icon="expand-more" onPress={() => setOpen(true)} />
+      <OpenerBox
+        {...box}
+        text={text}
+        placeholder={noneLabel}
+        icon="expand-more"
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <ChoiceSheet
           {...{ choices, value, noneLabel, onCreate, searchLabel }}

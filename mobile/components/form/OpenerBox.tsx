@@ -10,15 +10,24 @@ import { FieldFrame, type Labelled } from './FieldFrame';
 
 interface OpenerBoxProps extends Labelled {
   text: string | undefined;
+  /** What no value means, where it is allowed. */
+  placeholder?: string;
   icon: IconName;
   onPress: () => void;
   disabled?: boolean;
 }
 
 /** Looks like a field, and opens whatever picks its value. */
-export function OpenerBox({ text, icon, onPress, disabled, ...frame }: OpenerBoxProps): ReactNode {
+export function OpenerBox({
+  text,
+  placeholder,
+  icon,
+  onPress,
+  disabled,
+  ...frame
+}: OpenerBoxProps): ReactNode {
   const { t } = useTranslation();
-  const shown = text || t('common.choose');
+  const shown = text || placeholder || t('common.choose');
   return (
     <FieldFrame {...frame}>
       <Tappable

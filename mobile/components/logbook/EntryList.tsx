@@ -69,6 +69,7 @@ export function EntryList(): ReactNode {
           />
         )}
         empty={isEmpty ? { icon: 'straighten', title: t('certificates.noEntries'), hint } : undefined}
+        namesAdd
         add={canAdd && { label: t('certificates.newEntry'), onPress: add }}
       />
     </>

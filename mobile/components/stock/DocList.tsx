@@ -49,6 +49,7 @@ export function DocList({ add }: { add: AddButtonProps | false }): ReactNode {
         header={header}
         renderCard={(doc) => <DocFacts doc={doc} onPress={() => router.push(`/stock-docs/${doc.id}`)} />}
         empty={query ? undefined : { icon: 'swap-vert', title, hint: t('stock.noDocsHint') }}
+        namesAdd
         add={add}
       />
     </>

@@ -37,6 +37,7 @@ function DocEditor({ doc }: { doc: StockDoc }): ReactNode {
   const editable = status === 'draft' && handles(actor, doc);
   const postable = editable || (keepsStock(actor) && !linked);
   const value = valueOf(lines);
+  const allPriced = lines.every(({ unit_price }) => unit_price !== null);
 
   const actions = editable && (
     <>
@@ -62,7 +63,9 @@ function DocEditor({ doc }: { doc: StockDoc }): ReactNode {
   );
   const footer = (postable || value !== undefined) && (
     <>
-      {value !== undefined && <TotalLine label={t('common.total')} value={format.euro(value)} />}
+      {value !== undefined && (
+        <TotalLine label={t(allPriced ? 'common.total' : 'stock.pricedTotal')} value={format.euro(value)} />
+      )}
       {postable && <PostButton doc={doc} />}
     </>
   );

@@ -37,7 +37,7 @@ function StockCard({ material: { name, code, unit, levels } }: { material: Stock
       {held.length > 0 &&
         held.map(({ name: store, quantity }, at) => (
           <View key={at} style={layout.row} testID="stock-level">
-            <AppText variant="small" tone="neutral" numberOfLines={1} style={layout.fill}>
+            <AppText variant="small" tone="neutral" numberOfLines={2} style={layout.fill}>
               {store}
             </AppText>
             <AppText variant="small" figure>{`${format.quantity(quantity)} ${unit}`}</AppText>

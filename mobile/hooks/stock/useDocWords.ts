@@ -15,7 +15,8 @@ export function useDocWords(): (doc: StockDocSummary) => DocWords {
   const projects = useTable('projects');
   return useCallback(
     (doc) => ({
-      title: `${t(`stock.kind_${doc.kind}`)} ${doc.number}`.trim(),
+      // The number leads, since a line could otherwise end at its hyphen.
+      title: [doc.number, t(`stock.kind_${doc.kind}`)].filter(Boolean).join(' '),
       stores: STORE_FIELDS[doc.kind].map((field) => stores.get(doc[field] ?? '')?.name ?? '—').join(' → '),
       partner: partners.get(doc.partner_id ?? '')?.name ?? '',
       project: projects.get(doc.project_id ?? '')?.name ?? '',

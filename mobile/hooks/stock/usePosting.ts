@@ -51,7 +51,9 @@ export function usePosting(doc: StockDoc): Posting {
     if (!(await confirm(question))) return;
     setTried(contents);
     const counter = await run((api, key) => reverseStockDoc(api, id, key));
-    if (counter) router.replace(`/stock-docs/${counter.id}`);
+    if (!counter) return;
+    showNotice(t('stock.postedAs', { number: counter.number }));
+    router.replace(`/stock-docs/${counter.id}`);
   };
 
   const shown = sameValue(tried, contents) ? failure : undefined;
