@@ -103,7 +103,7 @@ test('a site manager measures with the operator keys and drafts a certificate, w
   );
   await expect(shown(page, 'No entries yet')).toBeVisible();
   await context.setOffline(true);
-  await button(page, 'Create').click();
+  await button(page, 'New entry').click();
   await chooseItem(page, 'iskop');
   await textbox(page, 'Formula 1').click();
   for (const key of ['2', 'Times', '3', 'Plus', '4', 'Closing bracket'])

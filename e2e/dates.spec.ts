@@ -23,7 +23,11 @@ test("a date is typed and shown in the app's language, whatever the browser's", 
   await expect(shown(page, 'Upišite datum, npr.')).toBeVisible();
   await expect(end).toHaveValue('31.4.2027');
 
-  await page.locator('input[type=date]').last().fill('2027-05-06');
+  const calendar = page.locator('input[type=date]').last();
+  await calendar.click();
+  await expect(page.locator('input:open')).toHaveCount(1);
+  await page.keyboard.press('Escape');
+  await calendar.fill('2027-05-06');
   await expect(end).toHaveValue(/^6\.\s5\.\s2027\.$/);
   await button(page, 'Spremi').click();
   await expect.poll(() => admin.list('projects')).toMatchObject([{ start: '2027-04-03', end: '2027-05-06' }]);

@@ -99,6 +99,13 @@ test('an open line does not overwrite its neighbour after someone else removes i
   await expect
     .poll(async () => (await admin.ok('GET', `~/stock-docs/${id}`)).lines)
     .toMatchObject([{ material_id: cement, quantity: '7.000' }, { material_id: sand }]);
+
+  await button(page, /^Cement/).click();
+  await button(page, 'Remove line').click();
+  await button(page, 'Delete').last().click();
+  await expect
+    .poll(async () => (await admin.ok('GET', `~/stock-docs/${id}`)).lines)
+    .toMatchObject([{ material_id: sand }]);
 });
 
 test('a warehouse user sees only Warehouse and Materials, whatever address they open', async ({

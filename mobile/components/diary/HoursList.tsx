@@ -3,11 +3,11 @@ import { costOf } from '@cbq/domain/diary/cost';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useItemTitles } from '@/hooks/boq/useItemTitles';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useCanWrite } from '@/hooks/core/useStore';
 import { type Crew, CREWS, type HoursEntry } from '@/hooks/diary/crews';
 import type { DayHours } from '@/hooks/diary/useDayHours';
-import { useItemTitles } from '@/hooks/boq/useItemTitles';
 
 import { CardList } from '../data/CardList';
 import { FigureCard } from '../data/FigureCard';

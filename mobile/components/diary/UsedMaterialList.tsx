@@ -6,9 +6,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useItemTitles } from '@/hooks/boq/useItemTitles';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useCanWrite, useTable } from '@/hooks/core/useStore';
-import { useItemTitles } from '@/hooks/boq/useItemTitles';
 import type { DayMaterials } from '@/hooks/diary/useDayMaterials';
 
 import { CardList } from '../data/CardList';

@@ -16,7 +16,7 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactNode {
   const { title, status, buyer, total } = useInvoiceFacts(invoice);
   return (
     <RecordCard title={title} status={status} onPress={() => router.push(`/invoices/${invoice.id}`)}>
-      <InfoLine icon="person-outline" text={buyer?.name} />
+      <InfoLine icon="person-outline" text={buyer?.name ?? t('invoices.noBuyer')} />
       <InfoLine icon="event" text={invoice.issue_date && format.day(invoice.issue_date)} />
       <InfoLine icon="notes" text={invoice.note.split('\n', 1)[0]} />
       <TotalLine ruled label={t('common.total')} value={total} />

@@ -15,8 +15,8 @@ import { useLogBook } from '@/hooks/logbook/useLogBook';
 import { layout, palette } from '@/styles/theme';
 import { goBack } from '@/utils/navigation';
 
-import { Segments } from '../buttons/Segments';
 import { IconButton } from '../buttons/IconButton';
+import { Segments } from '../buttons/Segments';
 import { TotalLine } from '../data/TotalLine';
 import { BillItemField } from '../form/BillItemBox';
 import { DayField, DecimalField, TextField } from '../form/fields';

@@ -2,8 +2,8 @@ import type { LogEntry } from '@cbq/domain/models/certificate';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRow } from '@/hooks/core/useStore';
 import { useItemTitles } from '@/hooks/boq/useItemTitles';
+import { useRow } from '@/hooks/core/useStore';
 import { useLogBook } from '@/hooks/logbook/useLogBook';
 
 import { Group } from '../layout/Group';

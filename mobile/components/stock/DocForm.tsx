@@ -6,8 +6,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { usePartnerChoices } from '@/hooks/projects/useChoices';
-import { useDocForm } from '@/hooks/stock/useDocForm';
 import { useProjectChoices } from '@/hooks/projects/useProjectChoices';
+import { useDocForm } from '@/hooks/stock/useDocForm';
 import { useStoreChoices } from '@/hooks/stock/useStockChoices';
 
 import { Segments } from '../buttons/Segments';

@@ -7,9 +7,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useItemTitles } from '@/hooks/boq/useItemTitles';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useActor, useTable } from '@/hooks/core/useStore';
-import { useItemTitles } from '@/hooks/boq/useItemTitles';
 import { useStockDoc } from '@/hooks/stock/usePostedData';
 import { layout } from '@/styles/theme';
 import { goBack } from '@/utils/navigation';

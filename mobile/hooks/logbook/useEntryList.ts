@@ -5,8 +5,8 @@ import { QUANTITY_PLACES } from '@cbq/domain/money';
 import { wordFilter } from '@cbq/domain/text';
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { useRows, useTable } from '../core/useStore';
 import { useItemTitles } from '../boq/useItemTitles';
+import { useRows, useTable } from '../core/useStore';
 
 interface EntryListState {
   query: string;

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemChoice } from '../boq/useItemChoices';
+import { useItemTitles } from '../boq/useItemTitles';
 import { useFormat } from '../core/useFormat';
 import { useRows } from '../core/useStore';
-import { useItemTitles } from '../boq/useItemTitles';
 
 /** The project's proof sheets, newest first. One without a title goes by the entry that it was made for. */
 export function useSheetChoices(): ItemChoice[] {
