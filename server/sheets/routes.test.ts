@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import * as XLSX from '@e965/xlsx';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import { startTestServer } from '../test/test-server';
@@ -66,6 +66,18 @@ describe('a bill', () => {
     const { rows, total } = await imported(file);
     expect(rows).toEqual(['1.|ČIŠĆENJE||0.000', '1.1.|Žbuka, vanjska|m²|1250.500', '1.2.|Građa|m³|2.000']);
     expect(total).toBe('15507.20');
+  });
+
+  it.each([
+    ['an address', 'r="D2"'],
+    ['none', ''],
+  ])('keeps its column after a blank styled cell, for a cell with %s', async (_, address) => {
+    const parts = unzipSync(workbookOf({ List1: [HEADER, ['1.', 'Iskop', null, 7, 2]] }));
+    const path = 'xl/worksheets/sheet1.xml';
+    const xml = strFromU8(parts[path]).replace('<c r="D2"', `<c r="C2" s="0"/><c ${address}`.trim());
+    expect(xml).toContain('s="0"/>');
+    const { rows, total } = await imported(zipSync({ ...parts, [path]: strToU8(xml) }));
+    expect([rows, total]).toEqual([['1.|Iskop||7.000'], '14.00']);
   });
 
   it('takes pasted lines with a quoted cell of several lines and no header', async () => {

@@ -6,6 +6,10 @@ import { type Unzipped, unzipSync } from 'fflate';
 const UNUSED =
   /(?:^|\/)(?:media|drawings|externalLinks|printerSettings|embeddings|pivotCache|Pictures)\/|calcChain/;
 const UNCALCULATED = /<\/f>(?:<\/c>|<v><\/v>|<v ?\/>)/;
+/** Most cells of a bill hold only a border or a font, and parsing them takes much of the time. */
+const BLANK_CELL = /<c r="[A-Z]+\d+" s="\d+"\/>/g;
+/** A cell without an address follows the one before it, which must then stay. */
+const UNPLACED_CELL = /<c(?:[>/]| (?!r=))/;
 
 function unzip(bytes: Uint8Array): Unzipped {
   const max = LIMITS.unpackedSpreadsheetBytes;
@@ -32,8 +36,12 @@ export function readZipped(bytes: Uint8Array, options: XLSX.ParsingOptions): XLS
   const parts = XLSX.CFB.utils.cfb_new();
   let hasUncalculated = false;
   for (const [name, { buffer, byteOffset, length }] of Object.entries(unzip(bytes))) {
-    const part = Buffer.from(buffer, byteOffset, length);
-    hasUncalculated ||= UNCALCULATED.test(part.toString('latin1'));
+    let part = Buffer.from(buffer, byteOffset, length);
+    if (name.endsWith('.xml')) {
+      const text = part.toString('latin1');
+      hasUncalculated ||= UNCALCULATED.test(text);
+      if (!UNPLACED_CELL.test(text)) part = Buffer.from(text.replace(BLANK_CELL, ''), 'latin1');
+    }
     XLSX.CFB.utils.cfb_add(parts, name, part, { unsafe: true });
   }
   // Reading formulas is slow, and needed only to name those that were saved without a result.
