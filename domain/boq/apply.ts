@@ -8,7 +8,7 @@ import { Refusal } from '../refusal';
 import { type Actor, canPrice } from '../roles';
 import type { BoqDraft, DraftNode } from './draft';
 import { numberAfter, numberBefore } from './numbering';
-import type { NewNode, NodePatch, Operation, OperationOf } from './operations';
+import type { NewNode, NodePatch, Operation, OperationOf, Place } from './operations';
 
 interface BoqContext {
   boq: Pick<Boq, 'id' | 'company_id' | 'project_id' | 'locked'>;
@@ -114,6 +114,9 @@ function outermost(draft: Draft, ids: string[]): string[] {
   );
 }
 
+/** Neighbours that are taken out in turn leave from one place, and go back in one step. */
+const samePlace = (a: Place, b: Place): boolean => a.parent_id === b.parent_id && a.after_id === b.after_id;
+
 function move(draft: Draft, operation: OperationOf<'move'>): Operation[] {
   checkParent(draft, operation.parent_id);
   const ids = outermost(draft, operation.ids);
@@ -122,7 +125,13 @@ function move(draft: Draft, operation: OperationOf<'move'>): Operation[] {
 
   const above = draft.childIds(operation.parent_id).slice(0, draft.indexAt(operation));
   const index = above.filter((id) => !moving.has(id)).length;
-  const undo = ids.map((id): Operation => ({ type: 'move', ids: [id], ...draft.detach(id) }));
+  const undo: OperationOf<'move'>[] = [];
+  for (const id of ids) {
+    const place = draft.detach(id);
+    const last = undo.at(-1);
+    if (last && samePlace(last, place)) last.ids.push(id);
+    else undo.push({ type: 'move', ids: [id], ...place });
+  }
   draft.attach(ids, operation.parent_id, index);
   for (const id of ids) checkDepth(draft, draft.subtree(id));
   return undo.reverse();
@@ -137,7 +146,7 @@ function remove(draft: Draft, { ids }: OperationOf<'delete'>): Operation[] {
     const place = draft.detach(id);
     for (const node of nodes) draft.drop(node.id);
     const last = undo.at(-1);
-    if (last?.parent_id === place.parent_id && last.after_id === place.after_id) {
+    if (last && samePlace(last, place)) {
       for (const node of nodes) last.nodes.push(node);
     } else undo.push({ type: 'restore', ...place, nodes });
   }

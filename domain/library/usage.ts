@@ -14,16 +14,16 @@ interface Use {
   unit: string;
   unit_price: Decimal;
   project: string;
-  /** When its bill was made. */
-  date: Day;
+  /** When its bill was made, as an ISO time. */
+  made: string;
 }
 
 export interface ItemUsage {
   count: number;
   /** 0 for the item used most recently. */
   recency: number;
-  /** The latest use that has a price. */
-  last?: Pick<Use, 'unit' | 'unit_price' | 'project' | 'date'>;
+  /** Its price in the newest bill that gives it one, and the day that the bill was made. */
+  last?: Pick<Use, 'unit' | 'unit_price' | 'project'> & { date: Day };
   /** The items that most often share its section, with how often. */
   companions: [id: string, count: number][];
 }
@@ -37,7 +37,7 @@ const COMPANIONS_KEPT = 8;
 const commonestFirst = (counts: Map<string, number>): [string, number][] =>
   [...counts].sort((a, b) => b[1] - a[1]);
 
-/** Plain counts over `uses`, which come newest first. */
+/** Plain counts over `uses`, the latest changed first. */
 export function usageOf(uses: readonly Use[]): LibraryUsage {
   const together = new Map<string, Map<string, number>>();
   for (const rows of groupBy(uses, (use) => use.section).values()) {
@@ -53,12 +53,14 @@ export function usageOf(uses: readonly Use[]): LibraryUsage {
   const items = Array.from(
     groupBy(uses, (use) => use.library_item_id),
     ([id, own], recency) => {
-      const priced = own.find((use) => !isZero(use.unit_price));
+      // Locking or renumbering an old bill changes its rows, and must not make its prices the latest.
+      let priced: Use | undefined;
+      for (const use of own) if (!isZero(use.unit_price) && use.made > (priced?.made ?? '')) priced = use;
       const last = priced && {
         unit: priced.unit,
         unit_price: priced.unit_price,
         project: priced.project,
-        date: priced.date,
+        date: priced.made.slice(0, 10),
       };
       const companions = commonestFirst(together.get(id) ?? new Map()).slice(0, COMPANIONS_KEPT);
       return [id, { count: own.length, recency, last, companions }] as const;

@@ -15,6 +15,8 @@ test('usage gives the last price and companions, within the projects that the us
     { library_item_id: formwork },
   ]);
   await admin.createBoq([{ library_item_id: concrete, unit_price: '120' }]);
+  // This rewrites the older bill's rows.
+  await admin.ok('PATCH', `~/boqs/${shared.id}`, { locked: true });
 
   expect((await admin.ok('GET', '~/library-usage'))[concrete]).toMatchObject({
     count: 2,

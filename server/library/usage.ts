@@ -35,8 +35,8 @@ export async function readUsage(reader: CompanyReader): Promise<LibraryUsage> {
     rows.flatMap(({ boq_id, parent_id, unit, unit_price, library_item_id }) => {
       const bill = bills.get(boq_id);
       if (!bill || !library_item_id) return [];
-      const date = bill.created_at.slice(0, 10);
-      return { library_item_id, section: parent_id ?? boq_id, unit, unit_price, project: bill.name, date };
+      const { name: project, created_at: made } = bill;
+      return { library_item_id, section: parent_id ?? boq_id, unit, unit_price, project, made };
     }),
   );
 }
