@@ -16,13 +16,15 @@ export function priceChanges(
   rows: readonly OutlineRow[],
   library: ReadonlyMap<string, LibraryItem>,
 ): PriceChange[] {
-  return rows.flatMap((row) => {
+  const changes: PriceChange[] = [];
+  for (const row of rows) {
     const { id, library_item_id, unit, unit_price, quantity } = row.node;
-    const item = library.get(library_item_id ?? '');
-    if (!item?.default_price || item.archived || item.unit !== unit) return [];
-    const price = item.default_price;
-    return toCents(price) === toCents(unit_price)
-      ? []
-      : [{ id, row, price, effect: lineAmount(quantity, price) - row.amount }];
-  });
+    const item = library_item_id ? library.get(library_item_id) : undefined;
+    const price = item?.default_price;
+    // This runs at every edit, so the usual case is settled before any arithmetic.
+    if (!price || price === unit_price || item.archived || item.unit !== unit) continue;
+    if (toCents(price) !== toCents(unit_price))
+      changes.push({ id, row, price, effect: lineAmount(quantity, price) - row.amount });
+  }
+  return changes;
 }

@@ -1,7 +1,7 @@
 import { renumberRows } from '@cbq/domain/boq/editing';
 import type { Boq } from '@cbq/domain/models';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/context/ConfirmContext';
@@ -9,7 +9,7 @@ import { NO_IDS } from '@/hooks/boq/id-sets';
 import { useCanWrite } from '@/hooks/core/useStore';
 
 import { IconButton } from '../buttons/IconButton';
-import { type MenuAction, MenuButton } from '../dialogs/ActionMenu';
+import { ActionMenu, type MenuAction } from '../dialogs/ActionMenu';
 import type { EditorParts } from './dialog-props';
 
 /** The title bar's actions on the whole bill. */
@@ -17,6 +17,7 @@ export function BillMenu({ boq, rows, view, selection, edits, show }: EditorPart
   const { t } = useTranslation();
   const confirm = useConfirm();
   const maySave = useCanWrite('library-items');
+  const [open, setOpen] = useState(false);
   if (rows.length === 0) return null;
 
   const collapseAll = (): void =>
@@ -25,7 +26,8 @@ export function BillMenu({ boq, rows, view, selection, edits, show }: EditorPart
     const question = { title: t('boq.renumberTitle'), message: t('boq.renumberMessage') };
     if (await confirm({ ...question, confirmLabel: t('boq.renumber') })) edits.perform(renumberRows(rows));
   };
-  const actions: MenuAction[] = [
+  // Listed only when the menu opens, as this renders with every edit.
+  const actions = (): MenuAction[] => [
     {
       label: t('detail.recap'),
       icon: 'bar-chart',
@@ -50,7 +52,8 @@ export function BillMenu({ boq, rows, view, selection, edits, show }: EditorPart
   return (
     <>
       <IconButton icon="search" label={t('boq.find')} onPress={() => view.setQuery(view.query ?? '')} />
-      <MenuButton title={boq.title} actions={actions} />
+      <IconButton icon="more-vert" label={t('common.moreActions')} onPress={() => setOpen(true)} />
+      {open && <ActionMenu title={boq.title} actions={actions()} onClose={() => setOpen(false)} />}
     </>
   );
 }

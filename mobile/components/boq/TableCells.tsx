@@ -1,12 +1,13 @@
 import { type BillColumn, COLUMNS } from '@cbq/domain/boq/cells';
 import { isZero } from '@cbq/domain/decimal';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/hooks/core/useFormat';
 import { layout, palette, space, TOUCH_SIZE } from '@/styles/theme';
 
+import { steady } from '../buttons/steady';
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../ui/AppText';
 import { CellInput } from './CellInput';
@@ -22,7 +23,7 @@ const isFigure = (column: BillColumn): boolean => column === 'quantity' || colum
 
 const takeFocus = (cell: View | null): void => cell?.focus();
 
-export function TableHeading({ inset }: { inset: number }): ReactNode {
+export const TableHeading = memo(function TableHeading({ inset }: { inset: number }): ReactNode {
   const { t } = useTranslation();
   const heading = { variant: 'caption', tone: 'neutral', bold: true } as const;
   return (
@@ -40,68 +41,86 @@ export function TableHeading({ inset }: { inset: number }): ReactNode {
       </AppText>
     </View>
   );
+});
+
+interface ClosedCellProps {
+  number: string;
+  column: BillColumn;
+  value: string;
+  formula: string;
+  focused: boolean;
+  onPress: () => void;
 }
 
-function TableCell({ row, column }: { row: BillRowProps; column: BillColumn }): ReactNode {
-  const { node, number, cursor, cells, onEvent } = row;
+const ClosedCell = steady(function ClosedCell({
+  column,
+  number,
+  value,
+  formula,
+  focused,
+  onPress,
+}: ClosedCellProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const label = `${t(LABELS[column])} ${number}`;
-  const state = cursor?.column === column ? cursor.state : undefined;
-  if (state === 'typing' || state === 'refused')
-    return (
-      <CellInput
-        {...{ node, column, label, cells }}
-        key={node.id}
-        refusedText={cursor?.refusedText}
-        style={[styles[column], isFigure(column) && styles.right]}
-      />
-    );
-
   const show = column === 'quantity' ? format.quantity : format.money;
-  const text = isFigure(column) ? show(node[column]) : node[column];
+  const text = isFigure(column) ? show(value) : value;
   return (
     <Tappable
-      ref={state === 'resting' ? takeFocus : undefined}
-      aria-label={`${label}: ${text}`}
+      ref={focused ? takeFocus : undefined}
+      aria-label={`${t(LABELS[column])} ${number}: ${text}`}
       style={[styles.cell, styles.target, styles[column]]}
-      onPress={() => onEvent(node, column)}
+      onPress={onPress}
     >
       <AppText
         variant="small"
         numberOfLines={2}
         figure={isFigure(column)}
-        tone={isFigure(column) && isZero(node[column]) ? 'warning' : undefined}
+        tone={isFigure(column) && isZero(value) ? 'warning' : undefined}
       >
         {text}
       </AppText>
-      {column === 'quantity' && !!node.formula && (
+      {!!formula && (
         <AppText variant="caption" tone="neutral" figure numberOfLines={1}>
-          {node.formula}
+          {formula}
         </AppText>
       )}
     </Tappable>
   );
-}
+});
 
 /** An item on a wide window. */
-export function TableCells(row: BillRowProps): ReactNode {
+export function TableCells({ node, number, amount, cursor, cells, onEvent }: BillRowProps): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   return (
     <>
-      <Tappable
-        onPress={() => row.onEvent(row.node, 'open')}
-        style={[styles.cell, styles.target, styles.number]}
-      >
+      <Tappable onPress={() => onEvent(node, 'open')} style={[styles.cell, styles.target, styles.number]}>
         <AppText variant="small" tone="primary" style={styles.link}>
-          {row.number}
+          {number}
         </AppText>
       </Tappable>
-      {COLUMNS.map((column) => (
-        <TableCell key={column} row={row} column={column} />
-      ))}
+      {COLUMNS.map((column) =>
+        cursor?.column === column && cursor.state !== 'resting' ? (
+          <CellInput
+            {...{ node, column, cells }}
+            key={node.id}
+            label={`${t(LABELS[column])} ${number}`}
+            refusedText={cursor.refusedText}
+            style={[styles[column], isFigure(column) && styles.right]}
+          />
+        ) : (
+          <ClosedCell
+            {...{ number, column }}
+            key={column}
+            value={node[column]}
+            formula={column === 'quantity' ? node.formula : ''}
+            focused={cursor?.column === column}
+            onPress={() => onEvent(node, column)}
+          />
+        ),
+      )}
       <AppText variant="small" bold figure style={[styles.cell, styles.amount]}>
-        {format.money(row.amount)}
+        {format.money(amount)}
       </AppText>
     </>
   );
