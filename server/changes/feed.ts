@@ -4,6 +4,7 @@ import type { ChangePage } from '@cbq/domain/sync';
 import { type RawBuilder, sql } from 'kysely';
 
 import { COLUMNS } from '../db/codec';
+import { bytesOfLines, PAGE_BYTES } from '../db/page-size';
 import type { CompanyReader } from '../db/reader';
 import { tableOf } from '../db/tables';
 import { sha256 } from '../hash';
@@ -31,23 +32,36 @@ interface Omissions {
 /** The stock documents that matter to a device which keeps only drafts: drafts, and those it had as drafts at `since`. */
 const heldAsDraft = (since: number): RawBuilder<boolean> => sql`(status = 'draft' or first_rev <= ${since})`;
 
+interface Reach {
+  resource: Resource;
+  reach: number;
+  found: number | string;
+  bytes: number | string;
+}
+
+const fillsPage = ({ found, bytes }: Reach): boolean =>
+  Number(found) === PAGE_ROWS || Number(bytes) >= PAGE_BYTES;
+
+function probe(resource: Resource, { column, id, follows }: Scope, since: number): RawBuilder<Reach> {
+  const bytes = bytesOfLines(resource);
+  const revs = sql`select rev, ${bytes ?? sql`0`} as bytes from ${sql.table(tableOf(resource))}
+    where ${sql.ref(column)} = ${id} and rev > ${since} and ${follows(resource)}
+    order by rev limit ${sql.lit(PAGE_ROWS)}`;
+  const fitting = sql`select * from (select *, sum(bytes) over (order by rev rows unbounded preceding) as so_far
+    from (${revs}) as revs) as summed where so_far - bytes < ${sql.lit(PAGE_BYTES)}`;
+  return sql`select ${sql.lit(resource)} as resource, max(rev) as reach, count(*) as found, sum(bytes) as bytes
+    from (${bytes ? fitting : revs}) as page`;
+}
+
 /** In one query: which resources changed after `since`, and how far a page may reach in each. */
 async function changedResources(
   reader: CompanyReader,
   resources: Resource[],
-  { column, id, follows }: Scope,
+  scope: Scope,
   since: number,
-): Promise<{ resource: Resource; reach: number; found: number | string }[]> {
-  const probes = resources.map(
-    (resource) => sql`select ${sql.lit(resource)} as resource, max(rev) as reach, count(*) as found from (
-      select rev from ${sql.table(tableOf(resource))} where ${sql.ref(column)} = ${id} and rev > ${since}
-      and ${follows(resource)} order by rev limit ${sql.lit(PAGE_ROWS)}) as revs`,
-  );
-  const { rows } = await sql<{
-    resource: Resource;
-    reach: number;
-    found: number | string;
-  }>`${sql.join(probes, sql` union all `)}`.execute(reader.db);
+): Promise<Reach[]> {
+  const probes = resources.map((resource) => probe(resource, scope, since));
+  const { rows } = await sql<Reach>`${sql.join(probes, sql` union all `)}`.execute(reader.db);
   return rows.filter(({ found }) => Number(found) > 0);
 }
 
@@ -103,7 +117,7 @@ export async function changesSince(
     (resource) => resource !== without && canRead(actor, resource),
   );
   const changed = readable.length > 0 ? await changedResources(reader, readable, scope, since) : [];
-  const overflowing = changed.filter(({ found }) => Number(found) === PAGE_ROWS);
+  const overflowing = changed.filter(fillsPage);
   const cursor = Math.min(head, ...overflowing.map(({ reach }) => reach));
   const page: ChangePage = { changes: {}, deleted: {}, cursor, head, access };
   if (cursor < head) {

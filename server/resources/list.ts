@@ -1,6 +1,7 @@
 import { asSeenBy, canSee, requireRead } from '@cbq/domain/access';
 import { type AnyRow, entityOf, type Resource } from '@cbq/domain/models';
 
+import { bytesOfLines, PAGE_BYTES } from '../db/page-size';
 import type { CompanyReader, RowQuery } from '../db/reader';
 import { filtered } from './filters';
 
@@ -18,6 +19,15 @@ function withinProjects(reader: CompanyReader, resource: Resource, query: RowQue
     : query;
 }
 
+/** How many of the query's first rows make a page. */
+async function pageLength(resource: Resource, query: RowQuery): Promise<number> {
+  const bytes = bytesOfLines(resource);
+  if (!bytes) return PAGE_ROWS;
+  const rows = await query.clearSelect().select(bytes.as('bytes')).limit(PAGE_ROWS).execute();
+  let sum = 0;
+  return rows.findIndex((row) => (sum += row.bytes) >= PAGE_BYTES) + 1 || PAGE_ROWS;
+}
+
 /** A page of the rows that the actor may see, oldest change first. */
 export async function listPage(
   reader: CompanyReader,
@@ -28,21 +38,21 @@ export async function listPage(
   requireRead(actor, resource);
   const query = withinProjects(reader, resource, filtered(reader, resource, filters))
     .orderBy('rev')
-    .orderBy('id')
-    .limit(PAGE_ROWS + 1);
+    .orderBy('id');
 
   // Rows that the actor may not see drop out after the query, so a page may need several.
   for (let after = next ?? '0_'; ;) {
     const [rev = '0', id = ''] = after.split('_');
-    const found: AnyRow[] = await reader.run(
-      resource,
-      query.where((where) => where(where.refTuple('rev', 'id'), '>', where.tuple(Number(rev), id))),
+    const later = query.where((where) =>
+      where(where.refTuple('rev', 'id'), '>', where.tuple(Number(rev), id)),
     );
-    const page = found.slice(0, PAGE_ROWS);
+    const length = await pageLength(resource, later);
+    const found: AnyRow[] = await reader.run(resource, later.limit(length + 1));
+    const page = found.slice(0, length);
     const items = page
       .filter((row) => canSee(actor, resource, row))
       .map((row) => asSeenBy(actor, resource, row));
-    if (found.length <= PAGE_ROWS) return { items };
+    if (found.length <= length) return { items };
     after = `${page.at(-1)?.rev}_${page.at(-1)?.id}`;
     if (items.length > 0) return { items, next: after };
   }
