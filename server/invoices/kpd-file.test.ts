@@ -35,6 +35,8 @@ test.each(
     commas: COMMAS,
     'a byte order mark and no heading': `\ufeff${COMMAS.slice(COMMAS.indexOf('\n') + 1)}`,
     'Croatian Excel': Buffer.from([...SEMICOLONS].map((char) => WINDOWS_1250[char] ?? char.charCodeAt(0))),
+    'columns in another order': `Name_EN;level;name_hr;code\n${CODES.map(({ code, name_hr, name_en }) => `${name_en};6;"${name_hr}";${code}`).join('\n')}`,
+    'the names swapped': `code,name_en,name_hr\n${CODES.map(({ code, name_hr, name_en }) => `${code},${name_en},"${name_hr}"`).join('\n')}`,
     'a separator line': `sep=;\r\n${SEMICOLONS}`,
     'Unicode text': Buffer.from(`\ufeff${TABS}`, 'utf16le'),
     'headings, spaces and a credit': `F,Građevine\n43,Radovi\n43.1,Priprema\n43.12.0,Priprema\n\n${COMMAS.replace('43.12.01', ' 43.12.01 ')}Izvor: DZS`,
