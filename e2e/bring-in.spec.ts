@@ -37,7 +37,7 @@ test('acceptance check 2: of three rows, two are imported and "abc" is rejected'
   await chooseFile(page, 'troskovnik.xlsx', THREE_ROWS);
   await button(page, 'Import').click();
   await expect(shown(page, '2 items imported. 1 row rejected.')).toBeVisible();
-  await expect(page.getByTestId('sheet-row')).toHaveText([/^3.*Nasip.*The quantity "abc" is not a number/]);
+  await expect(page.getByTestId('sheet-row')).toHaveText([/^3.*Nasip.*The quantity “abc” is not a number/]);
   expect(await titles(admin, boq)).toEqual(['Iskop', 'Beton']);
 
   await button(page, 'Undo import').click();

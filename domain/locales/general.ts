@@ -81,7 +81,7 @@ export const generalRefusals = {
   in_use: {
     status: 409,
     en: '“{name}” cannot be deleted, because it is used by: {users}.',
-    hr: '„{name}” se ne može izbrisati jer se koristi u: {users}.',
+    hr: 'Nije moguće izbrisati „{name}” jer postoje povezani zapisi: {users}.',
   },
   key_reused: {
     status: 422,

@@ -1,8 +1,8 @@
 export const sheetsRefusals = {
   file_missing: {
     status: 422,
-    en: 'Send the file as the multipart field "file".',
-    hr: 'Datoteku pošaljite u polju "file" višedijelnog zahtjeva.',
+    en: 'Send the file as the multipart field “file”.',
+    hr: 'Datoteku pošaljite u polju „file” višedijelnog zahtjeva.',
   },
   file_empty: { status: 422, en: 'The file is empty.', hr: 'Datoteka je prazna.' },
   spreadsheet_too_large: {
@@ -53,8 +53,8 @@ export const sheetsRefusals = {
   invalid_mapping: { status: 422, en: 'This is not valid JSON.', hr: 'Ovo nije ispravan JSON.' },
   sheet_missing: {
     status: 422,
-    en: 'The workbook has no sheet "{sheet}". Its sheets are: {sheets}.',
-    hr: 'U radnoj knjizi nema lista "{sheet}". Listovi su: {sheets}.',
+    en: 'The workbook has no sheet “{sheet}”. Its sheets are: {sheets}.',
+    hr: 'U radnoj knjizi nema lista „{sheet}”. Listovi su: {sheets}.',
   },
   nothing_to_import: {
     status: 422,
@@ -63,8 +63,8 @@ export const sheetsRefusals = {
   },
   ambiguous_figure: {
     status: 422,
-    en: '"{value}" in row {row} of sheet "{sheet}" is ambiguous: its mark may stand for decimals or thousands. Choose the decimal mark (decimal_mark in the mapping).',
-    hr: '"{value}" u retku {row} lista "{sheet}" nije jednoznačno: znak može odvajati decimale ili tisućice. Odaberite decimalni znak.',
+    en: '“{value}” in row {row} of sheet “{sheet}” is ambiguous: its mark may stand for decimals or thousands. Choose the decimal mark (decimal_mark in the mapping).',
+    hr: '„{value}” u retku {row} lista „{sheet}” nije jednoznačno: znak može odvajati decimale ili tisućice. Odaberite decimalni znak.',
   },
   too_many_imported_rows: {
     status: 422,
@@ -78,16 +78,16 @@ export const sheetsRefusals = {
   },
   imported_text_too_long: {
     status: 422,
-    en: 'The text that starts in row {row} of sheet "{sheet}" has more than {max} characters.',
-    hr: 'Tekst koji počinje u retku {row} lista "{sheet}" ima više od {max} znakova.',
+    en: 'The text that starts in row {row} of sheet “{sheet}” has more than {max} characters.',
+    hr: 'Tekst koji počinje u retku {row} lista „{sheet}” ima više od {max} znakova.',
   },
 } as const;
 
 /** Why a row was rejected or skipped, or what to check in an imported one. */
 export const ROW_REASONS = {
   quantity_not_numeric: {
-    en: 'The quantity "{value}" is not a number.',
-    hr: 'Količina "{value}" nije broj.',
+    en: 'The quantity “{value}” is not a number.',
+    hr: 'Količina „{value}” nije broj.',
   },
   formula_not_calculated: {
     en: 'The formula {value} has no saved result. Open the file in your spreadsheet program and save it.',
@@ -111,8 +111,8 @@ export const ROW_REASONS = {
     hr: 'Ima jedinicu mjere, ali ne i količinu, pa je količina 0.',
   },
   price_not_numeric: {
-    en: 'The price "{value}" is not a number, so the item has no price.',
-    hr: 'Cijena "{value}" nije broj pa je stavka bez cijene.',
+    en: 'The price “{value}” is not a number, so the item has no price.',
+    hr: 'Cijena „{value}” nije broj pa je stavka bez cijene.',
   },
   amount_without_quantity: {
     en: 'Its amount of {value} is not counted, because it has no unit or quantity.',

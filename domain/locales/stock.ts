@@ -6,13 +6,13 @@ export const stockRefusals = {
   },
   sole_stock_shortfall: {
     status: 409,
-    en: '{available} in stock, {needed} needed.',
-    hr: 'Na zalihi {available}, potrebno {needed}.',
+    en: '{available} {unit} in stock, {needed} {unit} needed.',
+    hr: 'Na zalihi {available} {unit}, potrebno {needed} {unit}.',
   },
   stock_shortfall: {
     status: 409,
-    en: '{material}: {available} in stock, {needed} needed.',
-    hr: '{material}: na zalihi {available}, potrebno {needed}.',
+    en: '{material}: {available} {unit} in stock, {needed} {unit} needed.',
+    hr: '{material}: na zalihi {available} {unit}, potrebno {needed} {unit}.',
   },
   stock_doc_posted: {
     status: 409,

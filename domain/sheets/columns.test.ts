@@ -108,7 +108,7 @@ describe('figures', () => {
 
   it('asks when nothing tells', () => {
     const sheets = [sheetOf([HEADER, '1|A|m|1.250|2'])];
-    expect(() => plan(sheets)).toThrow(/"1.250" in row 2/);
+    expect(() => plan(sheets)).toThrow(/“1.250” in row 2/);
     expect(plan(sheets, { mappings: [{ decimal_mark: ',' }] }).result.total).toBe('2500.00');
     expect(plan(sheets, { mappings: [{ decimal_mark: '.' }] }).result.total).toBe('2.50');
   });

@@ -89,8 +89,8 @@ describe('items', () => {
     ]);
     expect(result.imported).toBe(2);
     expect(result.rejected.map(({ row, reason }) => [row, reason])).toEqual([
-      [2, 'The quantity "abc" is not a number.'],
-      [5, 'The quantity "x" is not a number.'],
+      [2, 'The quantity “abc” is not a number.'],
+      [5, 'The quantity “x” is not a number.'],
     ]);
     expect(result.flagged.map(({ code }) => code)).toEqual(['no_quantity', 'price_not_numeric']);
   });

@@ -55,26 +55,31 @@ const keyOf = ({ store_id, material_id }: StockLevel): string => `${store_id} ${
 export function levelsAfter(
   movements: readonly StockLevel[],
   levels: readonly StockLevel[],
-  materials: ReadonlyMap<string, Pick<Row<'materials'>, 'name'>>,
+  materials: ReadonlyMap<string, Pick<Row<'materials'>, 'name' | 'unit'>>,
 ): StockLevel[] {
   const held = new Map(levels.map((level) => [keyOf(level), level.quantity]));
-  const short: { material: string; available: Decimal; needed: Decimal }[] = [];
+  const short: { material: string; unit: string; available: Decimal; needed: Decimal }[] = [];
   const after = movements.map((movement) => {
     const available = held.get(keyOf(movement)) ?? NO_QUANTITY;
     const left = toScaled(available, QUANTITY_PLACES) + toScaled(movement.quantity, QUANTITY_PLACES);
-    const material = materials.get(movement.material_id)?.name ?? '';
-    if (left < 0n) short.push({ material, available, needed: negated(movement.quantity) });
+    const { name: material = '', unit = '' } = materials.get(movement.material_id) ?? {};
+    if (left < 0n) short.push({ material, unit, available, needed: negated(movement.quantity) });
     return { ...movement, quantity: fromScaled(left, QUANTITY_PLACES) };
   });
   if (short.length === 0) return after;
 
   const names = short.map(({ material }) => material).join(', ');
   throw new Refusal('insufficient_stock', { material: names }, (language) =>
-    short.map(({ material, available, needed }) => ({
+    short.map(({ material, unit, available, needed }) => ({
       field: 'lines',
       message: refusalText(
         short.length === 1 ? 'sole_stock_shortfall' : 'stock_shortfall',
-        { material, available: showQuantity(available, language), needed: showQuantity(needed, language) },
+        {
+          material,
+          unit,
+          available: showQuantity(available, language),
+          needed: showQuantity(needed, language),
+        },
         language,
       ),
     })),

@@ -16,7 +16,7 @@ test('an issue of 8 against a stock of 5 is refused and changes nothing', async 
     status: 409,
     body: {
       message: 'Insufficient stock: Cement',
-      details: [{ message: '5.00 in stock, 8.00 needed.' }],
+      details: [{ message: '5.00 kg in stock, 8.00 kg needed.' }],
     },
   });
   expect(await admin.ok('GET', `~/stock-docs/${issue.id}`)).toMatchObject({ status: 'draft', number: '' });

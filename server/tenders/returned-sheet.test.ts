@@ -166,7 +166,7 @@ it.each([
   expect(result.flagged.map(({ reason }) => reason)).toEqual([
     'The quantity is 10.00 instead of 12.50. The total uses 12.50.',
     'The unit is m instead of m², so the price was not taken.',
-    'The price "po dogovoru" is not a number, so the item has no price.',
+    'The price “po dogovoru” is not a number, so the item has no price.',
   ]);
 });
 

@@ -41,7 +41,7 @@ test('without a connection Post says so, and nothing waits to be sent', async ()
 
 test("a refusal shows the server's message and figures, and the draft stays", async () => {
   const { api, status } = await showIssue();
-  const details = [{ field: 'lines', message: '5.00 in stock, 8.00 needed.' }];
+  const details = [{ field: 'lines', message: '5.00 kg in stock, 8.00 kg needed.' }];
   api.refusal = new ApiFailure(409, 'insufficient_stock', 'Insufficient stock: Cement', details);
   await post();
   expect(await screen.findByText(/Insufficient stock: Cement\s+5.00 in stock/)).toBeTruthy();
