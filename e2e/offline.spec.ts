@@ -9,16 +9,14 @@ import {
   writeFileSync,
 } from 'node:fs';
 
-import type { Browser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { completeServiceWorker } from '../scripts/service-worker.mjs';
 import { startServerProcess } from '../server/test/server-process';
 import { freshStorage } from '../server/test/storage';
 import { boqPath, button, DESK, openApp, PHONE, shown, signIn, textbox } from './support/app';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import { storedCount, storedKeys } from './support/storage';
-
-test.use({ viewport: DESK });
 
 const total = (page: Page) => page.getByTestId('grand-total').filter({ visible: true });
 const indicator = (page: Page) => page.getByTestId('sync-indicator').filter({ visible: true });
@@ -42,11 +40,17 @@ async function billOn(page: Page, server, admin) {
   return boq;
 }
 
-async function colleagueOn(browser: Browser, server, admin, boq) {
-  const page = await browser.newPage({ viewport: DESK, locale: 'en-GB' });
-  await openBill(page, server, await server.colleague(admin, 'estimator', [boq.project_id]), boq);
-  return page;
-}
+/** `boq` is open on the admin's `page`, and `other` is a colleague's device with the same bill open. */
+const test = base.extend<{ boq: any; other: Page }>({
+  boq: async ({ page, server, admin }, provide) => provide(await billOn(page, server, admin)),
+  other: async ({ browser, server, admin, boq }, provide) => {
+    const page = await browser.newPage({ viewport: DESK, locale: 'en-GB' });
+    await openBill(page, server, await server.colleague(admin, 'estimator', [boq.project_id]), boq);
+    await provide(page);
+    await page.close();
+  },
+});
+test.use({ viewport: DESK });
 
 async function typeCell(page: Page, cell: string, text: string) {
   await page.getByRole('button', { name: cell }).click();
@@ -70,13 +74,10 @@ const serverTotal = (admin, boq) =>
 test('one user inserts, edits and reloads offline, and both end with the same rows', async ({
   page,
   context,
-  browser,
-  server,
   admin,
+  other,
 }) => {
   await admin.create('library-items', { short_text: 'Žbukanje zidova', unit: 'm²', default_price: '12.35' });
-  const boq = await billOn(page, server, admin);
-  const other = await colleagueOn(browser, server, admin, boq);
 
   await context.setOffline(true);
   await typeCell(page, 'Quantity 1.1.', '20');
@@ -97,18 +98,15 @@ test('one user inserts, edits and reloads offline, and both end with the same ro
     await expect(shown(device, /Iskop temelja|Odvoz zemlje|Žbukanje zidova/)).toHaveCount(3);
   }
   await expect(indicator(page)).toBeHidden();
-  await other.close();
 });
 
 test('when both edit one row the last wins, is told what it replaced, and can put it back', async ({
   page,
   context,
-  browser,
-  server,
   admin,
+  boq,
+  other,
 }) => {
-  const boq = await billOn(page, server, admin);
-  const other = await colleagueOn(browser, server, admin, boq);
   await context.setOffline(true);
   await typeCell(page, 'Quantity 1.1.', '15');
   await typeCell(other, 'Quantity 1.1.', '12');
@@ -123,15 +121,9 @@ test('when both edit one row the last wins, is told what it replaced, and can pu
   await button(page, 'Put theirs back').click();
   await expect(shown(page, 'Everything is sent')).toBeVisible();
   await expect(total(other)).toHaveText('€60.00');
-  await other.close();
 });
 
-test("a form that was open during a colleague's edit says what it replaced", async ({
-  page,
-  server,
-  admin,
-}) => {
-  const boq = await billOn(page, server, admin);
+test("a form that was open during a colleague's edit says what it replaced", async ({ page, admin, boq }) => {
   await page.setViewportSize(PHONE);
   await button(page, /×/).click();
   await admin.ok('PATCH', `~/boq-nodes/${boq.nodes[1].id}`, { quantity: '12' });
@@ -144,12 +136,10 @@ test("a form that was open during a colleague's edit says what it replaced", asy
 test('a row for a section that a colleague deleted is kept, and can go to the end of the bill', async ({
   page,
   context,
-  browser,
-  server,
   admin,
+  boq,
+  other,
 }) => {
-  const boq = await billOn(page, server, admin);
-  const other = await colleagueOn(browser, server, admin, boq);
   await context.setOffline(true);
   await addItem(page, 'Nasip šljunka');
   await button(other, 'Actions for 1. Zemljani radovi').click();
@@ -164,7 +154,6 @@ test('a row for a section that a colleague deleted is kept, and can go to the en
     await expect(shown(page, text)).toBeVisible();
   await button(page, 'Put at the end of the bill').click();
   await expect(total(other)).toHaveText('€3.00');
-  await other.close();
 });
 
 test('an expired token returns to sign-in, and the queue is sent afterwards', async ({
@@ -172,8 +161,8 @@ test('an expired token returns to sign-in, and the queue is sent afterwards', as
   context,
   server,
   admin,
+  boq,
 }) => {
-  const boq = await billOn(page, server, admin);
   await context.setOffline(true);
   await typeCell(page, 'Quantity 1.1.', '30');
   const token = await page.evaluate(() => localStorage.token.split(' ')[1]);
@@ -186,8 +175,7 @@ test('an expired token returns to sign-in, and the queue is sent afterwards', as
   await serverTotal(admin, boq).toBe('150.00');
 });
 
-test('two tabs share one queue and one sign-out', async ({ page, context, server, admin }) => {
-  const boq = await billOn(page, server, admin);
+test('two tabs share one queue and one sign-out', async ({ page, context, server, admin, boq }) => {
   await context.setOffline(true);
   const second = await context.newPage();
   await second.goto(page.url());
@@ -228,8 +216,7 @@ test('a member loses the project, then the company, from the screen and from sto
   await expect.poll(() => storedKeys(page)).toEqual(['session']);
 });
 
-test('full storage is reported, and the edit is still sent', async ({ page, context, server, admin }) => {
-  const boq = await billOn(page, server, admin);
+test('full storage is reported, and the edit is still sent', async ({ page, context, admin, boq }) => {
   await context.setOffline(true);
   await page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
