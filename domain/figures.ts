@@ -26,6 +26,11 @@ export function showQuantity(quantity: Decimal, language: Language): string {
   return showDecimal(roundTo(quantity, QUANTITY_PLACES).replace(/0$/, ''), language);
 }
 
+/** Two decimals and no grouping, which would get in the way of typing. */
+export function showMoneyForTyping(value: Decimal, language: Language): string {
+  return roundTo(value, MONEY_PLACES).replace('.', NUMBER_MARKS[language].decimal);
+}
+
 /** The shortest text that reads back as this value without a question. */
 export function showForTyping(value: Decimal, language: Language): string {
   const short = value.includes('.') ? value.replace(/\.?0*$/, '') : value;

@@ -95,7 +95,7 @@ test('the sheet for bidders comes back as an offer, with its changes listed', as
   await button(page, /^Comma/).click();
   await expect(shown(page, 'The quantity is 9.00 instead of 10.00. The total uses 10.00.')).toBeVisible();
   await button(page, 'Done').click();
-  await expect(textbox(page, DIG)).toHaveValue('1250');
+  await expect(textbox(page, DIG)).toHaveValue('1250.00');
   await expect(shown(page, '€12,500.00').last()).toBeVisible();
 });
 
@@ -119,8 +119,8 @@ test('a price typed offline is sent later, and names the price that it overwrote
     await admin.create('offers', { ...places[0], node_id: id, unit_price: '99' });
   await page.context().setOffline(false);
   await expect(shown(page, /1\. Excavation – Alfa[^]*99/)).toBeVisible();
-  await expect(textbox(page, FILL)).toHaveValue('99');
-  await expect(textbox(page, DIG)).toHaveValue('7');
+  await expect(textbox(page, FILL)).toHaveValue('99.00');
+  await expect(textbox(page, DIG)).toHaveValue('7.00');
   expect(await storedPrices(admin)).toEqual(['7.00', '99.00']);
 });
 

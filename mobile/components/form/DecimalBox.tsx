@@ -1,5 +1,5 @@
 import { DECIMAL_PATTERN, type Decimal } from '@cbq/domain/decimal';
-import { showForTyping } from '@cbq/domain/figures';
+import { showForTyping, showMoneyForTyping } from '@cbq/domain/figures';
 import { readTypedNumber } from '@cbq/domain/typed-number';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
@@ -15,12 +15,16 @@ interface DecimalBoxProps extends InputProps<Decimal | null>, Omit<TextBoxProps,
   signed?: boolean;
 }
 
-/** Gives a `Decimal`, null when empty, and for any other text a value that no schema accepts. */
+/**
+ * Gives a `Decimal`, null when empty, and for any other text a value that no schema accepts.
+ * With a suffix in euros, it shows the cents unless it is being typed in.
+ */
 export function DecimalBox({ value, onChange, signed, ...box }: DecimalBoxProps): ReactNode {
   const { language } = useFormat();
   const [typed, setTyped] = useState<{ text: string; value: Decimal | null }>();
-  const stored =
-    value && DECIMAL_PATTERN.test(value) ? showForTyping(value, language) : (value?.slice(1) ?? '');
+  const inEuros = box.suffix?.startsWith('€');
+  const show = inEuros ? showMoneyForTyping : showForTyping;
+  const stored = value && DECIMAL_PATTERN.test(value) ? show(value, language) : (value?.slice(1) ?? '');
   const text = typed && typed.value === value ? typed.text : stored;
   const reading = readTypedNumber(text, language);
 
@@ -42,6 +46,10 @@ export function DecimalBox({ value, onChange, signed, ...box }: DecimalBoxProps)
       keyboardType={keyboardType}
       value={text}
       onChange={type}
+      onBlur={(event) => {
+        if (inEuros) setTyped(undefined);
+        box.onBlur?.(event);
+      }}
     >
       {reading.kind === 'ambiguous' && <WhichNumber reading={reading} onChoose={type} />}
     </TextBox>
