@@ -63,7 +63,7 @@ export const sheetsRefusals = {
   },
   ambiguous_figure: {
     status: 422,
-    en: '“{value}” in row {row} of sheet “{sheet}” is ambiguous: its mark may stand for decimals or thousands. Choose the decimal mark (decimal_mark in the mapping).',
+    en: '“{value}” in row {row} of sheet “{sheet}” is ambiguous: its mark may stand for decimals or thousands. Choose the decimal mark.',
     hr: '„{value}” u retku {row} lista „{sheet}” nije jednoznačno: znak može odvajati decimale ili tisućice. Odaberite decimalni znak.',
   },
   too_many_imported_rows: {

@@ -68,6 +68,8 @@ export function readSheets(sheets: readonly Sheet[], options: ReadOptions = {}):
 export function refuseDoubts(chosen: readonly ChosenSheet[]): void {
   for (const { sheet, doubt } of chosen) {
     if (doubt)
-      throw new Refusal('ambiguous_figure', { sheet: sheet.name, row: doubt.row, value: doubt.text });
+      throw new Refusal('ambiguous_figure', { sheet: sheet.name, row: doubt.row, value: doubt.text }).at(
+        'mapping.decimal_mark',
+      );
   }
 }

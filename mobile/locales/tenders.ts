@@ -64,9 +64,8 @@ export const tenders = defineTexts({
     unmatched: 'Rows left out',
     flagged: 'Rows to check',
     place: '{{sheet}}, row {{row}}',
-    whichMark: 'The file has a figure such as 1.250. Which is its decimal mark?',
-    markComma: 'Comma: 1.250,00',
-    markPoint: 'Point: 1,250.00',
+    markComma: 'Comma: 1.250 is 1250, and 1,250 is 1.25',
+    markPoint: 'Point: 1.250 is 1.25, and 1,250 is 1250',
   },
   hr: {
     empty: 'Još nema natječaja',
@@ -134,8 +133,7 @@ export const tenders = defineTexts({
     unmatched: 'Izostavljeni retci',
     flagged: 'Retci za provjeru',
     place: '{{sheet}}, redak {{row}}',
-    whichMark: 'U datoteci je broj poput 1.250. Koji je decimalni znak?',
-    markComma: 'Zarez: 1.250,00',
-    markPoint: 'Točka: 1,250.00',
+    markComma: 'Zarez: 1.250 je 1250, a 1,250 je 1,25',
+    markPoint: 'Točka: 1.250 je 1,25, a 1,250 je 1250',
   },
 });

@@ -25,7 +25,7 @@ export function OfferImporter({ tenderId, bid }: { tenderId: string; bid: Bid })
       />
       {failure?.code === 'ambiguous_figure' ? (
         <>
-          <Banner tone="warning" message={t('tenders.whichMark')} />
+          <Banner tone="warning" message={failure.message} />
           <View style={layout.wrap}>
             <Chip label={t('tenders.markComma')} onPress={() => retryWith(',')} />
             <Chip label={t('tenders.markPoint')} onPress={() => retryWith('.')} />
