@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCopyRows } from '@/hooks/copy/useCopyRows';
 import { type EarlierBill, useEarlierBill } from '@/hooks/copy/useEarlierBill';
+import { useIsWide } from '@/hooks/core/useIsWide';
 import { useProjectChoices } from '@/hooks/projects/useProjectChoices';
 import { layout } from '@/styles/theme';
 
@@ -39,6 +40,7 @@ function NothingToTick({ source }: { source: EarlierBill }): ReactNode {
 
 export function CopyScreen({ boqId, target, onClose, onInserted }: BringRowsProps): ReactNode {
   const { t } = useTranslation();
+  const wide = useIsWide();
   const projects = useProjectChoices();
   const source = useEarlierBill(boqId);
   const rows = source.outline?.rows ?? NO_ROWS;
@@ -56,17 +58,17 @@ export function CopyScreen({ boqId, target, onClose, onInserted }: BringRowsProp
       onBack={onClose}
       footer={rows.length > 0 && <CopyFooter boqId={boqId} copy={copy} onInsert={insert} />}
     >
-      <View style={[layout.column, layout.padded, layout.columns, styles.source]}>
+      <View style={[layout.column, layout.padded, wide ? layout.columns : layout.tightStack, styles.source]}>
         <ChoiceBox
           label={t('sheets.project')}
-          style={layout.fill}
+          style={wide && layout.fill}
           choices={projects}
           value={source.projectId}
           onChange={source.chooseProject}
         />
         <ChoiceBox
           label={t('sheets.bill')}
-          style={layout.fill}
+          style={wide && layout.fill}
           disabled={!source.bills?.length}
           choices={(source.bills ?? []).map(({ id, title, version }) => ({
             id,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { layout, palette } from '@/styles/theme';
+import { layout, palette, space } from '@/styles/theme';
 
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../ui/AppText';
@@ -36,7 +37,7 @@ export function OpenerBox({
         disabled={disabled}
         style={[layout.field, !!frame.error && layout.invalid]}
       >
-        <AppText tone={text ? undefined : 'neutral'} numberOfLines={1} style={layout.fill}>
+        <AppText tone={text ? undefined : 'neutral'} numberOfLines={2} style={styles.text}>
           {shown}
         </AppText>
         <Icon name={icon} size={20} color={palette.textSecondary} />
@@ -44,3 +45,5 @@ export function OpenerBox({
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1, paddingVertical: space.xs } });
