@@ -29,8 +29,9 @@ async function openBill(page: Page, server, user, boq) {
   await expect.poll(() => storedCount(page, '/manifest')).toBe(2);
 }
 
-/** A bill of one section and one item of 10 x 5.00, open on the admin's device. */
+/** A bill of one section and one item of 10 x 5.00, open on the admin's device, and one item in the library. */
 async function billOn(page: Page, server, admin) {
+  await admin.create('library-items', { short_text: 'Žbukanje zidova', unit: 'm²', default_price: '12.35' });
   const parent_id = randomUUID();
   const boq = await admin.createBoq([
     { id: parent_id, kind: 'section', short_text: 'Zemljani radovi' },
@@ -77,8 +78,6 @@ test('one user inserts, edits and reloads offline, and both end with the same ro
   admin,
   other,
 }) => {
-  await admin.create('library-items', { short_text: 'Žbukanje zidova', unit: 'm²', default_price: '12.35' });
-
   await context.setOffline(true);
   await typeCell(page, 'Quantity 1.1.', '20');
   await button(page, 'Insert from library').click();

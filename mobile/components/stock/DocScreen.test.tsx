@@ -44,7 +44,7 @@ test("a refusal shows the server's message and figures, and the draft stays", as
   const details = [{ field: 'lines', message: '5.00 kg in stock, 8.00 kg needed.' }];
   api.refusal = new ApiFailure(409, 'insufficient_stock', 'Insufficient stock: Cement', details);
   await post();
-  expect(await screen.findByText(/Insufficient stock: Cement\s+5.00 in stock/)).toBeTruthy();
+  expect(await screen.findByText(/Insufficient stock: Cement\s+5.00 kg in stock/)).toBeTruthy();
   expect(status()).toBe('draft');
 });
 
