@@ -45,3 +45,16 @@ test("the browser's Back asks before it drops what was typed", async ({ page }) 
   await expect(rowOf(page, 'Iskop')).toBeVisible();
   await expect(page).toHaveURL(/boqs/);
 });
+
+test('after a reload, Save leads from an item to its bill, and Back on to the project', async ({ page }) => {
+  await button(page, /^1\.1\. Iskop/).click();
+  await expect(page).toHaveURL(/items/);
+  await page.reload();
+  await textbox(page, 'Description').fill('Strojni iskop');
+  await button(page, 'Save').click();
+  await expect(rowOf(page, 'Iskop')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Tenders' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+});

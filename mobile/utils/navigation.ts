@@ -1,9 +1,11 @@
 import { type Href, router } from 'expo-router';
 
-/** A screen opened by its address has nothing behind it, so it names where to go instead. */
-export function goBack(fallback: Href = '/'): void {
+import { screenAbove } from './screenAbove';
+
+/** A screen that a browser opened by its address has nothing behind it, and gives way to the one above it. */
+export function goBack(above?: Href): void {
   if (router.canGoBack()) router.back();
-  else router.replace(fallback);
+  else router.replace(above ?? (screenAbove(globalThis.location?.pathname ?? '/') as Href));
 }
 
 /** Leaves every open screen, as when the company changes. */

@@ -9,5 +9,5 @@ import { goBack } from '@/utils/navigation';
 export default function ImportLibraryRoute(): ReactNode {
   const { t } = useTranslation();
   if (!useCanWrite('library-items')) return <Screen title={t('sheets.libraryTitle')} state="missing" />;
-  return <ImportWizard onClose={() => goBack('/library')} />;
+  return <ImportWizard onClose={() => goBack()} />;
 }

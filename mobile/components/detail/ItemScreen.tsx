@@ -44,6 +44,7 @@ export function ItemScreen({ node }: { node: BoqNode }): ReactNode {
   const frame = {
     title: t(node.kind === 'item' ? 'detail.item' : 'detail.sectionNumber', { number: row?.number ?? '' }),
     subtitle: bill?.title,
+    above: `/projects/${node.project_id}/boqs/${node.boq_id}` as const,
     actions: canSaveToLibrary && (
       <IconButton icon="library-add" label={t('boq.saveToLibrary')} onPress={saveToLibrary} />
     ),

@@ -20,12 +20,13 @@ interface FormScreenProps<V extends FieldValues> extends ScreenProps {
 /** Fields over Cancel and Save. Leaving with unsaved typing asks first. */
 export function FormScreen<V extends FieldValues>({
   form,
-  onSaved = goBack,
+  onSaved,
   saveLabel,
   footer,
   ...screen
 }: FormScreenProps<V>): ReactNode {
-  const { unsaved, busy } = useWhenSaved(form.control, () => onSaved());
+  const leave = (): void => goBack(screen.above);
+  const { unsaved, busy } = useWhenSaved(form.control, () => (onSaved ?? leave)());
   useLeaveGuard(unsaved);
   return (
     <Screen
@@ -35,7 +36,7 @@ export function FormScreen<V extends FieldValues>({
         <>
           {footer}
           <FormError control={form.control} />
-          <ButtonPair label={saveLabel} busy={busy} onPress={form.submit} onCancel={() => goBack()} />
+          <ButtonPair label={saveLabel} busy={busy} onPress={form.submit} onCancel={leave} />
         </>
       }
     />

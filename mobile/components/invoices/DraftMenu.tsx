@@ -39,7 +39,7 @@ export function DraftMenu({ invoice, onEdit, onSetAll }: DraftMenuProps): ReactN
             icon: 'delete-outline',
             label: t('common.delete'),
             danger: true,
-            onPress: async () => (await deleteRow(invoice)) && goBack('/invoices'),
+            onPress: async () => (await deleteRow(invoice)) && goBack(),
           },
         ]}
       />

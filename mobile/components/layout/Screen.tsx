@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -22,6 +23,8 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** Null on a screen that has no way back. */
   onBack?: (() => void) | null;
+  /** Where Back leads when nothing is behind the screen, if its address does not tell. */
+  above?: Href;
   /** A tab bar stands below, and keeps clear of the home bar itself. */
   overTabs?: boolean;
   /** Offers no link to another screen, which would open unseen beneath the overlay. */
@@ -40,7 +43,8 @@ export function Screen({
   title,
   subtitle,
   actions,
-  onBack = goBack,
+  above,
+  onBack,
   overTabs,
   inOverlay,
   state = 'ready',
@@ -49,8 +53,14 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
-  useBackButton(onBack !== goBack && onBack);
-  const back = onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onBack()} />;
+  useBackButton(onBack);
+  const back = onBack !== null && (
+    <IconButton
+      icon="arrow-back"
+      label={t('common.back')}
+      onPress={() => (onBack ? onBack() : goBack(above))}
+    />
+  );
   const content = scroll ? (
     <ScrollView
       tabIndex={0}

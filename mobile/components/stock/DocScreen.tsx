@@ -12,7 +12,6 @@ import { useFormat } from '@/hooks/core/useFormat';
 import { useActor, useTable } from '@/hooks/core/useStore';
 import { useStockDoc } from '@/hooks/stock/usePostedData';
 import { layout } from '@/styles/theme';
-import { goBack } from '@/utils/navigation';
 
 import { IconButton } from '../buttons/IconButton';
 import { CardList } from '../data/CardList';
@@ -46,7 +45,7 @@ function DocEditor({ doc }: { doc: StockDoc }): ReactNode {
         label={t('common.edit')}
         onPress={() => router.push(`/stock-docs/edit/${id}`)}
       />
-      <DeleteButton resource="stock-docs" row={doc} onDeleted={() => goBack('/warehouse')} />
+      <DeleteButton resource="stock-docs" row={doc} />
     </>
   );
   const header = (
@@ -106,6 +105,7 @@ function DocEditor({ doc }: { doc: StockDoc }): ReactNode {
 
 /** A draft's editor, and the same screen read-only once it is posted. */
 export function DocScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
   const { data: doc, state } = useStockDoc(id);
-  return doc ? <DocEditor key={id} doc={doc} /> : <Screen title="" state={state} />;
+  return doc ? <DocEditor key={id} doc={doc} /> : <Screen title={t('stock.doc')} state={state} />;
 }

@@ -50,7 +50,7 @@ export function TenderScreen(): ReactNode {
   const deleteTender = useDeleteRow('tenders');
   const edit = (): void => router.push(`/projects/${project_id}/tenders/edit/${id}`);
   const remove = async (): Promise<void> => {
-    if (await deleteTender(tender, t('tenders.deleteMessage'))) goBack(`/projects/${project_id}/tenders`);
+    if (await deleteTender(tender, t('tenders.deleteMessage'))) goBack();
   };
   const actions: MenuAction[] = [
     { icon: 'edit', label: t('tenders.edit'), onPress: edit },

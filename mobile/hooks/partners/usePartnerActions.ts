@@ -28,7 +28,7 @@ export function usePartnerActions(partner: Row<'partners'>): PartnerActions {
     if (await confirm({ ...offer, confirmLabel: t('partners.archive') })) setArchived(true);
   });
   const remove = async (): Promise<void> => {
-    if (await deletePartner(partner)) goBack('/partners');
+    if (await deletePartner(partner)) goBack();
   };
   return { setArchived, remove };
 }

@@ -30,8 +30,7 @@ export function useMemberActions(member: Row<'members'>): MemberActions {
         confirmLabel: t('common.remove'),
         danger: true,
       });
-      if (agreed && (await run((api, key) => deleteNow(api, 'members', member, key))))
-        goBack('/settings/members');
+      if (agreed && (await run((api, key) => deleteNow(api, 'members', member, key)))) goBack();
     },
   };
 }
