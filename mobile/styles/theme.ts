@@ -48,7 +48,7 @@ export const TOUCH_SIZE = 48;
 /** From this window width, bills are tables and the picker sits beside them. */
 export const WIDE_WINDOW = 900;
 /** Lists and forms stay this narrow on a wide window. */
-export const COLUMN_WIDTH = 760;
+const COLUMN_WIDTH = 760;
 
 /** How far the system's large text setting may enlarge text. */
 export const LARGEST_TEXT_SCALE = 1.6;

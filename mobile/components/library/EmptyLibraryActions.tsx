@@ -1,14 +1,16 @@
+import { starterWrites } from '@cbq/domain/library/starter-writes';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { layout } from '@/styles/theme';
 import { attempt } from '@/hooks/core/attempt';
 import { useCanWrite } from '@/hooks/core/useStore';
+import { layout } from '@/styles/theme';
+
 import { PushButton } from '../buttons/PushButton';
 import { AppText } from '../ui/AppText';
-import { starterWrites } from '@cbq/domain/library/starter-writes';
-import type { ReactNode } from 'react';
 
 /** `withImport` leads to another screen, so it is not for use in an overlay. */
 export function EmptyLibraryActions({ withImport }: { withImport?: boolean }): ReactNode {

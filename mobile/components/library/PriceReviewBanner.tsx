@@ -1,12 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { useState, useMemo, type ReactNode } from 'react';
-import { useOutline } from '@/hooks/boq/useOutline';
-import { canPrice } from '@cbq/domain/roles';
-import { useTable, useActor } from '@/hooks/core/useStore';
-import { Banner } from '../ui/Banner';
-import { PriceReviewSheet } from './PriceReviewSheet';
 import { priceChanges } from '@cbq/domain/library/price-review';
 import type { Boq } from '@cbq/domain/models';
+import { canPrice } from '@cbq/domain/roles';
+import { useState, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOutline } from '@/hooks/boq/useOutline';
+import { useTable, useActor } from '@/hooks/core/useStore';
+
+import { Banner } from '../ui/Banner';
+import { PriceReviewSheet } from './PriceReviewSheet';
 
 export function PriceReviewBanner({ boq }: { boq: Boq }): ReactNode {
   const { t } = useTranslation();

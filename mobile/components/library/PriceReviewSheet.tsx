@@ -1,16 +1,18 @@
+import { rowTitle } from '@cbq/domain/boq/outline';
+import type { PriceChange } from '@cbq/domain/library/price-review';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useOutline } from '@/hooks/boq/useOutline';
-import { rowTitle } from '@cbq/domain/boq/outline';
 import { attempt } from '@/hooks/core/attempt';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useTicks } from '@/hooks/library/useTicks';
+
 import { PushButton } from '../buttons/PushButton';
 import { TotalLine } from '../data/TotalLine';
 import { Sheet } from '../dialogs/Sheet';
 import { TickList } from './TickList';
-import type { PriceChange } from '@cbq/domain/library/price-review';
-import type { ReactNode } from 'react';
 
 interface PriceReviewProps {
   boqId: string;

@@ -1,7 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { useSampleProject } from '@/hooks/library/useSampleProject';
-import { PushButton } from '../buttons/PushButton';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSampleProject } from '@/hooks/library/useSampleProject';
+
+import { PushButton } from '../buttons/PushButton';
 
 export function SampleProjectButton(): ReactNode {
   const { t } = useTranslation();

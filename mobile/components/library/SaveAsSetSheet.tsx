@@ -1,13 +1,15 @@
-import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '@/context/WorkspaceContext';
-import { showNotice } from '@/utils/notices';
-import { useSchemaForm } from '@/hooks/core/useSchemaForm';
-import { useCandidates } from '@/hooks/library/useCandidates';
-import { FormSheet } from '../form/FormSheet';
-import { Banner } from '../ui/Banner';
-import { TextField, DecimalField, UnitField } from '../form/fields';
 import { setFromRows, setWrites, type SetFromRows } from '@cbq/domain/library/set-from-rows';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useSchemaForm } from '@/hooks/core/useSchemaForm';
+import { useCandidates } from '@/hooks/library/useCandidates';
+import { showNotice } from '@/utils/notices';
+
+import { TextField, DecimalField, UnitField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { Banner } from '../ui/Banner';
 
 interface SaveAsSetProps {
   boqId: string;

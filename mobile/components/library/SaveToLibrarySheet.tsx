@@ -1,17 +1,19 @@
+import { libraryWrite } from '@cbq/domain/library/save-rows';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { showNotice } from '@/utils/notices';
 import { attempt } from '@/hooks/core/attempt';
 import { useFormat } from '@/hooks/core/useFormat';
 import { useTable } from '@/hooks/core/useStore';
-import { useTicks } from '@/hooks/library/useTicks';
 import { useCandidates } from '@/hooks/library/useCandidates';
+import { useTicks } from '@/hooks/library/useTicks';
+import { showNotice } from '@/utils/notices';
+
 import { PushButton } from '../buttons/PushButton';
 import { Sheet } from '../dialogs/Sheet';
 import { Banner } from '../ui/Banner';
 import { TickList } from './TickList';
-import { libraryWrite } from '@cbq/domain/library/save-rows';
-import type { ReactNode } from 'react';
 
 interface SaveRowsProps {
   boqId: string;

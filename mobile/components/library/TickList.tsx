@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { layout, space } from '@/styles/theme';
-import { CheckBox } from '../form/CheckBox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import type { Ticks } from '@/hooks/library/useTicks';
+import { layout, space } from '@/styles/theme';
+
+import { CheckBox } from '../form/CheckBox';
 
 interface TickListProps {
   rows: { id: string; label: string; hint: string }[];

@@ -16,7 +16,7 @@ import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { PickerBody } from './PickerBody';
 import { TargetBar } from './TargetBar';
 
-export interface LibraryPickerProps {
+interface LibraryPickerProps {
   boqId: string;
   /** Where the items will land. Without it, the basket's earlier target or the end of the bill. */
   target?: Place;

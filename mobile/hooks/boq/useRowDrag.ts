@@ -19,7 +19,7 @@ export interface RowDragOptions {
 }
 
 /** Heights are from the top of the list's window. */
-export interface Drag {
+interface Drag {
   row: OutlineRow;
   moving: Ids;
   pointerY: number;

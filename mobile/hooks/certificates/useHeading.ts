@@ -7,7 +7,7 @@ import { useFormat } from '../core/useFormat';
 
 const TONES = { draft: 'warning', approved: 'success', invoiced: 'primary' } as const;
 
-export interface Heading {
+interface Heading {
   title: string;
   period: string;
   status: { label: string; tone: Tone };

@@ -7,7 +7,7 @@ import { useSyncExternalStore } from 'react';
 
 import { currentLanguage, i18n } from '@/locales';
 
-export interface Format {
+interface Format {
   language: Language;
   money: (amount: Cents | Decimal) => string;
   euro: (amount: Cents | Decimal) => string;

@@ -6,7 +6,7 @@ import { showNotice } from '@/utils/notices';
 
 import { type OnlineAction, useOnlineAction } from './useOnlineAction';
 
-export interface ShareDownload extends Omit<OnlineAction, 'run'> {
+interface ShareDownload extends Omit<OnlineAction, 'run'> {
   /** Says whether the file was handed over. `title` is any text, and becomes the file's name. */
   share: (path: string, title: string, extension: string) => Promise<boolean>;
 }

@@ -13,7 +13,7 @@ import type { Measured } from './useMeasuring';
 
 export type PadField = 'quantity' | 'price';
 
-export interface Pad {
+interface Pad {
   /** The field that the keys write in. */
   field: PadField;
   /** The figure that cannot be read, once that is worth saying. */

@@ -12,7 +12,7 @@ import { showNotice } from '@/utils/notices';
 import { attempt } from '../core/attempt';
 import { useOnlineAction } from '../core/useOnlineAction';
 
-export interface Posting {
+interface Posting {
   busy: boolean;
   /** Why the last try failed, until the document is edited. */
   problem: string | undefined;
