@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
@@ -17,4 +19,21 @@ it('answers a read from the last commit while a transaction is open', async () =
     return { inside: await count(transaction), outside: await count() };
   });
   expect({ ...seen, after: await count() }).toEqual({ inside: 1, outside: 0, after: 1 });
+});
+
+it('lets a write whose caller has gone finish before it closes', async () => {
+  const storage = await freshStorage();
+  onTestFinished(() => storage.remove());
+  const db = connect(readSettings(storage.settings));
+  let closed;
+  await db.transaction().execute(async (transaction) => {
+    closed = db.destroy();
+    await setTimeout(20);
+    await sql`create table notes (id integer)`.execute(transaction);
+  });
+  await closed;
+
+  const reopened = connect(readSettings(storage.settings));
+  expect((await sql`select 1 from notes`.execute(reopened)).rows).toEqual([]);
+  await reopened.destroy();
 });

@@ -53,6 +53,8 @@ export class ReadAsideDriver extends SqliteDriver {
   }
 
   override async destroy(): Promise<void> {
+    // The server closes once its callers have gone, and a write may outlive its caller.
+    await super.acquireConnection();
     await this.aside.destroy();
     await super.destroy();
   }
