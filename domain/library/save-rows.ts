@@ -1,5 +1,5 @@
 import { type OutlineRow, withDescendants } from '../boq/outline';
-import { changedFields } from '../collections';
+import { changedFields, groupBy } from '../collections';
 import { type Decimal, divideRounded, fromScaled, isZero, toScaled } from '../decimal';
 import { LIMITS } from '../limits';
 import type { BoqNode, LibraryItem } from '../models';
@@ -26,8 +26,27 @@ export interface Candidate {
   changes: Partial<Content>;
 }
 
+const plain = (text: string): string =>
+  foldText(text)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
+
 const keyOf = ({ short_text, description, unit }: Content): string =>
-  `${unifyUnit(unit)}|${foldText(`${short_text} ${description}`).replace(/\s+/g, ' ').trim()}`;
+  `${unifyUnit(unit)}|${plain(short_text)}|${plain(description)}`;
+
+/** Finds the library's item with a key. Only items of the same title are keyed, since descriptions are long. */
+function twinFinder(
+  library: Iterable<LibraryItem>,
+): (content: Content, key: string) => LibraryItem | undefined {
+  const unread = groupBy(library, (item) => plain(item.short_text));
+  const byKey = new Map<string, LibraryItem>();
+  return ({ short_text }, key) => {
+    const title = plain(short_text);
+    for (const item of unread.get(title) ?? []) byKey.set(keyOf(item), item);
+    unread.delete(title);
+    return byKey.get(key);
+  };
+}
 
 /** A parent with a description is the shared text of its sub-items; one without is only a heading. */
 function contentOf(node: BoqNode, ancestors: readonly BoqNode[]): Content {
@@ -60,7 +79,7 @@ export function candidatesOf(
   newId: () => string,
 ): Candidate[] {
   const chosen = new Set(ids ? withDescendants(rows, new Set(ids)) : rows);
-  const byText = new Map(Array.from(library.values(), (item) => [keyOf(item), item]));
+  const twinOf = twinFinder(library.values());
   const candidates = new Map<string, Candidate>();
   const claimed = new Set<string>();
   const ancestors: BoqNode[] = [];
@@ -76,7 +95,7 @@ export function candidatesOf(
     if (repeated) repeated.nodes.push(node);
     if (repeated || !content.short_text) continue;
     // Two differently worded copies of one item cannot both update it.
-    const known = [byText.get(key), library.get(node.library_item_id ?? '')].find(
+    const known = [twinOf(content, key), library.get(node.library_item_id ?? '')].find(
       (item) => item && !claimed.has(item.id),
     );
     const id = known?.id ?? newId();

@@ -33,7 +33,8 @@ class LibrarySearch {
       const until = Date.now() + SLICE_MS;
       let step = steps.next();
       while (!step.done && Date.now() < until) step = steps.next();
-      const progress = step.done ? 1 : Math.min(Math.floor(step.value * 10) / 10, 0.9);
+      // Rounded up, so that the first slice already shows items.
+      const progress = step.done ? 1 : Math.min(Math.ceil(step.value * 10) / 10, 0.9);
       if (!step.done) this.timer = setTimeout(work);
       if (!step.done && (quiet || progress === this.state.progress)) return;
       if (step.done && !quiet) this.warm(this.index.warmUp());

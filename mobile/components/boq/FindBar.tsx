@@ -18,7 +18,13 @@ export function FindBar({ view: { query = '', matches, setQuery } }: { view: Bil
     <View style={styles.bar}>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <SearchBox autoFocus label={t('boq.find')} value={query} onChangeText={setQuery} />
+          <SearchBox
+            autoFocus
+            label={t('boq.find')}
+            value={query}
+            onChangeText={setQuery}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
+          />
         </View>
         <PushButton variant="text" label={t('common.close')} onPress={close} />
       </View>
