@@ -50,6 +50,9 @@ export const WIDE_WINDOW = 900;
 /** Lists and forms stay this narrow on a wide window. */
 const COLUMN_WIDTH = 760;
 
+/** How far beyond its window a long list draws rows. The web's default is twice a phone's. */
+export const DRAWN_AHEAD = 250;
+
 /** How far the system's large text setting may enlarge text. */
 export const LARGEST_TEXT_SCALE = 1.6;
 

@@ -17,7 +17,7 @@ import type { Selection } from '@/hooks/boq/useSelection';
 import { useTableCursor } from '@/hooks/boq/useTableCursor';
 import { useStableCallback } from '@/hooks/core/useStableCallback';
 import { useCanWrite } from '@/hooks/core/useStore';
-import { layout, space } from '@/styles/theme';
+import { DRAWN_AHEAD, layout, space } from '@/styles/theme';
 
 import { EmptyState } from '../ui/EmptyState';
 import { BillRow } from './BillRow';
@@ -39,8 +39,6 @@ interface BillListProps {
 const keyOf = ({ node }: OutlineRow): string => node.id;
 const kindOf = ({ node }: OutlineRow): string => node.kind;
 const STAY_PUT = { disabled: true };
-/** As on phones. The web's default is twice this, and slows every jump. */
-const DRAWN_AHEAD = 250;
 
 export function BillList({
   rows,

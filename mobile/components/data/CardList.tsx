@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { layout, space } from '@/styles/theme';
+import { DRAWN_AHEAD, layout, space } from '@/styles/theme';
 
 import { ADD_BUTTON_CLEARANCE, AddButton, type AddButtonProps } from '../buttons/AddButton';
 import { PushButton } from '../buttons/PushButton';
@@ -62,6 +62,7 @@ export function CardList<T extends { id: string }>({
     <View style={[layout.fill, layout.column]}>
       <FlashList
         data={items}
+        drawDistance={DRAWN_AHEAD}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.slot}>{renderCard(item)}</View>}
         ListHeaderComponent={header && <View style={styles.slot}>{header}</View>}
