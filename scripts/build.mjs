@@ -1,4 +1,5 @@
 import { readdirSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 
 import { build } from 'esbuild';
@@ -27,8 +28,10 @@ function buildServer() {
 }
 
 function buildWeb() {
-  const exported = ['expo', 'export', '--platform', 'web', '--output-dir', '../dist/web'];
-  run('npx', exported, { cwd: join(root, 'mobile'), env: EXPO_ENV });
+  // Not through npx, which looks in the wrong place while npm prepares a global install.
+  const expo = createRequire(join(root, 'mobile/package.json')).resolve('expo/bin/cli');
+  const exported = [expo, 'export', '--platform', 'web', '--output-dir', '../dist/web'];
+  run(process.execPath, exported, { cwd: join(root, 'mobile'), env: EXPO_ENV, shell: false });
   completeServiceWorker(join(root, 'dist/web'));
 }
 
